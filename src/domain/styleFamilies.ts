@@ -1,0 +1,248 @@
+import type { GlassShape } from './glassShape';
+
+/**
+ * Ordered most specific first: the first family with a matching keyword wins.
+ * Keywords are lowercase ASCII and match whole words of a normalized style name.
+ */
+export const STYLE_FAMILIES = [
+  {
+    id: 'blackIpa',
+    keywords: [
+      'black ipa',
+      'black india',
+      'cascadian',
+      'ipa noire',
+      'ipa negra',
+    ],
+    glassShape: 'tulip',
+    srm: 32,
+  },
+  {
+    id: 'sour',
+    keywords: [
+      'sour',
+      'gose',
+      'lambic',
+      'gueuze',
+      'geuze',
+      'kriek',
+      'berliner',
+      'flanders',
+      'oud bruin',
+      'wild ale',
+      'acide',
+      'acida',
+    ],
+    glassShape: 'tulip',
+    srm: 6,
+  },
+  {
+    id: 'ipa',
+    keywords: ['ipa', 'neipa', 'dipa', 'iipa', 'india pale', 'indian pale'],
+    glassShape: 'tulip',
+    srm: 7,
+  },
+  {
+    id: 'stout',
+    keywords: ['stout'],
+    glassShape: 'pint',
+    srm: 38,
+  },
+  {
+    id: 'porter',
+    keywords: ['porter'],
+    glassShape: 'pint',
+    srm: 30,
+  },
+  {
+    id: 'barleyWine',
+    keywords: ['barley wine', 'barleywine', 'vin d orge', 'vino de cebada'],
+    glassShape: 'snifter',
+    srm: 18,
+  },
+  {
+    id: 'smokedBeer',
+    keywords: ['rauchbier', 'rauch', 'smoked', 'fumee', 'ahumada'],
+    glassShape: 'mug',
+    srm: 17,
+  },
+  {
+    id: 'darkWheat',
+    keywords: [
+      'dunkelweizen',
+      'weizenbock',
+      'dark wheat',
+      'dunkel weizen',
+      'dunkles weissbier',
+      'weizen dunkel',
+      'hefeweizen dunkel',
+      'weissbier dunkel',
+      'trigo oscura',
+    ],
+    glassShape: 'weizen',
+    srm: 17,
+  },
+  {
+    id: 'bock',
+    keywords: ['bock', 'doppelbock', 'maibock', 'eisbock'],
+    glassShape: 'mug',
+    srm: 18,
+  },
+  {
+    id: 'saison',
+    keywords: ['saison', 'farmhouse', 'grisette'],
+    glassShape: 'tulip',
+    srm: 5,
+  },
+  {
+    id: 'ryeBeer',
+    keywords: ['roggenbier', 'roggen', 'rye', 'seigle', 'centeno'],
+    glassShape: 'weizen',
+    srm: 15,
+  },
+  {
+    id: 'wheatBeer',
+    keywords: [
+      'wheat',
+      'weiss',
+      'weisse',
+      'weissbier',
+      'weizen',
+      'hefeweizen',
+      'wit',
+      'witbier',
+      'white',
+      'blanche',
+      'ble',
+      'trigo',
+      'blanca',
+    ],
+    glassShape: 'weizen',
+    srm: 4,
+  },
+  {
+    id: 'belgianDarkAle',
+    keywords: [
+      'dubbel',
+      'quadrupel',
+      'quadruple',
+      'quad',
+      'belgian dark',
+      'belgian strong dark',
+      'brune belge',
+      'belga oscura',
+    ],
+    glassShape: 'goblet',
+    srm: 19,
+  },
+  {
+    id: 'belgianAle',
+    keywords: [
+      'belgian',
+      'tripel',
+      'triple',
+      'abbey',
+      'trappist',
+      'belge',
+      'abbaye',
+      'trappiste',
+      'belga',
+      'abadia',
+    ],
+    glassShape: 'goblet',
+    srm: 6,
+  },
+  {
+    id: 'altbier',
+    keywords: ['altbier', 'alt', 'sticke'],
+    glassShape: 'pint',
+    srm: 14,
+  },
+  {
+    id: 'darkLager',
+    keywords: [
+      'schwarzbier',
+      'dunkel',
+      'dunkles',
+      'dark lager',
+      'black lager',
+      'lager brune',
+      'lager noire',
+      'lager negra',
+      'lager oscura',
+    ],
+    glassShape: 'mug',
+    srm: 24,
+  },
+  {
+    id: 'amberLager',
+    keywords: [
+      'marzen',
+      'oktoberfest',
+      'vienna',
+      'amber lager',
+      'lager ambree',
+      'lager tostada',
+      'lager ambar',
+    ],
+    glassShape: 'mug',
+    srm: 11,
+  },
+  {
+    id: 'pilsner',
+    keywords: ['pilsner', 'pilsener', 'pilsen', 'pils'],
+    glassShape: 'pilsner',
+    srm: 3,
+  },
+  {
+    id: 'brownAle',
+    keywords: ['brown', 'mild', 'brune', 'bruin', 'marron', 'morena'],
+    glassShape: 'pint',
+    srm: 21,
+  },
+  {
+    id: 'amberAle',
+    keywords: ['amber', 'red', 'ambree', 'rousse', 'ambar', 'roja', 'tostada'],
+    glassShape: 'pint',
+    srm: 14,
+  },
+  {
+    id: 'paleAle',
+    keywords: ['pale ale', 'apa', 'xpa', 'bitter', 'esb'],
+    glassShape: 'pint',
+    srm: 8,
+  },
+  {
+    id: 'lager',
+    keywords: ['lager', 'helles', 'kellerbier', 'zwickel', 'festbier'],
+    glassShape: 'mug',
+    srm: 4,
+  },
+  {
+    id: 'blondeAle',
+    keywords: [
+      'blonde',
+      'blond',
+      'golden',
+      'kolsch',
+      'koelsch',
+      'cream ale',
+      'rubia',
+    ],
+    glassShape: 'pilsner',
+    srm: 4,
+  },
+  {
+    id: 'ale',
+    keywords: ['ale'],
+    glassShape: 'pint',
+    srm: 10,
+  },
+] as const satisfies readonly {
+  id: string;
+  keywords: readonly string[];
+  glassShape: GlassShape;
+  srm: number;
+}[];
+
+export type StyleFamily = (typeof STYLE_FAMILIES)[number];
