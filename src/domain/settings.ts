@@ -1,0 +1,30 @@
+import { z } from 'zod/v3';
+
+const LANGUAGES = ['en', 'fr', 'es'] as const;
+const DEFAULT_LANGUAGE = 'en';
+
+export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
+export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+
+/** An invalid field takes its default without affecting the others. */
+export const settingsSchema = z.object({
+  theme: z.enum(THEME_SETTINGS).catch('system'),
+  language: z.enum(LANGUAGE_SETTINGS).catch('system'),
+  ageNoticeAccepted: z.boolean().catch(false),
+});
+
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+
+/** Keeps the system's region where it can, so `fr-CA` formats as in Canada. */
+export function resolveLocale(
+  language: Settings['language'],
+  systemLocales: readonly string[],
+): string {
+  const acceptedLanguages = language === 'system' ? LANGUAGES : [language];
+  const systemLocale = systemLocales.find(locale =>
+    acceptedLanguages.some(code => locale.split('-')[0] === code),
+  );
+  return systemLocale ?? (language === 'system' ? DEFAULT_LANGUAGE : language);
+}
