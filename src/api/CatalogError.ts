@@ -1,0 +1,16 @@
+/** `unavailable` covers a timeout, no network, a 5xx and an invalid body. */
+export type CatalogErrorKind = 'unavailable' | 'rateLimited' | 'notFound';
+
+export class CatalogError extends Error {
+  readonly kind: CatalogErrorKind;
+
+  constructor(kind: CatalogErrorKind, message: string) {
+    super(message);
+    this.name = 'CatalogError';
+    this.kind = kind;
+  }
+}
+
+export function getErrorKind(error: unknown): CatalogErrorKind {
+  return error instanceof CatalogError ? error.kind : 'unavailable';
+}
