@@ -1,0 +1,13 @@
+import { trigger } from 'react-native-haptic-feedback';
+
+import type { Haptics } from './types';
+
+const FEEDBACK_TYPES = {
+  selection: 'impactLight',
+  success: 'notificationSuccess',
+  error: 'notificationError',
+} as const;
+
+export const haptics: Haptics = {
+  play: effect => trigger(FEEDBACK_TYPES[effect]),
+};

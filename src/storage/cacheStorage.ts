@@ -1,0 +1,110 @@
+import { z } from 'zod/v3';
+
+import { beerSchema } from '../domain/beer';
+import {
+  beerCountsSchema,
+  type CatalogCache,
+  catalogPageSchema,
+  EMPTY_CACHE,
+  getPageId,
+} from '../domain/catalogCache';
+import { brewerySchema, styleSchema } from '../domain/directory';
+import type { Schema } from '../domain/schemas';
+import { compareTimestamps } from '../domain/timestamp';
+import { CACHE_KEY_PREFIX } from './keys';
+import { type KeyValueStorage, listKeys, readItems } from './KeyValueStorage';
+import { decodeValue, encodeValue } from './storedValue';
+
+const BEER_KEY_PREFIX = `${CACHE_KEY_PREFIX}beer:`;
+const PAGE_KEY_PREFIX = `${CACHE_KEY_PREFIX}page:`;
+
+/** The cache fields that are stored whole, each under its own name. */
+const SINGLE_KEY_FIELDS = [
+  'styles',
+  'breweries',
+  'beerCounts',
+  'delistedBeerIds',
+] as const;
+
+/** The cache as storage holds it: one record per key. */
+function getCacheRecords(cache: CatalogCache): Map<string, unknown> {
+  const records = new Map<string, unknown>();
+  cache.beers.forEach((beer, id) => records.set(BEER_KEY_PREFIX + id, beer));
+  cache.pages.forEach((page, id) => records.set(PAGE_KEY_PREFIX + id, page));
+  for (const field of SINGLE_KEY_FIELDS) {
+    if (cache[field] !== EMPTY_CACHE[field]) {
+      records.set(CACHE_KEY_PREFIX + field, cache[field]);
+    }
+  }
+  return records;
+}
+
+/** An unreadable record is left out. */
+export async function readCache(
+  storage: KeyValueStorage,
+): Promise<CatalogCache> {
+  const items = [...(await readItems(storage, CACHE_KEY_PREFIX))];
+
+  function parseRecords<Item>(keyPrefix: string, schema: Schema<Item>): Item[] {
+    return items
+      .filter(([key]) => key.startsWith(keyPrefix))
+      .flatMap(([, value]) => {
+        const result = schema.safeParse(decodeValue(value).data);
+        return result.success ? [result.data] : [];
+      });
+  }
+
+  function parseField<Field extends (typeof SINGLE_KEY_FIELDS)[number]>(
+    field: Field,
+    schema: Schema<CatalogCache[Field]>,
+  ): CatalogCache[Field] {
+    const [record] = parseRecords(CACHE_KEY_PREFIX + field, schema);
+    return record ?? EMPTY_CACHE[field];
+  }
+
+  // Storage returns keys in no defined order; this restores arrival order.
+  const beers = parseRecords(BEER_KEY_PREFIX, beerSchema).sort((left, right) =>
+    compareTimestamps(left.cachedAt, right.cachedAt),
+  );
+  const pages = parseRecords(PAGE_KEY_PREFIX, catalogPageSchema);
+  return {
+    beers: new Map(beers.map(beer => [beer.id, beer])),
+    pages: new Map(
+      pages.map(page => [getPageId(page.queryKey, page.page), page]),
+    ),
+    styles: parseField('styles', z.array(styleSchema)),
+    breweries: parseField('breweries', z.array(brewerySchema)),
+    beerCounts: parseField('beerCounts', beerCountsSchema),
+    delistedBeerIds: parseField('delistedBeerIds', z.array(z.string())),
+  };
+}
+
+/** Writes only the records that differ, by identity, between two states. */
+export async function writeCacheChanges(
+  storage: KeyValueStorage,
+  previousCache: CatalogCache,
+  cache: CatalogCache,
+): Promise<void> {
+  const previousRecords = getCacheRecords(previousCache);
+  const records = getCacheRecords(cache);
+  const removedKeys = [...previousRecords.keys()].filter(
+    key => !records.has(key),
+  );
+  const changedItems = [...records]
+    .filter(([key, record]) => previousRecords.get(key) !== record)
+    .map(([key, record]): [string, string] => [key, encodeValue(record)]);
+  // AsyncStorage rejects an empty array.
+  if (removedKeys.length > 0) await storage.multiRemove(removedKeys);
+  if (changedItems.length > 0) await storage.multiSet(changedItems);
+}
+
+/** Removes every cache key that `cache` does not hold, readable or not. */
+export async function removeOtherCacheKeys(
+  storage: KeyValueStorage,
+  cache: CatalogCache,
+): Promise<void> {
+  const records = getCacheRecords(cache);
+  const keys = await listKeys(storage, CACHE_KEY_PREFIX);
+  const otherKeys = keys.filter(key => !records.has(key));
+  if (otherKeys.length > 0) await storage.multiRemove(otherKeys);
+}

@@ -1,0 +1,53 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { CatalogApi } from '../api/CatalogApi';
+import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import { type CacheStore, createCacheStore } from './cacheStore';
+import { type CatalogSync, createCatalogSync } from './catalogSync';
+import { createNoteStore, type NoteStore } from './noteStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createStockStore, type StockStore } from './stockStore';
+import { createToastStore, type ToastStore } from './toastStore';
+
+export type AppStores = {
+  settingsStore: SettingsStore;
+  stockStore: StockStore;
+  noteStore: NoteStore;
+  cacheStore: CacheStore;
+  catalogSync: CatalogSync;
+  networkStore: StoreApi<{ isOffline: boolean }>;
+  toastStore: ToastStore;
+};
+
+export function createAppStores({
+  catalogApi,
+  storage,
+}: {
+  catalogApi: CatalogApi;
+  storage: KeyValueStorage;
+}): AppStores {
+  const noteStore = createNoteStore(storage);
+  const stockStore = createStockStore(storage, noteStore);
+  const cacheStore = createCacheStore(storage, stockStore);
+  return {
+    settingsStore: createSettingsStore(storage),
+    stockStore,
+    noteStore,
+    cacheStore,
+    catalogSync: createCatalogSync(catalogApi, cacheStore),
+    networkStore: createStore<{ isOffline: boolean }>(() => ({
+      isOffline: false,
+    })),
+    toastStore: createToastStore(),
+  };
+}
+
+/** Never rejects: each store reports or absorbs its own read failure. */
+export async function loadAppStores(stores: AppStores): Promise<void> {
+  // In sequence, because AsyncStorage batches concurrent reads and fails them
+  // together: one bad cache record would otherwise fail the stock read.
+  await stores.settingsStore.load();
+  await stores.stockStore.load();
+  await stores.noteStore.load();
+  await stores.cacheStore.load();
+}
