@@ -1,0 +1,76 @@
+export const general = {
+  common: {
+    retry: 'Retry',
+    cancel: 'Cancel',
+    confirm: 'Confirm',
+    close: 'Close',
+    back: 'Back',
+    undo: 'Undo',
+    loading: 'Loading',
+    clearText: 'Clear text',
+    notAvailable: 'not available',
+    goToCatalog: 'Go to Catalog',
+  },
+  tabs: {
+    Catalog: 'Catalog',
+    Explore: 'Explore',
+    Stock: 'My stock',
+    Settings: 'Settings',
+  },
+  ageNotice: {
+    appName: 'Hopshelf',
+    tagline: 'Find a beer. Know what’s at home.',
+    notice: 'This app covers alcoholic drinks.',
+    continue: 'Continue',
+  },
+  renderError: {
+    title: 'Something went wrong',
+    message: 'Your stock and notes are safe.',
+  },
+  discard: {
+    title: 'Discard your changes?',
+    message: 'What you typed hasn’t been saved.',
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  settings: {
+    theme: 'Theme',
+    themes: {
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    language: 'Language',
+    languages: {
+      system: 'System',
+      en: 'English',
+      fr: 'Français',
+      es: 'Español',
+    },
+    saveFailed: 'Couldn’t save this setting. It lasts until you close the app.',
+    storage: 'Storage',
+    clearCache: 'Clear cache',
+    savedBeers_one: '{{count, number}} saved beer. Your stock stays.',
+    savedBeers_other: '{{count, number}} saved beers. Your stock stays.',
+    clearTitle: 'Clear the cache?',
+    clearMessage:
+      'Saved beers and images will be removed from this phone. Your stock, notes and settings stay.',
+    clearConfirm: 'Clear',
+    cacheCleared: 'Cache cleared',
+    clearFailed: 'Couldn’t clear the cache. Try again.',
+    clearBlocked: 'Unavailable until your stock has loaded.',
+  },
+  about: {
+    title: 'About',
+    privacyTitle: 'No data collected',
+    privacyText:
+      'No ads, accounts or tracking. The app contacts only the catalog provider and its image host.',
+    dataTitle: 'Beer data',
+    dataText:
+      'Brew Buddy (brewbuddy.dev). A reference for styles and breweries, not shop stock.',
+    sourceTitle: 'Open source',
+    sourceText:
+      'MIT License. Fonts: Fraunces and Figtree (SIL Open Font License). Icons: Lucide (ISC License).',
+    versionTitle: 'Version',
+  },
+};

@@ -1,0 +1,117 @@
+export const userData = {
+  stock: {
+    status: {
+      on_tap: 'On tap',
+      empty: 'Empty',
+    },
+    filter: {
+      on_tap: 'On tap',
+      empty: 'Empty',
+    },
+    onTapQuantity: 'On tap · {{quantity}}',
+    quantityValue: 'quantity {{quantity}}',
+    readyToPour_one: '{{count, number}} ready to pour',
+    readyToPour_other: '{{count, number}} ready to pour',
+    changedOn: 'Changed {{date}}',
+    notInStock: 'Not in your stock',
+    keptOnDevice: 'Kept only on this phone',
+    add: 'Add to stock',
+    markEmpty: 'Mark empty',
+    refill: 'Refill',
+    remove: 'Remove',
+    decrementBeer: 'Decrease {{name}} by 1',
+    refillBeer: 'Refill {{name}}',
+    moreActions: 'More actions for {{name}}',
+    nothingTracked: 'Nothing tracked yet – add beers from their detail page',
+    noEntries: {
+      on_tap: {
+        title: 'Nothing on tap',
+        message: 'Refill an empty beer, or add a new one.',
+      },
+      empty: {
+        title: 'Nothing has run out',
+        message: 'Beers you finish wait here for a refill.',
+      },
+    },
+    loadFailed: 'Couldn’t load your stock',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage:
+      'It leaves your stock. You can add it again from the catalog.',
+    removeCustomMessage:
+      'You added this beer yourself, so its details and notes go too.',
+    limitReached:
+      'Your stock is full at {{limit, number}} beers. Remove one to add another.',
+    toast: {
+      added: '{{name}} added to your stock',
+      edited: '{{name}} saved',
+      emptied: '{{name}} marked empty',
+      refilled: '{{name}} refilled: {{count}} on tap',
+      decremented_one: '{{name}}: {{count}} left',
+      decremented_other: '{{name}}: {{count}} left',
+      restored: '{{name}} is back to {{count}}',
+      removed: '{{name}} removed',
+    },
+  },
+  userData: {
+    saveFailed: 'Couldn’t save. Nothing was changed.',
+    readFailed: 'Nothing has been changed or lost.',
+    newerFormat:
+      'This data comes from a newer version of Hopshelf. Update the app to open it.',
+    unreadable:
+      'Some saved entries couldn’t be read. A copy is kept on this phone.',
+  },
+  refill: {
+    question: 'How many do you have in total now?',
+    decrease: 'Decrease quantity',
+    increase: 'Increase quantity',
+  },
+  customBeer: {
+    addTitle: 'Add your own beer',
+    editTitle: 'Edit beer',
+    badge: 'Your own beer',
+    name: 'Name',
+    abv: 'ABV %',
+    quantity: 'Quantity',
+    color: 'Color',
+    srmValue: 'SRM {{srm}}',
+    add: 'Save to my stock',
+    save: 'Save changes',
+    errors: {
+      nameRequired: 'Enter a name',
+      textTooLong: 'Use 60 characters or fewer',
+      abvInvalid: 'Enter a number from 0 to 100',
+      ibuInvalid: 'Enter a number from 0 to 1000',
+      quantityInvalid: 'Enter a whole number from 1 to 99',
+    },
+  },
+  notes: {
+    title: 'My notes',
+    favorite: 'Favorite',
+    stars_one: '{{count}} star',
+    stars_other: '{{count}} stars',
+    rating: 'Your rating',
+    clearRating: 'Clear rating',
+    add: 'Add a note',
+    edit: 'Edit note',
+    field: 'Note',
+    placeholder: 'How did it taste? Would you buy it again?',
+    length: '{{length, number}} / {{limit, number}}',
+    tooLong: 'Use {{limit, number}} characters or fewer',
+    save: 'Save note',
+    loadFailed: 'Couldn’t load your notes',
+  },
+  myBeers: {
+    title: 'My beers',
+    open: 'Favorites and tasted beers',
+    favorites: {
+      title: 'Favorites',
+      emptyTitle: 'No favorites yet',
+      emptyMessage: 'Tap the heart on a beer to keep it here.',
+    },
+    tasted: {
+      title: 'Tasted',
+      emptyTitle: 'Nothing tasted yet',
+      emptyMessage: 'Rate a beer or write a note, and it appears here.',
+    },
+  },
+};
