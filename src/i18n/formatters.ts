@@ -1,3 +1,6 @@
+/** Shown in place of a field that has no value. */
+export const MISSING_VALUE = '—';
+
 export type Formatters = {
   /** One decimal, without the unit. */
   formatDecimal: (value: number) => string;

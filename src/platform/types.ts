@@ -1,4 +1,4 @@
-import type { ComponentType } from 'react';
+import type { JSXElementConstructor } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { Settings } from '../domain/settings';
@@ -21,7 +21,7 @@ export type SystemUi = {
 
 type Point = { x: number; y: number };
 
-export type GradientComponent = ComponentType<{
+export type GradientComponent = JSXElementConstructor<{
   colors: string[];
   start: Point;
   end: Point;

@@ -32,6 +32,7 @@ export const catalog = {
     noSearchMatch: 'Check the spelling, or try a shorter name.',
     noFilterMatch: 'Try fewer filters.',
     noBeers: 'The catalog lists no beers here yet.',
+    keepBrowsing: 'Keep browsing',
     clearSearch: 'Clear search',
   },
   filters: {

@@ -34,6 +34,7 @@ export const catalog: typeof english = {
     noSearchMatch: 'Revisa la ortografía o prueba con un nombre más corto.',
     noFilterMatch: 'Prueba con menos filtros.',
     noBeers: 'El catálogo aún no tiene cervezas aquí.',
+    keepBrowsing: 'Seguir explorando',
     clearSearch: 'Borrar la búsqueda',
   },
   filters: {

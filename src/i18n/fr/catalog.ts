@@ -35,6 +35,7 @@ export const catalog: typeof english = {
     noSearchMatch: 'Vérifiez l’orthographe ou essayez un nom plus court.',
     noFilterMatch: 'Essayez avec moins de filtres.',
     noBeers: 'Le catalogue ne contient encore aucune bière ici.',
+    keepBrowsing: 'Continuer à explorer',
     clearSearch: 'Effacer la recherche',
   },
   filters: {

@@ -1,0 +1,117 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { CARD_IMAGE_ASPECT_RATIO } from '../../constants/layout';
+import { useStores } from '../../context/appContext';
+import type { BeerSummary } from '../../domain/beer';
+import { useBeerValues } from '../../hooks/useBeerValues';
+import { MISSING_VALUE } from '../../i18n/formatters';
+import { createThemedStyles } from '../../theme/themeContext';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { BeerImage } from '../BeerImage';
+import { CheckIcon, StarIcon } from '../icons';
+import { Touchable } from '../Touchable';
+
+type Props = {
+  beer: BeerSummary;
+  width: number;
+  onPress: (beer: BeerSummary) => void;
+};
+
+export const BeerCard = memo(function BeerCard({
+  beer,
+  width,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { stockStore, noteStore } = useStores();
+  const quantity = useStore(
+    stockStore,
+    state => state.entries.get(beer.id)?.quantity ?? 0,
+  );
+  const rating = useStore(
+    noteStore,
+    state => state.entries.get(beer.id)?.rating ?? null,
+  );
+  const { abv, ibu } = useBeerValues(beer);
+
+  const abvText = t('beer.abvValue', { value: abv ?? MISSING_VALUE });
+  const ibuText = t('beer.ibuValue', { value: ibu ?? MISSING_VALUE });
+  const stockText = quantity > 0 && t('stock.onTapQuantity', { quantity });
+  const spokenParts = [
+    beer.name,
+    beer.breweryName,
+    abv ? abvText : `${t('beer.abv')} ${t('common.notAvailable')}`,
+    ibu ? ibuText : `${t('beer.ibu')} ${t('common.notAvailable')}`,
+    stockText,
+    rating !== null && t('notes.stars', { count: rating }),
+  ];
+  const imageWidth = width - 2 * BORDER_WIDTH;
+
+  return (
+    <Touchable
+      testID="beer-card"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(beer)}
+      style={[styles.card, { width }]}
+    >
+      <BeerImage
+        beer={beer}
+        width={imageWidth}
+        height={imageWidth / CARD_IMAGE_ASPECT_RATIO}
+      />
+      {(stockText !== false || rating !== null) && (
+        <View style={[styles.badges, styles.imageBadges]}>
+          {stockText !== false && (
+            <Badge tone="tertiary" icon={CheckIcon} label={stockText} />
+          )}
+          {rating !== null && (
+            <Badge tone="surface" icon={StarIcon} label={String(rating)} />
+          )}
+        </View>
+      )}
+      <View style={styles.body}>
+        <AppText variant="beerName" numberOfLines={2}>
+          {beer.name}
+        </AppText>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={1}
+          style={styles.brewery}
+        >
+          {beer.breweryName ?? MISSING_VALUE}
+        </AppText>
+        <View style={styles.badges}>
+          <Badge tone="primary" label={abvText} />
+          <Badge label={ibuText} />
+        </View>
+      </View>
+    </Touchable>
+  );
+});
+
+const useStyles = createThemedStyles(colors => ({
+  card: {
+    overflow: 'hidden',
+    borderRadius: RADIUS.card,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outlineVariant,
+    backgroundColor: colors.surface,
+  },
+  body: { flexGrow: 1, padding: SPACING.md, paddingRight: SPACING.sm },
+  // Grows, so that the badges of a row align under names of unequal height.
+  brewery: { flexGrow: 1, marginBottom: SPACING.sm },
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  imageBadges: {
+    position: 'absolute',
+    top: SPACING.sm,
+    left: SPACING.sm,
+    right: SPACING.sm,
+  },
+}));

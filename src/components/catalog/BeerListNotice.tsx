@@ -1,0 +1,29 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BeerList } from '../../hooks/useBeerList';
+import { CatalogErrorNotice } from '../CatalogErrorViews';
+import { WifiOffIcon } from '../icons';
+import { Notice } from '../Notice';
+
+/** Says why the list above which it stands may be incomplete. */
+export function BeerListNotice({ list }: { list: BeerList }): ReactNode {
+  const { t } = useTranslation();
+  if (list.listError) {
+    // Without cards, the list itself shows the error.
+    return (
+      list.beers.length > 0 && (
+        <CatalogErrorNotice kind={list.listError} onRetry={list.retry} />
+      )
+    );
+  }
+  const isSearch = list.query.type === 'search';
+  return (
+    list.isOffline && (
+      <Notice
+        icon={WifiOffIcon}
+        message={t(isSearch ? 'catalog.offlineSearch' : 'catalog.offline')}
+      />
+    )
+  );
+}

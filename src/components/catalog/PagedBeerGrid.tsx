@@ -1,0 +1,78 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+
+import type { BeerSummary } from '../../domain/beer';
+import { getQueryKey } from '../../domain/catalogQuery';
+import type { BeerList } from '../../hooks/useBeerList';
+import { useColors } from '../../theme/themeContext';
+import { TOUCH_TARGET } from '../../theme/tokens';
+import { CatalogErrorNotice, CatalogErrorState } from '../CatalogErrorViews';
+import { BeerGrid } from './BeerGrid';
+import { BeerGridSkeleton } from './BeerGridSkeleton';
+
+type Props = {
+  list: BeerList;
+  header?: ReactElement;
+  /** Shown when the query is known to match nothing. */
+  noMatchState: ReactElement;
+  onBeerPress: (beer: BeerSummary) => void;
+};
+
+/** The one list behind Catalog, search and Filtered list, in every state. */
+export function PagedBeerGrid({
+  list,
+  header,
+  noMatchState,
+  onBeerPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { beers, isLoading, listError, nextPageError, retry } = list;
+
+  function renderEmptyState(): ReactElement {
+    if (isLoading) return <BeerGridSkeleton />;
+    if (listError)
+      return <CatalogErrorState kind={listError} onRetry={retry} />;
+    return noMatchState;
+  }
+
+  function renderFooter(): ReactElement | null {
+    if (nextPageError) {
+      return <CatalogErrorNotice kind={nextPageError} onRetry={retry} />;
+    }
+    if (!isLoading || beers.length === 0) return null;
+    return (
+      <ActivityIndicator
+        accessible
+        role="progressbar"
+        aria-label={t('common.loading')}
+        color={colors.primary}
+        style={styles.spinner}
+      />
+    );
+  }
+
+  return (
+    <BeerGrid
+      beers={beers}
+      contentKey={getQueryKey(list.query)}
+      onBeerPress={onBeerPress}
+      onLastVisibleIndexChange={list.setLastVisibleIndex}
+      ListHeaderComponent={header}
+      ListEmptyComponent={renderEmptyState()}
+      ListFooterComponent={renderFooter()}
+      refreshControl={
+        <RefreshControl
+          refreshing={list.isRefreshing}
+          onRefresh={list.refresh}
+          tintColor={colors.primary}
+          colors={[colors.primary]}
+          progressBackgroundColor={colors.raisedSurface}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ spinner: { height: TOUCH_TARGET } });

@@ -1,0 +1,76 @@
+import { type ReactNode, useDeferredValue } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import type { BeerSummary } from '../../domain/beer';
+import { useBeerDetail } from '../../hooks/useBeerDetail';
+import { useFormatters } from '../../hooks/useFormatters';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import { CloudOffIcon, TriangleAlertIcon } from '../icons';
+import { StockCard } from '../stock/StockCard';
+import { BrewingSection } from './BrewingSection';
+import { DetailHeading, DetailLinks } from './DetailHeading';
+import { DetailLayout } from './DetailLayout';
+import { DetailSection } from './DetailSection';
+import { DetailError, StatTilesSkeleton } from './DetailStates';
+import { FoodPairingsSection } from './FoodPairingsSection';
+import { NotesSection } from './NotesSection';
+import { ServingSection } from './ServingSection';
+import { SimilarBeersSection } from './SimilarBeersSection';
+import { StatTiles } from './StatTiles';
+import { StyleSection } from './StyleSection';
+
+type Props = { listedBeer: BeerSummary; onBack: () => void };
+
+export function CatalogBeerDetail({ listedBeer, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { summary, beer, errorKind, isDelisted, isSavedCopy, retry } =
+    useBeerDetail(listedBeer);
+  // The sections below the first screen render after it is on display.
+  const deferredBeer = useDeferredValue(beer, null);
+
+  function renderStats(): ReactNode {
+    if (beer || isDelisted) return <StatTiles beer={summary} />;
+    if (errorKind) return <DetailError kind={errorKind} onRetry={retry} />;
+    return <StatTilesSkeleton />;
+  }
+
+  return (
+    <DetailLayout beer={summary} onBack={onBack}>
+      {isDelisted && (
+        <Badge
+          tone="error"
+          icon={TriangleAlertIcon}
+          label={t('beer.delisted')}
+        />
+      )}
+      {beer && isSavedCopy && (
+        <Badge
+          icon={CloudOffIcon}
+          label={t('detail.savedCopy', { date: formatDate(beer.cachedAt) })}
+        />
+      )}
+      <DetailHeading name={summary.name} subtitle={beer?.tagline ?? null}>
+        <DetailLinks beer={summary} />
+      </DetailHeading>
+      {renderStats()}
+      <StockCard beer={summary} canAdd={beer !== null || isDelisted} />
+      {beer && (
+        <DetailSection title={t('detail.description')}>
+          {beer.description && <AppText>{beer.description}</AppText>}
+        </DetailSection>
+      )}
+      {deferredBeer && (
+        <>
+          <FoodPairingsSection foodPairings={deferredBeer.foodPairings} />
+          <StyleSection beerStyle={deferredBeer.style} />
+          <ServingSection beer={deferredBeer} />
+          <BrewingSection beer={deferredBeer} />
+        </>
+      )}
+      {(deferredBeer || !beer) && <NotesSection beer={summary} />}
+      {deferredBeer && <SimilarBeersSection beer={deferredBeer} />}
+    </DetailLayout>
+  );
+}

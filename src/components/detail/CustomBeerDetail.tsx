@@ -1,0 +1,67 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../context/appContext';
+import type { BeerSummary } from '../../domain/beer';
+import { getEntrySummary } from '../../domain/stock';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { SPACING } from '../../theme/tokens';
+import { PencilIcon } from '../icons';
+import { RoundButton } from '../RoundButton';
+import { StockCard } from '../stock/StockCard';
+import { DetailHeading } from './DetailHeading';
+import { DetailLayout } from './DetailLayout';
+import { NotesSection } from './NotesSection';
+import { SimilarBeersSection } from './SimilarBeersSection';
+import { StatTiles } from './StatTiles';
+import { StyleSection } from './StyleSection';
+
+type Props = { listedBeer: BeerSummary; onBack: () => void };
+
+/** Reads only the stock entry: the provider never learns of a custom beer. */
+export function CustomBeerDetail({ listedBeer, onBack }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { openCustomBeerForm } = useOpenScreen();
+  const entry = useStore(useStores().stockStore, state =>
+    state.entries.get(listedBeer.id),
+  );
+  const beer = useMemo(
+    () => (entry ? getEntrySummary(entry) : listedBeer),
+    [entry, listedBeer],
+  );
+  const subtitle = [beer.breweryName, beer.style].filter(Boolean).join(' · ');
+
+  return (
+    <DetailLayout beer={beer} onBack={onBack}>
+      <View style={styles.headingRow}>
+        <View style={styles.heading}>
+          <DetailHeading
+            name={beer.name}
+            subtitle={subtitle || t('customBeer.badge')}
+          />
+        </View>
+        <RoundButton
+          icon={PencilIcon}
+          label={t('customBeer.editTitle')}
+          onPress={() => openCustomBeerForm({ beer })}
+        />
+      </View>
+      <StatTiles beer={beer} />
+      <StockCard beer={beer} canAdd={false} />
+      <StyleSection beerStyle={beer.style} />
+      <NotesSection beer={beer} />
+      <SimilarBeersSection beer={beer} />
+    </DetailLayout>
+  );
+}
+
+const styles = StyleSheet.create({
+  headingRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.md,
+  },
+  heading: { flex: 1 },
+});

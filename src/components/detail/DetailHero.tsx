@@ -1,0 +1,92 @@
+import { type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useDependencies } from '../../context/appContext';
+import type { BeerSummary } from '../../domain/beer';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
+import { useColors } from '../../theme/themeContext';
+import { RADIUS, SHADOW, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { BeerImage } from '../BeerImage';
+
+const DEFAULT_ASPECT_RATIO = 3 / 4;
+/** The width that a top bar button takes on each side of the image. */
+const BUTTON_CLEARANCE = SPACING.gutter + TOUCH_TARGET + SPACING.sm;
+
+const BUBBLES = [
+  { left: '6%', top: '44%', width: 6 },
+  { left: '14%', top: '57%', width: 8 },
+  { left: '7%', top: '73%', width: 14 },
+  { left: '15%', top: '84%', width: 6 },
+  { left: '85%', top: '39%', width: 5 },
+  { left: '92%', top: '48%', width: 8 },
+  { left: '88%', top: '65%', width: 16 },
+  { left: '83%', top: '79%', width: 8 },
+] as const;
+
+type Props = {
+  beer: BeerSummary;
+  height: number;
+  imageTop: number;
+  imageHeight: number;
+};
+
+/** The whole image, uncropped, on a gradient to the beer's color. */
+export function DetailHero({
+  beer,
+  height,
+  imageTop,
+  imageHeight,
+}: Props): ReactNode {
+  const { LinearGradient } = useDependencies();
+  const colors = useColors();
+  const { width } = useScreenLayout();
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const imageWidth = Math.min(
+    imageHeight * aspectRatio,
+    width - 2 * BUTTON_CLEARANCE,
+  );
+  const beerColor = beer.srm === null ? colors.outline : getSrmColor(beer.srm);
+
+  return (
+    <View style={[styles.hero, { height }]}>
+      <LinearGradient
+        colors={[colors.primaryContainer, beerColor]}
+        start={{ x: 0, y: 0.1 }}
+        end={{ x: 0, y: 0.95 }}
+        style={StyleSheet.absoluteFill}
+      />
+      {BUBBLES.map(bubble => (
+        <View key={bubble.top} style={[styles.bubble, bubble]} />
+      ))}
+      <View
+        style={[styles.imageArea, { marginTop: imageTop, height: imageHeight }]}
+      >
+        <View style={styles.shadow}>
+          <BeerImage
+            beer={beer}
+            width={imageWidth}
+            height={imageWidth / aspectRatio}
+            radius={RADIUS.card}
+            contentFit="contain"
+            onLoad={({ source }) =>
+              setAspectRatio(source.width / source.height)
+            }
+          />
+        </View>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { position: 'absolute', top: 0, left: 0, right: 0 },
+  bubble: {
+    position: 'absolute',
+    aspectRatio: 1,
+    borderRadius: RADIUS.full,
+    backgroundColor: HIGHLIGHT_COLOR,
+  },
+  imageArea: { alignItems: 'center', justifyContent: 'center' },
+  shadow: { borderRadius: RADIUS.card, boxShadow: SHADOW.high },
+});

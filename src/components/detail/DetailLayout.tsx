@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated, {
+  useAnimatedScrollHandler,
+  useSharedValue,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { BeerSummary } from '../../domain/beer';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { createThemedStyles } from '../../theme/themeContext';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { DetailHero } from './DetailHero';
+import { DetailTopBar } from './DetailTopBar';
+
+const IMAGE_HEIGHT = { default: 296, short: 208 };
+
+type Props = { beer: BeerSummary; onBack: () => void; children: ReactNode };
+
+/** The content slides over the image, and the top bar fills in behind it. */
+export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { isShort, readableInset } = useScreenLayout();
+  const scrollOffset = useSharedValue(0);
+  const trackScroll = useAnimatedScrollHandler(event => {
+    scrollOffset.set(event.contentOffset.y);
+  });
+
+  const imageHeight = IMAGE_HEIGHT[isShort ? 'short' : 'default'];
+  const imageTop = insets.top + SPACING.md;
+  const contentTop = imageTop + imageHeight + SPACING.xl;
+  const contentPadding = {
+    paddingLeft: insets.left + readableInset + SPACING.gutter,
+    paddingRight: insets.right + readableInset + SPACING.gutter,
+    paddingBottom: insets.bottom + SPACING.xxl,
+  };
+
+  return (
+    <View style={styles.page}>
+      <DetailHero
+        beer={beer}
+        height={contentTop + RADIUS.sheet}
+        imageTop={imageTop}
+        imageHeight={imageHeight}
+      />
+      <DetailTopBar
+        beer={beer}
+        scrollOffset={scrollOffset}
+        collapseOffset={imageHeight - SPACING.xl}
+        onBack={onBack}
+      />
+      <Animated.ScrollView
+        testID="beer-detail"
+        onScroll={trackScroll}
+        scrollEventThrottle={16}
+        // Without it, the Refill sheet's first tap only closes the keyboard.
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.scroller, { paddingTop: contentTop }]}
+      >
+        <View style={[styles.content, contentPadding]}>{children}</View>
+      </Animated.ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.background },
+  scroller: { flexGrow: 1 },
+  content: {
+    flexGrow: 1,
+    gap: SPACING.md,
+    paddingTop: SPACING.gutter,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+  },
+}));

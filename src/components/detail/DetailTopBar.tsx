@@ -1,0 +1,98 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Animated, {
+  interpolate,
+  type SharedValue,
+  useAnimatedStyle,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { BeerSummary } from '../../domain/beer';
+import { useBeerNote } from '../../hooks/useBeerNote';
+import { createThemedStyles } from '../../theme/themeContext';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { ArrowLeftIcon, HeartIcon } from '../icons';
+import { RoundButton } from '../RoundButton';
+
+const FADE_DISTANCE = 48;
+
+type Props = {
+  beer: BeerSummary;
+  scrollOffset: SharedValue<number>;
+  /** The scroll offset at which the content reaches the bar. */
+  collapseOffset: number;
+  onBack: () => void;
+};
+
+export function DetailTopBar({
+  beer,
+  scrollOffset,
+  collapseOffset,
+  onBack,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const { note, changeNote } = useBeerNote(beer);
+  const isFavorite = note?.isFavorite ?? false;
+  const fadeStyle = useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [collapseOffset - FADE_DISTANCE, collapseOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
+  const padding = {
+    paddingTop: insets.top + SPACING.sm,
+    paddingLeft: insets.left + SPACING.gutter,
+    paddingRight: insets.right + SPACING.gutter,
+    paddingBottom: SPACING.sm,
+  };
+
+  return (
+    <View style={[styles.bar, padding]}>
+      <Animated.View aria-hidden style={[styles.backdrop, padding, fadeStyle]}>
+        <AppText variant="sectionTitle" numberOfLines={1} style={styles.title}>
+          {beer.name}
+        </AppText>
+      </Animated.View>
+      <RoundButton
+        icon={ArrowLeftIcon}
+        label={t('common.back')}
+        tone="surface"
+        onPress={() => onBack()}
+      />
+      <RoundButton
+        icon={HeartIcon}
+        label={t('notes.favorite')}
+        role="checkbox"
+        aria-checked={isFavorite}
+        isHighlighted={isFavorite}
+        tone="surface"
+        onPress={() => void changeNote({ isFavorite: !isFavorite })}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  bar: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    // Above the content, yet before it in the screen reader's order.
+    zIndex: 1,
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+  },
+  backdrop: {
+    ...StyleSheet.absoluteFill,
+    justifyContent: 'center',
+    backgroundColor: colors.background,
+  },
+  title: { marginHorizontal: TOUCH_TARGET + SPACING.md },
+}));

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { BeerSummary } from '../../domain/beer';
+import { useBeerNote } from '../../hooks/useBeerNote';
+import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
+import { Icon } from '../Icon';
+import { PencilIcon } from '../icons';
+import { Touchable } from '../Touchable';
+import { UserDataErrorNotice } from '../UserDataErrorViews';
+import { DetailSection } from './DetailSection';
+import { RatingStars } from './RatingStars';
+
+export function NotesSection({ beer }: { beer: BeerSummary }): ReactNode {
+  const { t } = useTranslation();
+  const { openNoteForm } = useOpenScreen();
+  const { note, isLoaded, reload, changeNote } = useBeerNote(beer);
+  const text = note?.text ?? '';
+  return (
+    <DetailSection title={t('notes.title')}>
+      {isLoaded ? (
+        <Card style={styles.card}>
+          <RatingStars
+            rating={note?.rating ?? null}
+            onChange={rating => void changeNote({ rating })}
+          />
+          <Touchable
+            aria-label={text ? `${t('notes.edit')}, ${text}` : t('notes.add')}
+            onPress={() => openNoteForm(beer)}
+            style={styles.note}
+          >
+            <View style={styles.text}>
+              <AppText color={text ? 'onSurface' : 'onSurfaceVariant'}>
+                {text || t('notes.add')}
+              </AppText>
+            </View>
+            <Icon icon={PencilIcon} color="onSurfaceVariant" />
+          </Touchable>
+        </Card>
+      ) : (
+        <UserDataErrorNotice title={t('notes.loadFailed')} onRetry={reload} />
+      )}
+    </DetailSection>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { padding: SPACING.xs },
+  note: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.md },
+  text: { flex: 1 },
+});

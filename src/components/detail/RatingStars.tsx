@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { MAX_RATING } from '../../constants/userData';
+import { Icon } from '../Icon';
+import { StarIcon, XIcon } from '../icons';
+import { RoundButton } from '../RoundButton';
+import { Touchable } from '../Touchable';
+
+const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
+
+type Props = {
+  rating: number | null;
+  onChange: (rating: number | null) => void;
+};
+
+export function RatingStars({ rating, onChange }: Props): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View style={styles.row}>
+      <View role="radiogroup" aria-label={t('notes.rating')} style={styles.row}>
+        {STAR_COUNTS.map(count => (
+          <Touchable
+            key={count}
+            role="radio"
+            aria-checked={count === rating}
+            aria-label={t('notes.stars', { count })}
+            onPress={() => onChange(count)}
+            style={styles.star}
+          >
+            <Icon
+              icon={StarIcon}
+              color="primary"
+              size="large"
+              isFilled={count <= (rating ?? 0)}
+            />
+          </Touchable>
+        ))}
+      </View>
+      {rating !== null && (
+        <RoundButton
+          icon={XIcon}
+          label={t('notes.clearRating')}
+          tone="plain"
+          onPress={() => onChange(null)}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+  },
+  star: { alignItems: 'center', justifyContent: 'center' },
+});

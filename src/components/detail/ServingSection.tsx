@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { Beer } from '../../domain/beer';
+import { findGlassShape } from '../../domain/glassShape';
+import { getStyleGlassShape } from '../../domain/styleGuide';
+import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
+import { useFormatters } from '../../hooks/useFormatters';
+import { MISSING_VALUE } from '../../i18n/formatters';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { BeerGlass } from '../BeerGlass';
+import { Tile } from '../Card';
+import { Icon } from '../Icon';
+import { ThermometerIcon } from '../icons';
+import { DetailSection } from './DetailSection';
+
+const GLASS_HEIGHT = 42;
+
+export function ServingSection({ beer }: { beer: Beer }): ReactNode {
+  const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
+  const { servingTempC, glassware } = beer;
+  const temperature =
+    servingTempC === null
+      ? null
+      : t('beer.temperatureValue', { value: formatInteger(servingTempC) });
+  return (
+    <DetailSection title={t('detail.serving')}>
+      <View style={styles.tiles}>
+        <ServingTile label={t('detail.temperature')} value={temperature}>
+          <Icon icon={ThermometerIcon} color="primary" size="large" />
+        </ServingTile>
+        <ServingTile label={t('detail.glassware')} value={glassware}>
+          <BeerGlass
+            shape={
+              findGlassShape(glassware ?? '') ?? getStyleGlassShape(beer.style)
+            }
+            srm={glassware === null ? null : beer.srm}
+            height={GLASS_HEIGHT}
+          />
+        </ServingTile>
+      </View>
+    </DetailSection>
+  );
+}
+
+type TileProps = { label: string; value: string | null; children: ReactNode };
+
+function ServingTile({ label, value, children }: TileProps): ReactNode {
+  return (
+    <Tile {...useFieldAccessibility(label, value)} style={styles.tile}>
+      {children}
+      <View style={styles.lines}>
+        <AppText variant="beerName">{value ?? MISSING_VALUE}</AppText>
+        <AppText variant="label" color="onSurfaceVariant">
+          {label}
+        </AppText>
+      </View>
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    minWidth: '45%',
+    maxWidth: '100%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+  },
+  lines: { flexShrink: 1 },
+});

@@ -1,0 +1,61 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { type BeerSummary, isFullBeer } from '../../domain/beer';
+import { useBeerValues } from '../../hooks/useBeerValues';
+import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { MISSING_VALUE } from '../../i18n/formatters';
+import { SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { Tile } from '../Card';
+import { SrmSwatch } from '../SrmSwatch';
+
+/** The release year is left out for a beer that has no catalog record. */
+export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
+  const { t } = useTranslation();
+  const values = useBeerValues(beer);
+  return (
+    <View style={styles.tiles}>
+      <StatTile label={t('beer.abv')} value={values.abv} />
+      <StatTile label={t('beer.ibu')} value={values.ibu} />
+      <StatTile label={t('beer.srm')} value={values.srm}>
+        {beer.srm !== null && <SrmSwatch srm={beer.srm} />}
+      </StatTile>
+      {isFullBeer(beer) && (
+        <StatTile
+          label={t('beer.releaseYear')}
+          value={beer.releaseYear?.toString() ?? null}
+        />
+      )}
+    </View>
+  );
+}
+
+type TileProps = { label: string; value: string | null; children?: ReactNode };
+
+function StatTile({ label, value, children }: TileProps): ReactNode {
+  const { isNarrow } = useScreenLayout();
+  return (
+    <Tile
+      {...useFieldAccessibility(label, value)}
+      style={[styles.tile, isNarrow && styles.halfWidthTile]}
+    >
+      <View style={styles.value}>
+        <AppText variant="sectionTitle">{value ?? MISSING_VALUE}</AppText>
+        {children}
+      </View>
+      <AppText variant="label" color="onSurfaceVariant">
+        {label}
+      </AppText>
+    </Tile>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: { flexGrow: 1, minWidth: '20%', paddingVertical: SPACING.sm + 2 },
+  halfWidthTile: { minWidth: '45%' },
+  value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+});

@@ -1,0 +1,84 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import type { DirectoryKind } from '../../domain/directory';
+import type { Directory } from '../../hooks/useDirectory';
+import {
+  type DirectoryEntry,
+  useDirectoryRows,
+} from '../../hooks/useDirectoryRows';
+import { useScrollingContent } from '../../hooks/useScrollingContent';
+import { AppButton } from '../AppButton';
+import { CatalogErrorState } from '../CatalogErrorViews';
+import { SearchIcon } from '../icons';
+import { KEYBOARD_SCROLL_PROPS } from '../Screen';
+import { StateView } from '../StateView';
+import { DirectoryRow } from './DirectoryRow';
+import { DirectorySkeleton } from './DirectorySkeleton';
+
+type Props = {
+  kind: DirectoryKind;
+  directory: Directory;
+  filterText: string;
+  onClearFilter: () => void;
+  onEntryPress: (entry: DirectoryEntry) => void;
+};
+
+export function DirectoryList({
+  kind,
+  directory: { items, errorKind, retry },
+  filterText,
+  onClearFilter,
+  onEntryPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const entries = useDirectoryRows(items, filterText);
+  const scrollProps = useScrollingContent<FlatList<DirectoryEntry>>(0);
+
+  function renderEmptyState(): ReactElement {
+    if (items === null) {
+      return errorKind ? (
+        <CatalogErrorState kind={errorKind} onRetry={retry} />
+      ) : (
+        <DirectorySkeleton kind={kind} />
+      );
+    }
+    const hasFilter = filterText.trim() !== '';
+    return (
+      <StateView
+        glassShape="goblet"
+        icon={SearchIcon}
+        title={t(`explore.${kind}.noMatch`)}
+        message={t(hasFilter ? 'catalog.noSearchMatch' : 'catalog.noBeers')}
+      >
+        {hasFilter && (
+          <AppButton
+            variant="tonal"
+            label={t('explore.clearFilter')}
+            onPress={onClearFilter}
+          />
+        )}
+      </StateView>
+    );
+  }
+
+  return (
+    <FlatList
+      data={entries}
+      keyExtractor={entry => entry.value}
+      renderItem={({ item, index }) => (
+        <DirectoryRow
+          entry={item}
+          isFirst={index === 0}
+          isLast={index === entries.length - 1}
+          onPress={onEntryPress}
+        />
+      )}
+      ListEmptyComponent={renderEmptyState()}
+      initialNumToRender={8}
+      {...scrollProps}
+      {...KEYBOARD_SCROLL_PROPS}
+    />
+  );
+}

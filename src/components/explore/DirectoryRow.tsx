@@ -1,0 +1,106 @@
+import { memo, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { findStyleFamily } from '../../domain/styleGuide';
+import type { DirectoryEntry } from '../../hooks/useDirectoryRows';
+import { createThemedStyles } from '../../theme/themeContext';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../AppText';
+import { BeerCount } from '../BeerCount';
+import { GlassPanel } from '../GlassPanel';
+import { Icon } from '../Icon';
+import { ChevronRightIcon } from '../icons';
+import { Touchable } from '../Touchable';
+import { BreweryMonogram } from './BreweryMonogram';
+
+export const AVATAR_SIZE = 56;
+export const ROW_PADDING = SPACING.sm + 2;
+
+type Props = {
+  entry: DirectoryEntry;
+  isFirst: boolean;
+  isLast: boolean;
+  onPress: (entry: DirectoryEntry) => void;
+};
+
+export const DirectoryRow = memo(function DirectoryRow({
+  entry,
+  isFirst,
+  isLast,
+  onPress,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { type, name, beerCount } = entry;
+  const family = type === 'style' ? findStyleFamily(name) : undefined;
+  const caption = family ? t(`styleGuide.${family.id}.summary`) : entry.country;
+  const spokenParts = [
+    name,
+    caption,
+    beerCount !== null && t('beer.count', { count: beerCount }),
+  ];
+  return (
+    <Touchable
+      testID="directory-row"
+      aria-label={spokenParts.filter(Boolean).join(', ')}
+      onPress={() => onPress(entry)}
+      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
+    >
+      {type === 'style' ? (
+        <GlassPanel
+          beerStyle={name}
+          srm={family?.srm ?? null}
+          glassHeight={AVATAR_SIZE - SPACING.sm}
+          style={styles.glass}
+        />
+      ) : (
+        <BreweryMonogram name={name} size={AVATAR_SIZE} />
+      )}
+      <View style={styles.lines}>
+        <AppText variant="beerName" numberOfLines={2}>
+          {name}
+        </AppText>
+        {caption !== null && (
+          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+            {caption}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.trailing}>
+        <BeerCount count={beerCount} />
+        <Icon icon={ChevronRightIcon} color="onSurfaceVariant" size="medium" />
+      </View>
+    </Touchable>
+  );
+});
+
+// The rows of a virtualized list draw one grouped card between them.
+const useStyles = createThemedStyles(colors => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: ROW_PADDING,
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderWidth: BORDER_WIDTH,
+    borderTopWidth: 0,
+  },
+  firstRow: {
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastRow: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+  },
+  glass: {
+    width: AVATAR_SIZE,
+    height: AVATAR_SIZE,
+    borderRadius: RADIUS.field,
+  },
+  lines: { flex: 1 },
+  trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+}));

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import packageJson from '../../../package.json';
+import { GroupedCard } from '../Card';
+import { CodeIcon, DatabaseIcon, InfoIcon, ShieldCheckIcon } from '../icons';
+import { SettingsRow } from './SettingsRow';
+
+export function AboutCard(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <GroupedCard>
+      <SettingsRow
+        icon={ShieldCheckIcon}
+        title={t('about.privacyTitle')}
+        caption={t('about.privacyText')}
+      />
+      <SettingsRow
+        icon={DatabaseIcon}
+        title={t('about.dataTitle')}
+        caption={t('about.dataText')}
+      />
+      <SettingsRow
+        icon={CodeIcon}
+        title={t('about.sourceTitle')}
+        caption={t('about.sourceText')}
+      />
+      <SettingsRow
+        icon={InfoIcon}
+        title={t('about.versionTitle')}
+        caption={packageJson.version}
+      />
+    </GroupedCard>
+  );
+}

@@ -1,0 +1,39 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useClearCache } from '../../hooks/useClearCache';
+import { Card } from '../Card';
+import { ConfirmDialog } from '../ConfirmDialog';
+import { EraserIcon } from '../icons';
+import { Touchable } from '../Touchable';
+import { SettingsRow } from './SettingsRow';
+
+export function ClearCacheCard(): ReactNode {
+  const { t } = useTranslation();
+  const { savedBeerCount, canClear, clearCache } = useClearCache();
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <Card>
+      <Touchable disabled={!canClear} onPress={() => setIsConfirming(true)}>
+        <SettingsRow
+          icon={EraserIcon}
+          title={t('settings.clearCache')}
+          caption={
+            canClear
+              ? t('settings.savedBeers', { count: savedBeerCount })
+              : t('settings.clearBlocked')
+          }
+        />
+      </Touchable>
+      {isConfirming && (
+        <ConfirmDialog
+          title={t('settings.clearTitle')}
+          message={t('settings.clearMessage')}
+          confirmLabel={t('settings.clearConfirm')}
+          onConfirm={clearCache}
+          onClose={() => setIsConfirming(false)}
+        />
+      )}
+    </Card>
+  );
+}

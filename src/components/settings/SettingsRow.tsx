@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import { AppText } from '../AppText';
+import type { IconComponent } from '../Icon';
+import { IconRow } from '../IconRow';
+
+type Props = { icon: IconComponent; title: string; caption: string };
+
+export function SettingsRow({ icon, title, caption }: Props): ReactNode {
+  return (
+    <IconRow icon={icon}>
+      <AppText>{title}</AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {caption}
+      </AppText>
+    </IconRow>
+  );
+}

@@ -1,0 +1,110 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
+import { parseQuantity, type StockEntry } from '../../domain/stock';
+import { useStockActions } from '../../hooks/useStockActions';
+import { createThemedStyles, useColors } from '../../theme/themeContext';
+import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
+import { AppText } from '../AppText';
+import { BottomSheet } from '../BottomSheet';
+import { Chip, ChipRow } from '../Chip';
+import { FieldError } from '../forms/FieldError';
+import { MinusIcon, PlusIcon } from '../icons';
+import { RoundButton } from '../RoundButton';
+
+const PACK_SIZES = [1, 4, 6, 12, 24];
+const INPUT_SIZE = { width: 104, height: 72 };
+
+type Props = { entry: StockEntry; onClosed: () => void };
+
+export function RefillSheet({ entry, onClosed }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const styles = useStyles();
+  const { refill } = useStockActions();
+  const [text, setText] = useState(String(MIN_REFILL_QUANTITY));
+  const quantity = parseQuantity(text);
+
+  function stepQuantity(step: number): void {
+    setText(String(quantity === null ? MIN_REFILL_QUANTITY : quantity + step));
+  }
+
+  function confirm(): void {
+    if (quantity !== null) void refill(entry.beerId, quantity);
+  }
+
+  return (
+    <BottomSheet
+      title={t('stock.refillBeer', { name: entry.beerName })}
+      confirmButton={{
+        label: t('common.confirm'),
+        isDisabled: quantity === null,
+        onPress: confirm,
+      }}
+      onClosed={onClosed}
+    >
+      <AppText color="onSurfaceVariant">{t('refill.question')}</AppText>
+      <View style={styles.picker}>
+        <View style={styles.stepper}>
+          <RoundButton
+            icon={MinusIcon}
+            label={t('refill.decrease')}
+            disabled={quantity === MIN_REFILL_QUANTITY}
+            onPress={() => stepQuantity(-1)}
+          />
+          <TextInput
+            aria-label={t('customBeer.quantity')}
+            value={text}
+            onChangeText={setText}
+            inputMode="numeric"
+            selectTextOnFocus
+            selectionColor={colors.primary}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+            style={[styles.input, quantity === null && styles.invalidInput]}
+          />
+          <RoundButton
+            icon={PlusIcon}
+            label={t('refill.increase')}
+            disabled={quantity === MAX_QUANTITY}
+            onPress={() => stepQuantity(1)}
+          />
+        </View>
+        {quantity === null && (
+          <FieldError message={t('customBeer.errors.quantityInvalid')} />
+        )}
+        <ChipRow>
+          {PACK_SIZES.map(size => (
+            <Chip
+              key={size}
+              role="radio"
+              aria-checked={size === quantity}
+              isFilled={size === quantity}
+              label={String(size)}
+              onPress={() => setText(String(size))}
+            />
+          ))}
+        </ChipRow>
+      </View>
+    </BottomSheet>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  picker: { alignItems: 'center', gap: SPACING.md, paddingTop: SPACING.xl },
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xl },
+  input: {
+    ...INPUT_SIZE,
+    fontFamily: TEXT_STYLES.display.fontFamily,
+    fontSize: TEXT_STYLES.display.fontSize,
+    padding: 0,
+    textAlign: 'center',
+    color: colors.onSurface,
+    borderRadius: RADIUS.tile,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outline,
+  },
+  invalidInput: { borderColor: colors.error },
+}));

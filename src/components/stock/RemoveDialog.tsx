@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { isCustomBeerId } from '../../domain/customBeer';
+import type { StockEntry } from '../../domain/stock';
+import { useStockActions } from '../../hooks/useStockActions';
+import { ConfirmDialog } from '../ConfirmDialog';
+
+type Props = { entry: StockEntry; onClose: () => void };
+
+export function RemoveDialog({ entry, onClose }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { remove } = useStockActions();
+  const isCustom = isCustomBeerId(entry.beerId);
+  return (
+    <ConfirmDialog
+      title={t('stock.removeTitle', { name: entry.beerName })}
+      message={t(
+        isCustom ? 'stock.removeCustomMessage' : 'stock.removeMessage',
+      )}
+      confirmLabel={t('stock.remove')}
+      onConfirm={() => void remove(entry.beerId)}
+      onClose={onClose}
+    />
+  );
+}

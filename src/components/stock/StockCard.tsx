@@ -1,0 +1,124 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+
+import { useStores } from '../../context/appContext';
+import type { BeerSummary } from '../../domain/beer';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useStockActions } from '../../hooks/useStockActions';
+import { useTemporaryState } from '../../hooks/useTemporaryState';
+import { SPACING } from '../../theme/tokens';
+import { AppButton } from '../AppButton';
+import { AppText } from '../AppText';
+import { ButtonPair } from '../ButtonPair';
+import { Card } from '../Card';
+import { IconCircle } from '../IconCircle';
+import { PlusIcon, RefrigeratorIcon } from '../icons';
+import { UserDataErrorNotice } from '../UserDataErrorViews';
+import { RefillSheet } from './RefillSheet';
+
+const DOUBLE_TAP_MS = 400;
+
+type Props = {
+  beer: BeerSummary;
+  /** When false, a beer that is not in stock gets no card. */
+  canAdd: boolean;
+};
+
+export function StockCard({ beer, canAdd }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { formatDate } = useFormatters();
+  const { stockStore } = useStores();
+  const entry = useStore(stockStore, state => state.entries.get(beer.id));
+  const isLoaded = useStore(stockStore, state => state.status === 'ready');
+  const { addBeer, markEmpty } = useStockActions();
+  const [isRefilling, setIsRefilling] = useState(false);
+  // The second tap of a double tap on Add must not reach the new buttons.
+  const [isJustAdded, setIsJustAdded] = useTemporaryState(false, DOUBLE_TAP_MS);
+
+  function addToStock(): void {
+    setIsJustAdded(true);
+    void addBeer(beer);
+  }
+
+  if (!isLoaded) {
+    return (
+      <UserDataErrorNotice
+        title={t('stock.loadFailed')}
+        onRetry={stockStore.load}
+      />
+    );
+  }
+
+  if (!entry) {
+    return (
+      canAdd && (
+        <Card style={[styles.card, styles.addRow]}>
+          <StatusText
+            title={t('stock.notInStock')}
+            caption={t('stock.keptOnDevice')}
+          />
+          <AppButton
+            label={t('stock.add')}
+            icon={PlusIcon}
+            onPress={addToStock}
+            style={styles.addButton}
+          />
+        </Card>
+      )
+    );
+  }
+
+  const isOnTap = entry.status === 'on_tap';
+  return (
+    <Card style={[styles.card, isJustAdded && styles.inert]}>
+      <View style={styles.statusRow}>
+        <IconCircle
+          icon={RefrigeratorIcon}
+          tone={isOnTap ? 'tertiary' : 'neutral'}
+        />
+        <StatusText
+          title={`${t(`stock.status.${entry.status}`)} · ${entry.quantity}`}
+          caption={t('stock.changedOn', { date: formatDate(entry.updatedAt) })}
+        />
+      </View>
+      <ButtonPair
+        secondary={{
+          label: t('stock.markEmpty'),
+          isDisabled: !isOnTap,
+          onPress: () => void markEmpty(beer.id),
+        }}
+        primary={{
+          label: t('stock.refill'),
+          onPress: () => setIsRefilling(true),
+        }}
+      />
+      {isRefilling && (
+        <RefillSheet entry={entry} onClosed={() => setIsRefilling(false)} />
+      )}
+    </Card>
+  );
+}
+
+type StatusTextProps = { title: string; caption: string };
+
+function StatusText({ title, caption }: StatusTextProps): ReactNode {
+  return (
+    <View accessible style={styles.statusText}>
+      <AppText variant="title">{title}</AppText>
+      <AppText variant="caption" color="onSurfaceVariant">
+        {caption}
+      </AppText>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.md, padding: SPACING.lg },
+  addRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
+  addButton: { flexGrow: 1 },
+  inert: { pointerEvents: 'none' },
+  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  statusText: { flexGrow: 1, flexShrink: 1 },
+});

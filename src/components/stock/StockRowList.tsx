@@ -1,0 +1,65 @@
+import { type ReactElement, type ReactNode, useCallback } from 'react';
+import type { FlatList, ListRenderItem } from 'react-native';
+import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+
+import type { BeerSummary } from '../../domain/beer';
+import type { StockEntry, StockStatus } from '../../domain/stock';
+import { useScrollingContent } from '../../hooks/useScrollingContent';
+import type { StockRowAction } from '../../hooks/useStockList';
+import { DURATION_MS, SPACING } from '../../theme/tokens';
+import { StockRow } from './StockRow';
+
+const ROW_EXIT = FadeOut.duration(DURATION_MS.short);
+const ROW_SHIFT = LinearTransition.duration(DURATION_MS.medium);
+
+type Props = {
+  entries: StockEntry[];
+  filter: StockStatus;
+  emptyState: ReactElement;
+  onBeerPress: (beer: BeerSummary) => void;
+  onAction: (action: StockRowAction, entry: StockEntry) => void;
+};
+
+export function StockRowList({
+  entries,
+  filter,
+  emptyState,
+  onBeerPress,
+  onAction,
+}: Props): ReactNode {
+  const scrollProps = useScrollingContent<FlatList<StockEntry>>(SPACING.sm);
+  const renderRow: ListRenderItem<StockEntry> = useCallback(
+    ({ item }) => (
+      <Animated.View exiting={ROW_EXIT}>
+        <StockRow
+          entry={item}
+          filter={filter}
+          onPress={onBeerPress}
+          onAction={onAction}
+        />
+      </Animated.View>
+    ),
+    [filter, onAction, onBeerPress],
+  );
+  return (
+    <Animated.FlatList
+      // A new filter starts a new list, at its top and with no exit animations.
+      key={filter}
+      skipEnteringExitingAnimations
+      testID="stock-list"
+      data={entries}
+      keyExtractor={getEntryKey}
+      renderItem={renderRow}
+      itemLayoutAnimation={ROW_SHIFT}
+      ListEmptyComponent={emptyState}
+      initialNumToRender={6}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      {...scrollProps}
+    />
+  );
+}
+
+function getEntryKey(entry: StockEntry): string {
+  return entry.beerId;
+}

@@ -1,0 +1,66 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Menu } from 'react-native-paper';
+
+import type { StockEntry } from '../../domain/stock';
+import type { StockRowAction } from '../../hooks/useStockList';
+import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { Icon } from '../Icon';
+import { EllipsisVerticalIcon } from '../icons';
+import { RoundButton } from '../RoundButton';
+import { getRowActions } from './stockRowActions';
+
+type Props = { entry: StockEntry; onAction: (action: StockRowAction) => void };
+
+export function StockRowMenu({ entry, onAction }: Props): ReactNode {
+  const { t } = useTranslation();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <View style={styles.corner}>
+      <RoundButton
+        icon={EllipsisVerticalIcon}
+        label={t('stock.moreActions', { name: entry.beerName })}
+        aria-expanded={isOpen}
+        tone="plain"
+        onPress={() => setIsOpen(true)}
+      />
+      {/* Mounted only while open: each Menu subscribes to the keyboard. */}
+      {isOpen && (
+        <Menu
+          visible
+          anchor={<View style={styles.anchor} />}
+          onDismiss={() => setIsOpen(false)}
+          overlayAccessibilityLabel={t('common.close')}
+          contentStyle={styles.menu}
+        >
+          <View role="menu">
+            {getRowActions(entry).map(({ name, icon }) => (
+              <Menu.Item
+                key={name}
+                title={t(`stock.${name}`)}
+                leadingIcon={() => (
+                  <Icon
+                    icon={icon}
+                    color={name === 'remove' ? 'error' : 'onSurfaceVariant'}
+                  />
+                )}
+                onPress={() => {
+                  setIsOpen(false);
+                  onAction(name);
+                }}
+              />
+            ))}
+          </View>
+        </Menu>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  corner: { position: 'absolute', top: 0, right: 0 },
+  // Paper waits for an anchor that has a size.
+  anchor: { width: TOUCH_TARGET, height: 1 },
+  menu: { borderRadius: RADIUS.tile },
+});

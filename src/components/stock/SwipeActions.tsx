@@ -1,0 +1,97 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
+
+import type { StockEntry } from '../../domain/stock';
+import type { StockRowAction } from '../../hooks/useStockList';
+import { useColors } from '../../theme/themeContext';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { TONES } from '../../theme/tones';
+import { AppText } from '../AppText';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
+import { getRowActions } from './stockRowActions';
+
+const ACTION_WIDTH = 72;
+
+type Props = {
+  entry: StockEntry;
+  onAction: (action: StockRowAction) => void;
+  children: (isSwiped: boolean) => ReactNode;
+};
+
+export function SwipeActions({ entry, onAction, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const colors = useColors();
+  // A closed row mounts no buttons: they cost time, and a screen reader would
+  // find them behind the row.
+  const [isRevealed, setIsRevealed] = useState(false);
+  const actions = getRowActions(entry);
+
+  function renderActions(swipeable: SwipeableMethods): ReactNode {
+    const width = actions.length * (ACTION_WIDTH + SPACING.sm);
+    return (
+      <View style={[styles.actions, { width }]}>
+        {isRevealed &&
+          actions.map(({ name, icon, tone }) => (
+            <Touchable
+              key={name}
+              onPress={() => {
+                swipeable.close();
+                onAction(name);
+              }}
+              style={[
+                styles.action,
+                { backgroundColor: colors[TONES[tone].background] },
+              ]}
+            >
+              <Icon icon={icon} color={TONES[tone].foreground} />
+              <AppText
+                variant="label"
+                color={TONES[tone].foreground}
+                allowFontScaling={false}
+                style={styles.label}
+              >
+                {t(`stock.${name}`)}
+              </AppText>
+            </Touchable>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Swipeable
+      renderRightActions={(_progress, _translation, swipeable) =>
+        renderActions(swipeable)
+      }
+      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableClose={() => setIsRevealed(false)}
+      overshootRight={false}
+      containerStyle={styles.container}
+    >
+      {children(isRevealed)}
+    </Swipeable>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The row slides past the gutter, to the edge of the screen.
+  container: { overflow: 'visible' },
+  actions: {
+    flexDirection: 'row',
+    justifyContent: 'flex-end',
+    gap: SPACING.sm,
+  },
+  action: {
+    width: ACTION_WIDTH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    borderRadius: RADIUS.card,
+  },
+  label: { textAlign: 'center' },
+});

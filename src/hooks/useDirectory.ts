@@ -1,0 +1,51 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { type CatalogErrorKind, getErrorKind } from '../api/CatalogError';
+import { useStores } from '../context/appContext';
+import { isStale } from '../domain/catalogCache';
+import type { Brewery, DirectoryKind, Style } from '../domain/directory';
+import { useIsOffline } from './useIsOffline';
+
+export type Directory = {
+  /** Null until the list has been fetched once. */
+  items: readonly (Style | Brewery)[] | null;
+  errorKind: CatalogErrorKind | null;
+  retry: () => void;
+};
+
+/** The stored styles or breweries, fetched when absent or older than 24 h. */
+export function useDirectory(kind: DirectoryKind): Directory {
+  const { cacheStore, catalogSync, networkStore } = useStores();
+  const items = useStore(cacheStore, cache => cache[kind]);
+  const isOffline = useIsOffline();
+  const [isFetching, setIsFetching] = useState(false);
+  const [errorKind, setErrorKind] = useState<CatalogErrorKind | null>(null);
+
+  const fetchItems = useCallback(async () => {
+    setIsFetching(true);
+    setErrorKind(null);
+    try {
+      await catalogSync.fetchDirectory(kind);
+    } catch (error) {
+      if (!networkStore.getState().isOffline) setErrorKind(getErrorKind(error));
+    }
+    setIsFetching(false);
+  }, [catalogSync, kind, networkStore]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOffline || isFetching || errorKind) return;
+      const isOutdated = items?.some(item => isStale(item.cachedAt)) ?? true;
+      if (isOutdated) void fetchItems();
+    }, [errorKind, fetchItems, isFetching, isOffline, items]),
+  );
+
+  const offlineErrorKind = items || isFetching ? null : 'unavailable';
+  return {
+    items,
+    errorKind: isOffline ? offlineErrorKind : errorKind,
+    retry: fetchItems,
+  };
+}

@@ -1,0 +1,33 @@
+import { useScrollToTop } from '@react-navigation/native';
+import { type RefObject, useMemo, useRef } from 'react';
+import type { FlatList, ScrollView, ViewStyle } from 'react-native';
+
+import { SPACING } from '../theme/tokens';
+import { useScreenLayout } from './useScreenLayout';
+
+type ScrollingContent<Scrollable> = {
+  ref: RefObject<Scrollable | null>;
+  contentContainerStyle: ViewStyle;
+};
+
+/**
+ * Props for a screen's main list: gutters, an end that clears the tab bar,
+ * and a scroll to the top when the active tab is tapped.
+ */
+export function useScrollingContent<Scrollable extends FlatList | ScrollView>(
+  gap: number,
+): ScrollingContent<Scrollable> {
+  const ref = useRef<Scrollable>(null);
+  const { tabBarClearance } = useScreenLayout();
+  useScrollToTop(ref);
+  const contentContainerStyle = useMemo(
+    () => ({
+      flexGrow: 1,
+      gap,
+      paddingHorizontal: SPACING.gutter,
+      paddingBottom: tabBarClearance + SPACING.lg,
+    }),
+    [gap, tabBarClearance],
+  );
+  return { ref, contentContainerStyle };
+}

@@ -1,0 +1,34 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+import type { BeerSummary } from '../domain/beer';
+import type { StockStatus } from '../domain/stock';
+
+export type TabRoutes = {
+  Catalog: undefined;
+  Explore: undefined;
+  Stock: { filter: StockStatus } | undefined;
+  Settings: undefined;
+};
+
+export type RootRoutes = {
+  AgeNotice: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  /** The list's own record, which the cache may already have evicted. */
+  BeerDetail: { beer: BeerSummary };
+  /** `value` is the style name or the brewery id. */
+  FilteredList: { type: 'style' | 'brewery'; value: string; name: string };
+  MyBeers: undefined;
+  /** Edits `beer`, or without one adds a beer that starts with `name`. */
+  CustomBeerForm: { beer?: BeerSummary; name?: string };
+  NoteForm: { beer: BeerSummary };
+};
+
+export type RootScreenProps<Name extends keyof RootRoutes> =
+  NativeStackScreenProps<RootRoutes, Name>;
+
+export type TabScreenProps<Name extends keyof TabRoutes> = BottomTabScreenProps<
+  TabRoutes,
+  Name
+>;

@@ -1,0 +1,15 @@
+import type { ReactNode } from 'react';
+
+import { CatalogBeerDetail } from '../components/detail/CatalogBeerDetail';
+import { CustomBeerDetail } from '../components/detail/CustomBeerDetail';
+import { isCustomBeerId } from '../domain/customBeer';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function BeerDetailScreen({
+  navigation,
+  route,
+}: RootScreenProps<'BeerDetail'>): ReactNode {
+  const { beer } = route.params;
+  const Detail = isCustomBeerId(beer.id) ? CustomBeerDetail : CatalogBeerDetail;
+  return <Detail listedBeer={beer} onBack={navigation.goBack} />;
+}

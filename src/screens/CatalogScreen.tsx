@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { BeerCount } from '../components/BeerCount';
+import { BeerListNotice } from '../components/catalog/BeerListNotice';
+import { FilterButton } from '../components/catalog/FilterButton';
+import { NoMatchState } from '../components/catalog/NoMatchState';
+import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
+import { HeartIcon } from '../components/icons';
+import { RoundButton } from '../components/RoundButton';
+import { Screen } from '../components/Screen';
+import { SearchField } from '../components/SearchField';
+import { TitleBar } from '../components/TitleBar';
+import { DEFAULT_FILTERS } from '../domain/beerFilters';
+import { collapseWhitespace } from '../domain/text';
+import { useCatalog } from '../hooks/useCatalog';
+import { useOpenScreen } from '../hooks/useOpenScreen';
+import { SPACING } from '../theme/tokens';
+
+export function CatalogScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { list, searchText, setSearchText, filters, setFilters } = useCatalog();
+  const { openBeer, openCustomBeerForm, openMyBeers } = useOpenScreen();
+
+  const header = (
+    <>
+      <TitleBar title={t('tabs.Catalog')}>
+        <BeerCount count={list.totalCount} />
+        <RoundButton
+          icon={HeartIcon}
+          label={t('myBeers.open')}
+          onPress={openMyBeers}
+        />
+      </TitleBar>
+      <View style={styles.searchRow}>
+        <View style={styles.searchField}>
+          <SearchField
+            label={t('catalog.search')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+        <FilterButton filters={filters} onChange={setFilters} />
+      </View>
+      <BeerListNotice list={list} />
+    </>
+  );
+
+  return (
+    <Screen isFullWidth avoidsKeyboard header={header}>
+      <PagedBeerGrid
+        list={list}
+        onBeerPress={openBeer}
+        noMatchState={
+          <NoMatchState
+            query={list.query}
+            onClearSearch={() => setSearchText('')}
+            onResetFilters={() => setFilters(DEFAULT_FILTERS)}
+            onAddCustomBeer={() =>
+              openCustomBeerForm({ name: collapseWhitespace(searchText) })
+            }
+          />
+        }
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  searchField: { flex: 1 },
+});

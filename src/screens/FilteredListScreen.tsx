@@ -1,0 +1,63 @@
+import { type ReactNode, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { AppButton } from '../components/AppButton';
+import { BeerCount } from '../components/BeerCount';
+import { BeerListNotice } from '../components/catalog/BeerListNotice';
+import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
+import { SearchIcon } from '../components/icons';
+import { Screen } from '../components/Screen';
+import { StateView } from '../components/StateView';
+import { StyleSummary } from '../components/StyleSummary';
+import { TitleBar } from '../components/TitleBar';
+import { createQuery } from '../domain/catalogQuery';
+import { findStyleFamily } from '../domain/styleGuide';
+import { useBeerList } from '../hooks/useBeerList';
+import { useBeerListStore } from '../hooks/useBeerListStore';
+import { useOpenScreen } from '../hooks/useOpenScreen';
+import type { RootScreenProps } from '../navigation/routes';
+
+export function FilteredListScreen({
+  navigation,
+  route,
+}: RootScreenProps<'FilteredList'>): ReactNode {
+  const { t } = useTranslation();
+  const { openBeer } = useOpenScreen();
+  const { type, value, name } = route.params;
+  const query = useMemo(() => createQuery(type, value), [type, value]);
+  const list = useBeerList(useBeerListStore(query));
+  const family = type === 'style' ? findStyleFamily(name) : undefined;
+
+  const header = (
+    <>
+      <TitleBar title={name} onBack={navigation.goBack}>
+        <BeerCount count={list.totalCount} />
+      </TitleBar>
+      <BeerListNotice list={list} />
+    </>
+  );
+
+  return (
+    <Screen isFullWidth header={header}>
+      <PagedBeerGrid
+        list={list}
+        header={family && <StyleSummary family={family} />}
+        onBeerPress={openBeer}
+        noMatchState={
+          <StateView
+            glassShape="pint"
+            icon={SearchIcon}
+            title={t('catalog.noMatch')}
+            message={t('catalog.noBeers')}
+          >
+            <AppButton
+              variant="tonal"
+              label={t('catalog.keepBrowsing')}
+              onPress={navigation.goBack}
+            />
+          </StateView>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,58 @@
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { AppText } from '../components/AppText';
+import { FormScreen } from '../components/forms/FormScreen';
+import { TextField } from '../components/forms/TextField';
+import { MAX_NOTE_LENGTH } from '../constants/userData';
+import { useBeerNote } from '../hooks/useBeerNote';
+import type { RootScreenProps } from '../navigation/routes';
+
+const NOTE_FIELD_HEIGHT = 160;
+
+export function NoteFormScreen({
+  navigation,
+  route,
+}: RootScreenProps<'NoteForm'>): ReactNode {
+  const { t } = useTranslation();
+  const { beer } = route.params;
+  const { note, changeNote } = useBeerNote(beer);
+  const [initialText] = useState(note?.text ?? '');
+  const [draft, setDraft] = useState(initialText);
+  const text = draft.trim();
+  // Pasted text is never cut: the user decides what to shorten.
+  const isTooLong = text.length > MAX_NOTE_LENGTH;
+
+  return (
+    <FormScreen
+      title={beer.name}
+      saveLabel={t('notes.save')}
+      hasChanges={text !== initialText}
+      onSave={async () => !isTooLong && changeNote({ text })}
+      onSaved={navigation.goBack}
+    >
+      <TextField
+        label={t('notes.field')}
+        placeholder={t('notes.placeholder')}
+        value={draft}
+        onChangeText={setDraft}
+        errorMessage={
+          isTooLong ? t('notes.tooLong', { limit: MAX_NOTE_LENGTH }) : undefined
+        }
+        multiline
+        autoFocus
+        contentStyle={styles.input}
+      />
+      <AppText variant="caption" color="onSurfaceVariant" style={styles.length}>
+        {t('notes.length', { length: text.length, limit: MAX_NOTE_LENGTH })}
+      </AppText>
+    </FormScreen>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A fixed height keeps the caret above the keyboard: long text scrolls inside.
+  input: { height: NOTE_FIELD_HEIGHT },
+  length: { textAlign: 'right' },
+});

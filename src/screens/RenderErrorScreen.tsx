@@ -1,0 +1,23 @@
+import type { ReactNode } from 'react';
+import type { FallbackProps } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+
+import { ErrorState } from '../components/ErrorState';
+import { TriangleAlertIcon } from '../components/icons';
+import { PlainPage } from '../components/PlainPage';
+
+export function RenderErrorScreen({
+  resetErrorBoundary,
+}: FallbackProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <PlainPage>
+      <ErrorState
+        icon={TriangleAlertIcon}
+        title={t('renderError.title')}
+        message={t('renderError.message')}
+        onRetry={resetErrorBoundary}
+      />
+    </PlainPage>
+  );
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { MoonIcon, SmartphoneIcon, SunIcon } from '../components/icons';
+import { LabeledGroup } from '../components/LabeledGroup';
+import { Screen } from '../components/Screen';
+import { SegmentedControl } from '../components/SegmentedControl';
+import { AboutCard } from '../components/settings/AboutCard';
+import { ClearCacheCard } from '../components/settings/ClearCacheCard';
+import { LanguagePicker } from '../components/settings/LanguagePicker';
+import { TitleBar } from '../components/TitleBar';
+import { THEME_SETTINGS } from '../domain/settings';
+import { useScrollingContent } from '../hooks/useScrollingContent';
+import { useSettings } from '../hooks/useSettings';
+import { SPACING } from '../theme/tokens';
+
+const THEME_ICONS = { system: SmartphoneIcon, light: SunIcon, dark: MoonIcon };
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { settings, changeSettings } = useSettings();
+  const scrollProps = useScrollingContent<ScrollView>(SPACING.lg);
+  return (
+    <Screen header={<TitleBar title={t('tabs.Settings')} />}>
+      <ScrollView {...scrollProps}>
+        <LabeledGroup label={t('settings.theme')}>
+          <SegmentedControl
+            label={t('settings.theme')}
+            segments={THEME_SETTINGS.map(value => ({
+              value,
+              label: t(`settings.themes.${value}`),
+              icon: THEME_ICONS[value],
+            }))}
+            value={settings.theme}
+            onChange={theme => changeSettings({ theme })}
+          />
+        </LabeledGroup>
+        <LabeledGroup label={t('settings.language')}>
+          <LanguagePicker
+            value={settings.language}
+            onChange={language => changeSettings({ language })}
+          />
+        </LabeledGroup>
+        <LabeledGroup label={t('settings.storage')}>
+          <ClearCacheCard />
+        </LabeledGroup>
+        <LabeledGroup label={t('about.title')}>
+          <AboutCard />
+        </LabeledGroup>
+      </ScrollView>
+    </Screen>
+  );
+}
