@@ -1,0 +1,67 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { Asset } from 'expo-asset';
+
+import { createBrewBuddyApi } from '../src/api/brewBuddyApi';
+import type { CatalogApi } from '../src/api/CatalogApi';
+import type { AppDependencies } from '../src/context/AppDependencies';
+import { createNetworkMonitor } from '../src/platform/networkMonitor';
+import { getSystemLocales } from '../src/platform/systemLocales';
+import type { NetworkMonitor } from '../src/platform/types';
+import { createFakeCatalogApi } from './fakeCatalogApi';
+import { createPrefixedStorage } from './prefixedStorage';
+import type { PreviewOptions } from './previewOptions';
+import { createSampleRecords } from './sampleRecords';
+import { SvgGradient } from './SvgGradient';
+
+const labels = require.context('./labels');
+const doNothing = () => undefined;
+
+const OFFLINE_MONITOR: NetworkMonitor = {
+  subscribe: listener => {
+    listener(true);
+    return doNothing;
+  },
+};
+
+function createSampleCatalogApi(
+  { delayMs, fault }: PreviewOptions,
+  networkMonitor: NetworkMonitor,
+): CatalogApi {
+  const records = createSampleRecords(
+    imageFile => Asset.fromModule(labels<number>(`./${imageFile}`)).uri,
+  );
+  let isOffline = false;
+  networkMonitor.subscribe(value => {
+    isOffline = value;
+  });
+  return createFakeCatalogApi(() => ({
+    records,
+    delayMs,
+    fault: isOffline ? 'offline' : fault,
+  }));
+}
+
+/** Stand-ins that work both in a browser and on a phone. */
+export function createDevDependencies(
+  options: PreviewOptions,
+): AppDependencies {
+  const { catalogUrl, fault } = options;
+  const networkMonitor =
+    fault === 'offline' ? OFFLINE_MONITOR : createNetworkMonitor();
+  return {
+    catalogApi: catalogUrl
+      ? createBrewBuddyApi(catalogUrl)
+      : createSampleCatalogApi(options, networkMonitor),
+    storage: createPrefixedStorage(AsyncStorage, `${catalogUrl ?? 'fake'}|`),
+    networkMonitor,
+    haptics: { play: doNothing },
+    systemUi: {
+      setColorScheme: doNothing,
+      setBackgroundColor: doNothing,
+      hideLaunchScreen: doNothing,
+    },
+    getSystemLocales,
+    clearImageCache: () => Promise.resolve(),
+    LinearGradient: SvgGradient,
+  };
+}

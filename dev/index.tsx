@@ -1,0 +1,23 @@
+import { registerRootComponent } from 'expo';
+import { useFonts } from 'expo-font';
+import type { ReactNode } from 'react';
+
+import { App } from '../App';
+import { createDevDependencies } from './devDependencies';
+import { parsePreviewOptions } from './previewOptions';
+
+// A phone has no page address, so it runs with the default options.
+const options = parsePreviewOptions(globalThis.location?.search ?? '');
+const dependencies = createDevDependencies(options);
+
+function DevApp(): ReactNode {
+  // The phone app links these fonts natively.
+  const [areFontsLoaded] = useFonts({
+    'Fraunces-SemiBold': require('../assets/fonts/Fraunces-SemiBold.ttf'),
+    'Figtree-Regular': require('../assets/fonts/Figtree-Regular.ttf'),
+    'Figtree-SemiBold': require('../assets/fonts/Figtree-SemiBold.ttf'),
+  });
+  return areFontsLoaded && <App dependencies={dependencies} />;
+}
+
+registerRootComponent(DevApp);
