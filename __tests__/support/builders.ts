@@ -1,0 +1,39 @@
+import { beerSchema } from '../../src/domain/beer';
+
+export const TIMESTAMP = '2027-01-08T12:00:00.000Z';
+
+/** A beer with only an id and a name, unless `fields` sets more. */
+export function buildBeer(fields = {}) {
+  return {
+    ...beerSchema.parse({
+      id: 'b1',
+      name: 'Harbor Stout',
+      cachedAt: TIMESTAMP,
+    }),
+    ...fields,
+  };
+}
+
+/** Beers `b1` to `b<count>`, named "Beer 1" and so on. */
+export function buildBeers(count, getFields = _index => ({})) {
+  return Array.from({ length: count }, (_, index) =>
+    buildBeer({
+      id: `b${index + 1}`,
+      name: `Beer ${index + 1}`,
+      ...getFields(index),
+    }),
+  );
+}
+
+export function buildStockEntry({ quantity = 1, ...fields } = {}) {
+  return {
+    beerId: 'b1',
+    beerName: 'Harbor Stout',
+    imageUrl: null,
+    status: quantity > 0 ? 'on_tap' : 'empty',
+    quantity,
+    createdAt: TIMESTAMP,
+    updatedAt: TIMESTAMP,
+    ...fields,
+  };
+}

@@ -1,0 +1,14 @@
+const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
+
+// Jest would load the CommonJS build of ReanimatedSwipeable, whose worklets
+// fail. Metro follows the `react-native` field, and so does this.
+module.exports = (request, options) =>
+  request === 'react-native-gesture-handler/ReanimatedSwipeable'
+    ? options.defaultResolver(request, {
+        ...options,
+        packageFilter: manifest => ({
+          ...manifest,
+          main: manifest['react-native'],
+        }),
+      })
+    : resolveReactNative(request, options);
