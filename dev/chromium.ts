@@ -1,0 +1,9 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+/** The installed Chromium: `CHROMIUM_PATH`, or `chromium` on the PATH. */
+export function getChromiumOptions(): LaunchOptions {
+  return {
+    executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+  };
+}
