@@ -1,5 +1,4 @@
-import { standardSchemaResolver } from '@hookform/resolvers/standard-schema';
-import { type Control, useForm } from 'react-hook-form';
+import { type Control, type ResolverResult, useForm } from 'react-hook-form';
 
 import { MIN_REFILL_QUANTITY } from '../constants/userData';
 import type { BeerSummary } from '../domain/beer';
@@ -24,6 +23,19 @@ type CustomBeerForm = {
   save: () => Promise<boolean>;
 };
 
+// @hookform/resolvers would bundle a second copy of react-hook-form.
+function validateForm(
+  input: CustomBeerFormInput,
+): ResolverResult<CustomBeerFormInput, CustomBeerFormOutput> {
+  const result = customBeerFormSchema.safeParse(input);
+  if (result.success) return { values: result.data, errors: {} };
+  const errors = result.error.issues.map(({ path, code, message }) => [
+    path[0],
+    { type: code, message },
+  ]);
+  return { values: {}, errors: Object.fromEntries(errors) };
+}
+
 /** Edits `beer`, or without one adds a beer that starts as `initialName`. */
 export function useCustomBeerForm(
   beer: BeerSummary | undefined,
@@ -35,7 +47,7 @@ export function useCustomBeerForm(
     value === null ? '' : formatEditableNumber(value);
 
   const { control, formState, handleSubmit } = useForm({
-    resolver: standardSchemaResolver(customBeerFormSchema),
+    resolver: validateForm,
     defaultValues: {
       name: beer?.name ?? initialName,
       breweryName: beer?.breweryName ?? '',
