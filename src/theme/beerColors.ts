@@ -18,7 +18,7 @@ export function getSrmColor(srm: number): string {
   return SRM_COLORS[index] ?? SRM_COLORS[0];
 }
 
-/** The beer's color at 16% opacity, as a backdrop for its glass. */
+/** The beer's color at 20% opacity, as a backdrop for its glass. */
 export function getSrmTint(srm: number): string {
-  return `${getSrmColor(srm)}29`;
+  return `${getSrmColor(srm)}33`;
 }

@@ -13,8 +13,8 @@ type Props = { name: string; size: number };
 
 export function BreweryMonogram({ name, size }: Props): ReactNode {
   // Derived from the name, so that a brewery keeps its color under a filter.
-  const { background, foreground } =
-    MONOGRAM_TONES[name.length % MONOGRAM_TONES.length] ?? TONES.primary;
+  const toneIndex = name.charCodeAt(0) % MONOGRAM_TONES.length;
+  const { background, foreground } = MONOGRAM_TONES[toneIndex] ?? TONES.primary;
   const backgroundColor = useColors()[background];
   return (
     <View

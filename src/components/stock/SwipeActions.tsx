@@ -91,6 +91,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
+    padding: SPACING.xs,
     borderRadius: RADIUS.card,
   },
   label: { textAlign: 'center' },
