@@ -48,19 +48,19 @@ export function BottomSheet({
 
   return (
     <Overlay label={title} onBack={close}>
-      <Animated.View style={[styles.scrim, scrimStyle]}>
-        <Pressable
-          role="button"
-          aria-label={t('common.close')}
-          onPress={close}
-          style={StyleSheet.absoluteFill}
-        />
-      </Animated.View>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
       >
+        <Animated.View style={[styles.scrim, scrimStyle]}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={close}
+            style={StyleSheet.absoluteFill}
+          />
+        </Animated.View>
         <Animated.View
           onAccessibilityEscape={close}
           style={[styles.sheet, { paddingBottom: insets.bottom }, sheetStyle]}
@@ -95,7 +95,7 @@ export function BottomSheet({
 
 const useStyles = createThemedStyles(colors => ({
   scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
-  container: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
     alignSelf: 'center',

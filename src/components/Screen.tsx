@@ -40,19 +40,22 @@ export function Screen({
     paddingRight: insets.right + sideInset,
   };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      enabled={avoidsKeyboard}
-      style={[styles.page, padding]}
-    >
+    <View style={[styles.page, padding]}>
       <View style={styles.header}>{header}</View>
-      {children}
-    </KeyboardAvoidingView>
+      {avoidsKeyboard ? (
+        <KeyboardAvoidingView behavior="padding" style={styles.body}>
+          {children}
+        </KeyboardAvoidingView>
+      ) : (
+        children
+      )}
+    </View>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.background },
+  body: { flex: 1 },
   header: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,

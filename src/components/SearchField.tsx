@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { MAX_SEARCH_LENGTH } from '../constants/catalog';
-import { createThemedStyles, useColors } from '../theme/themeContext';
+import {
+  createThemedStyles,
+  useColors,
+  useSelectionColors,
+} from '../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { TEXT_STYLES } from '../theme/typography';
 import { Icon } from './Icon';
@@ -19,6 +23,7 @@ type Props = {
 export function SearchField({ label, value, onChangeText }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const selectionColors = useSelectionColors();
   const styles = useStyles();
   return (
     <View style={styles.field}>
@@ -27,7 +32,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         aria-label={label}
         placeholder={label}
         placeholderTextColor={colors.onSurfaceVariant}
-        selectionColor={colors.primary}
+        {...selectionColors}
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}

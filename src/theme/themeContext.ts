@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 
 import { type ColorRoles, DARK_COLORS, LIGHT_COLORS } from './colors';
 
@@ -18,6 +18,20 @@ export function useThemeName(): ThemeName {
 
 export function useColors(): ColorRoles {
   return THEME_COLORS[useThemeName()];
+}
+
+/** iOS makes the selection translucent itself; Android paints it as given. */
+export function useSelectionColors(): {
+  selectionColor: string;
+  cursorColor: string;
+  selectionHandleColor: string;
+} {
+  const { primary } = useColors();
+  return {
+    selectionColor: Platform.OS === 'android' ? `${primary}55` : primary,
+    cursorColor: primary,
+    selectionHandleColor: primary,
+  };
 }
 
 /** Builds one StyleSheet per theme, once, and returns the hook that picks. */

@@ -24,6 +24,12 @@ const BUBBLES = [
   { left: '83%', top: '79%', width: 8 },
 ] as const;
 
+/** Rounded, because a resize decodes the image again at slightly other sizes. */
+function getAspectRatio(size: { width: number; height: number }): number {
+  const ratio = Math.round((100 * size.width) / size.height) / 100;
+  return ratio > 0 && Number.isFinite(ratio) ? ratio : DEFAULT_ASPECT_RATIO;
+}
+
 type Props = {
   beer: BeerSummary;
   height: number;
@@ -69,9 +75,7 @@ export function DetailHero({
             height={imageWidth / aspectRatio}
             radius={RADIUS.card}
             contentFit="contain"
-            onLoad={({ source }) =>
-              setAspectRatio(source.width / source.height)
-            }
+            onLoad={({ source }) => setAspectRatio(getAspectRatio(source))}
           />
         </View>
       </View>

@@ -5,7 +5,10 @@ import { TextInput, View } from 'react-native';
 import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
 import { parseQuantity, type StockEntry } from '../../domain/stock';
 import { useStockActions } from '../../hooks/useStockActions';
-import { createThemedStyles, useColors } from '../../theme/themeContext';
+import {
+  createThemedStyles,
+  useSelectionColors,
+} from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../AppText';
@@ -22,7 +25,7 @@ type Props = { entry: StockEntry; onClosed: () => void };
 
 export function RefillSheet({ entry, onClosed }: Props): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
+  const selectionColors = useSelectionColors();
   const styles = useStyles();
   const { refill } = useStockActions();
   const [text, setText] = useState(String(MIN_REFILL_QUANTITY));
@@ -61,7 +64,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
             onChangeText={setText}
             inputMode="numeric"
             selectTextOnFocus
-            selectionColor={colors.primary}
+            {...selectionColors}
             maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
             style={[styles.input, quantity === null && styles.invalidInput]}
           />
