@@ -8,7 +8,7 @@ import { createNetworkMonitor } from '../src/platform/networkMonitor';
 import { getSystemLocales } from '../src/platform/systemLocales';
 import type { NetworkMonitor } from '../src/platform/types';
 import { createFakeCatalogApi } from './fakeCatalogApi';
-import { createPrefixedStorage } from './prefixedStorage';
+import { createPrefixedStorage, getStoragePrefix } from './prefixedStorage';
 import type { PreviewOptions } from './previewOptions';
 import { createSampleRecords } from './sampleRecords';
 import { SvgGradient } from './SvgGradient';
@@ -52,7 +52,7 @@ export function createDevDependencies(
     catalogApi: catalogUrl
       ? createBrewBuddyApi(catalogUrl)
       : createSampleCatalogApi(options, networkMonitor),
-    storage: createPrefixedStorage(AsyncStorage, `${catalogUrl ?? 'fake'}|`),
+    storage: createPrefixedStorage(AsyncStorage, getStoragePrefix(catalogUrl)),
     networkMonitor,
     haptics: { play: doNothing },
     systemUi: {

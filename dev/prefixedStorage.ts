@@ -1,5 +1,9 @@
 import type { KeyValueStorage } from '../src/storage/KeyValueStorage';
 
+export function getStoragePrefix(catalogUrl = 'fake'): string {
+  return `${catalogUrl}|`;
+}
+
 /** Keeps one catalog's cache and stock apart from every other's. */
 export function createPrefixedStorage(
   storage: KeyValueStorage,
