@@ -1,0 +1,55 @@
+import type { Scene, Scenes } from './scene';
+
+const openStyles: Scene = async app => {
+  await app.launch();
+  await app.openTab('Explore');
+  await app.getDirectoryRow('Amber Ale').waitFor();
+  return app.getDirectoryRow('Amber Ale');
+};
+
+const openBreweries: Scene = async app => {
+  await openStyles(app);
+  await app.getSegment(app.t('explore.breweries.title')).click();
+  return app.getDirectoryRow('Abbaye Saint-Éloi');
+};
+
+const openOfflineStyles: Scene = async app => {
+  await openStyles(app);
+  await app.relaunch({ fault: 'offline' });
+  await app.openTab('Explore');
+  return app.getText(app.t('explore.styles.offline'));
+};
+
+export const exploreScenes: Scenes = {
+  'explore-styles': openStyles,
+  'explore-breweries': openBreweries,
+  'explore-loading': async app => {
+    await app.launch({ fault: 'timeout' });
+    await app.openTab('Explore');
+    return app.getByRole('progressbar', app.t('common.loading'));
+  },
+  'explore-error': async app => {
+    await app.launch({ fault: 'serverError' });
+    await app.openTab('Explore');
+    return app.getButton(app.t('common.retry'));
+  },
+  'explore-no-match': async app => {
+    await openStyles(app);
+    await app.getByRole('searchbox').fill('Cider');
+    return app.getHeading(app.t('explore.styles.noMatch'));
+  },
+  'explore-offline': openOfflineStyles,
+  'style-list': async app => {
+    await (await openStyles(app)).click();
+    return app.getCard('Copper Kettle');
+  },
+  'style-list-offline': async app => {
+    await openOfflineStyles(app);
+    await app.getDirectoryRow('Amber Ale').click();
+    return app.getCard('Copper Kettle');
+  },
+  'brewery-list': async app => {
+    await (await openBreweries(app)).click();
+    return app.getCard('Vespers Dubbel');
+  },
+};

@@ -1,0 +1,38 @@
+import { scrollToCenter } from '../support/gestures';
+import type { Scene, Scenes } from './scene';
+
+const openSettings: Scene = async app => {
+  await app.launch();
+  await app.openTab('Settings');
+  return app.getHeading(app.t('tabs.Settings'));
+};
+
+export const generalScenes: Scenes = {
+  'age-notice': async app => {
+    await app.launch({ isFirstLaunch: true });
+    return app.getText(app.t('ageNotice.notice'));
+  },
+  settings: openSettings,
+  'settings-about': async app => {
+    await openSettings(app);
+    return scrollToCenter(app.getText(app.t('about.versionTitle')));
+  },
+  'settings-clear-cache': async app => {
+    await app.launch();
+    await app.openClearCacheDialog();
+    return app.dialog;
+  },
+  'render-error': async app => {
+    app.allowError(/Injected render error/);
+    // Every card formats a number while it renders.
+    await app.page.addInitScript(() => {
+      Object.defineProperty(Intl.NumberFormat.prototype, 'format', {
+        value: () => {
+          throw new Error('Injected render error');
+        },
+      });
+    });
+    await app.launch();
+    return app.getHeading(app.t('renderError.title'));
+  },
+};

@@ -1,0 +1,109 @@
+import { STOCK_KEY } from '../../src/storage/keys';
+import { LONGEST_NAME } from '../support/beers';
+import { swipeLeft } from '../support/gestures';
+import { buildStock, injectStorageFault } from '../support/storedData';
+import type { Scene, Scenes } from './scene';
+
+const BEER_NAME = 'Harbor Stout';
+const QUANTITIES = {
+  [BEER_NAME]: 6,
+  [LONGEST_NAME]: 99,
+  'Citrus Parade': 12,
+  'Glacier Pils': 1,
+  'Vespers Dubbel': 3,
+  'Night Ferry': 0,
+  'Polar Night Imperial Stout': 0,
+};
+const STOCK = buildStock(QUANTITIES);
+
+const openRefillSheet: Scene = async app => {
+  await app.launchOnStock(STOCK);
+  await app.runRowAction(BEER_NAME, 'refill');
+  return app.dialog;
+};
+
+const decrementBeer: Scene = async app => {
+  await app.launchOnStock(STOCK);
+  await app.decrementBeer(BEER_NAME);
+  return app.toast;
+};
+
+export const openDelistedBeer: Scene = async app => {
+  app.allowError(/status of 404/);
+  await app.launchWithProvider({ beers: [], storedData: STOCK });
+  await app.openTab('Stock');
+  await app.getStockRow(BEER_NAME).click();
+  const label = app.getText(app.t('beer.delisted'));
+  await label.waitFor();
+  return label;
+};
+
+export const stockScenes: Scenes = {
+  stock: async app => {
+    await app.launchOnStock(STOCK);
+    return app.getStockRow(BEER_NAME);
+  },
+  'stock-empty-filter': async app => {
+    await app.launchOnStock(STOCK);
+    await app.getSegment(app.t('stock.filter.empty')).click();
+    return app.getStockRow('Night Ferry');
+  },
+  'stock-nothing-tracked': async app => {
+    await app.launchOnStock();
+    return app.getHeading(app.t('stock.nothingTracked'));
+  },
+  'stock-nothing-on-tap': async app => {
+    await app.launchOnStock(buildStock({ [BEER_NAME]: 0 }));
+    return app.getHeading(app.t('stock.noEntries.on_tap.title'));
+  },
+  'stock-nothing-empty': async app => {
+    await app.launchOnStock(buildStock({ [BEER_NAME]: 1 }));
+    await app.getSegment(app.t('stock.filter.empty')).click();
+    return app.getHeading(app.t('stock.noEntries.empty.title'));
+  },
+  'stock-swipe-actions': async app => {
+    await app.launchOnStock(STOCK);
+    await swipeLeft(app.getStockRow(BEER_NAME));
+    return app.getButton(app.t('stock.remove'));
+  },
+  'stock-menu': async app => {
+    await app.launchOnStock(STOCK);
+    await app.openRowMenu(BEER_NAME);
+    return app.getByRole('menu');
+  },
+  'stock-remove-dialog': async app => {
+    await app.launchOnStock(STOCK);
+    await app.runRowAction(LONGEST_NAME, 'remove');
+    return app.dialog;
+  },
+  'stock-toast': decrementBeer,
+  'stock-save-error': async app => {
+    await injectStorageFault(app.page, 'setItem', STOCK_KEY);
+    await decrementBeer(app);
+    return app.getText(app.t('userData.saveFailed'));
+  },
+  'stock-delisted': async app => {
+    await openDelistedBeer(app);
+    await app.goBack();
+    return app.getStockRow(BEER_NAME);
+  },
+  'stock-load-error': async app => {
+    await injectStorageFault(app.page, 'getItem', STOCK_KEY);
+    await app.launchOnStock(STOCK);
+    return app.getText(app.t('userData.readFailed'));
+  },
+  'stock-newer-format': async app => {
+    await app.launchOnStock({ [STOCK_KEY]: JSON.stringify({ version: 999 }) });
+    return app.getText(app.t('userData.newerFormat'));
+  },
+  'stock-unreadable-entry': async app => {
+    await app.launchOnStock(buildStock(QUANTITIES, [{ quantity: -1 }]));
+    return app.getText(app.t('userData.unreadable'));
+  },
+  'refill-sheet': openRefillSheet,
+  'refill-sheet-invalid': async app => {
+    await openRefillSheet(app);
+    await app.getField(app.t('customBeer.quantity')).fill('100');
+    return app.getText(app.t('customBeer.errors.quantityInvalid'));
+  },
+};

@@ -1,0 +1,25 @@
+import { defineConfig } from '@playwright/test';
+
+import baseConfig from '../playwright.config';
+
+const SMALL_PHONE = { width: 320, height: 568 };
+
+export default defineConfig({
+  ...baseConfig,
+  testDir: '.',
+  testMatch: 'screenshots.ts',
+  outputDir: '../test-results/screenshots',
+  use: { ...baseConfig.use, deviceScaleFactor: 2, reducedMotion: 'reduce' },
+  // A project's name is its directory under screenshots/.
+  projects: [
+    { name: 'light' },
+    { name: 'dark', use: { colorScheme: 'dark' } },
+    { name: 'fr-small', use: { locale: 'fr-FR', viewport: SMALL_PHONE } },
+    { name: 'es-small', use: { locale: 'es-ES', viewport: SMALL_PHONE } },
+    {
+      name: 'fr-large-text',
+      use: { locale: 'fr-FR' },
+      metadata: { textScale: 2 },
+    },
+  ],
+});

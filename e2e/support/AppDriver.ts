@@ -1,0 +1,203 @@
+import { expect, type Page, test } from '@playwright/test';
+import type { TFunction } from 'i18next';
+
+import { getStoragePrefix } from '../../dev/prefixedStorage';
+import type { PreviewOptions } from '../../dev/previewOptions';
+import {
+  createProviderDatabase,
+  type ProviderBeer,
+} from '../../dev/provider/providerDatabase';
+import {
+  type Interceptor,
+  type ProviderServer,
+  startProviderServer,
+} from '../../dev/provider/providerServer';
+import { DEFAULT_SETTINGS } from '../../src/domain/settings';
+import { createI18n } from '../../src/i18n/createI18n';
+import type { TabRoutes } from '../../src/navigation/routes';
+import { SETTINGS_KEY } from '../../src/storage/keys';
+import { encodeValue } from '../../src/storage/storedValue';
+import { SAMPLE_BEERS } from './beers';
+import { serveImages } from './images';
+import { ScreenLocators } from './ScreenLocators';
+import type { StoredData } from './storedData';
+
+type UrlParameters = Partial<PreviewOptions> & { width?: 'full' };
+
+type LaunchOptions = UrlParameters & {
+  isFirstLaunch?: boolean;
+  storedData?: StoredData;
+};
+
+type ProviderOptions = {
+  beers?: ProviderBeer[];
+  intercept?: Interceptor;
+  storedData?: StoredData;
+};
+
+/** Operates the preview as a user would, in the browser's language. */
+export class AppDriver extends ScreenLocators {
+  readonly t: TFunction;
+  private readonly allowedErrors: RegExp[] = [];
+  private provider?: ProviderServer;
+
+  constructor(page: Page, locale = 'en') {
+    super(page);
+    this.t = createI18n(locale).t;
+  }
+
+  /** Starts with only `storedData`, past the age notice by default. */
+  async launch({
+    isFirstLaunch = false,
+    storedData,
+    ...parameters
+  }: LaunchOptions = {}): Promise<void> {
+    const settings = { ...DEFAULT_SETTINGS, ageNoticeAccepted: true };
+    const items = {
+      ...(!isFirstLaunch && { [SETTINGS_KEY]: encodeValue(settings) }),
+      ...storedData,
+    };
+    const localStorage = Object.entries(items).map(([key, value]) => ({
+      name: getStoragePrefix(parameters.catalogUrl) + key,
+      value,
+    }));
+    const origin = String(test.info().project.use.baseURL);
+    await this.page
+      .context()
+      .setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+    await serveImages(this.page);
+    await this.relaunch(parameters);
+  }
+
+  async launchOnStock(storedData?: StoredData): Promise<void> {
+    await this.launch({ storedData });
+    await this.openTab('Stock');
+  }
+
+  /** Keeps the stored data. */
+  async relaunch(parameters: UrlParameters = {}): Promise<void> {
+    const query = new URLSearchParams(
+      Object.entries(parameters).map(([name, value]) => [name, String(value)]),
+    );
+    await this.page.goto(`/?${query}`);
+  }
+
+  /** Launches on the real adapter, against json-server on loopback. */
+  async launchWithProvider({
+    beers = SAMPLE_BEERS,
+    intercept,
+    storedData,
+  }: ProviderOptions = {}): Promise<ProviderServer> {
+    const database = createProviderDatabase(beers);
+    this.provider = await startProviderServer(database, intercept);
+    await this.launch({ catalogUrl: this.provider.url, storedData });
+    return this.provider;
+  }
+
+  async stopProvider(): Promise<void> {
+    await this.provider?.close();
+  }
+
+  allowError(pattern: RegExp): void {
+    this.allowedErrors.push(pattern);
+  }
+
+  isErrorAllowed(message: string): boolean {
+    return this.allowedErrors.some(pattern => pattern.test(message));
+  }
+
+  async setOffline(isOffline: boolean): Promise<void> {
+    // Chromium logs each image that it cannot load.
+    this.allowError(/ERR_INTERNET_DISCONNECTED/);
+    await this.page.context().setOffline(isOffline);
+  }
+
+  async openTab(name: keyof TabRoutes): Promise<void> {
+    await this.getByRole('tab', this.t(`tabs.${name}`)).click();
+  }
+
+  async openBeer(name: string): Promise<void> {
+    await this.getCard(name).click();
+    await expect(this.getHeading(name)).toBeVisible();
+  }
+
+  async goBack(): Promise<void> {
+    await this.getButton(this.t('common.back')).click();
+  }
+
+  async searchBeers(text: string): Promise<void> {
+    await this.getByRole('searchbox', this.t('catalog.search')).fill(text);
+  }
+
+  async decrementBeer(name: string): Promise<void> {
+    await this.getButton(this.t('stock.decrementBeer', { name })).click();
+  }
+
+  async openRowMenu(name: string): Promise<void> {
+    await this.getButton(this.t('stock.moreActions', { name })).click();
+  }
+
+  async runRowAction(
+    name: string,
+    action: 'markEmpty' | 'refill' | 'remove',
+  ): Promise<void> {
+    await this.openRowMenu(name);
+    await this.getByRole('menuitem', this.t(`stock.${action}`)).click();
+  }
+
+  async openClearCacheDialog(): Promise<void> {
+    await this.openTab('Settings');
+    await this.getText(this.t('settings.clearCache')).click();
+  }
+
+  async clearCache(): Promise<void> {
+    await this.openClearCacheDialog();
+    await this.getButton(this.t('settings.clearConfirm')).click();
+    await expect(this.toast).toHaveText(this.t('settings.cacheCleared'));
+  }
+
+  /** The accessible names of the mounted cards. */
+  getCardLabels(): Promise<string[]> {
+    return this.cards.evaluateAll(cards =>
+      cards.map(card => card.ariaLabel ?? ''),
+    );
+  }
+
+  async getCardNames(): Promise<string[]> {
+    return (await this.getCardLabels()).map(getNameFromLabel);
+  }
+
+  /** Scrolls until `cardCount` cards were mounted, and returns their labels. */
+  async scrollThroughCards(cardCount: number): Promise<string[]> {
+    const labels: string[] = [];
+    const scrollOneStep = async () => {
+      const mountedLabels = await this.cards.evaluateAll(cards => {
+        cards.at(-1)?.scrollIntoView();
+        return cards.map(card => card.ariaLabel ?? '');
+      });
+      const firstNewIndex = mountedLabels.indexOf(labels.at(-1) ?? '') + 1;
+      return labels.push(...mountedLabels.slice(firstNewIndex));
+    };
+    await expect
+      .poll(scrollOneStep, { intervals: [100] })
+      .toBeGreaterThanOrEqual(cardCount);
+    return labels;
+  }
+
+  /** Resolves once the document has stopped changing. */
+  async waitForStableScreen(): Promise<void> {
+    let previousHtml = '';
+    const isUnchanged = async () => {
+      const html = await this.page.content();
+      const isSame = html === previousHtml;
+      previousHtml = html;
+      return isSame;
+    };
+    await expect.poll(isUnchanged, { intervals: [200] }).toBe(true);
+  }
+}
+
+/** A card's label starts with the beer's name. */
+export function getNameFromLabel(label: string): string {
+  return label.slice(0, label.indexOf(', '));
+}
