@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -9,7 +9,7 @@ import { useStores } from '../context/appContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { Toast } from '../stores/toastStore';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
+import { DURATION_MS, RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { MAX_FONT_SCALE } from '../theme/typography';
 
 const TOAST_DURATION_MS = { plain: 4000, withUndo: 7000 };
@@ -40,10 +40,20 @@ function ToastBar({ toast, isAboveBar, onHide }: ToastBarProps): ReactNode {
   const paddingBottom = isAboveBar ? tabBarClearance : tabBarOffset;
   const { message, onUndo } = toast;
   useAnnouncement(message);
+
+  // Undo can appear over the button that was just tapped. The second tap of a
+  // double tap must still reach that button.
+  const [isTouchable, setIsTouchable] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(setIsTouchable, DURATION_MS.doubleTap, true);
+    return () => clearTimeout(timer);
+  }, []);
+
   return (
     <Snackbar
       visible
       role="alert"
+      pointerEvents={isTouchable ? 'auto' : 'none'}
       // useAnnouncement covers both platforms; a live region would repeat it.
       accessibilityLiveRegion="none"
       duration={TOAST_DURATION_MS[onUndo ? 'withUndo' : 'plain']}

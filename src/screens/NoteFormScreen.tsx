@@ -8,8 +8,9 @@ import { TextField } from '../components/forms/TextField';
 import { MAX_NOTE_LENGTH } from '../constants/userData';
 import { useBeerNote } from '../hooks/useBeerNote';
 import type { RootScreenProps } from '../navigation/routes';
+import { TEXT_STYLES } from '../theme/typography';
 
-const NOTE_FIELD_HEIGHT = 160;
+const NOTE_FIELD_HEIGHT = 168;
 
 export function NoteFormScreen({
   navigation,
@@ -53,6 +54,6 @@ export function NoteFormScreen({
 
 const styles = StyleSheet.create({
   // A fixed height keeps the caret above the keyboard: long text scrolls inside.
-  input: { height: NOTE_FIELD_HEIGHT },
+  input: { height: NOTE_FIELD_HEIGHT, lineHeight: TEXT_STYLES.body.lineHeight },
   length: { textAlign: 'right' },
 });

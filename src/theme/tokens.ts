@@ -24,7 +24,12 @@ export const TOUCH_TARGET = 48;
 
 export const OPACITY = { pressed: 0.7, disabled: 0.4, faded: 0.55 };
 
-export const DURATION_MS = { short: 150, medium: 250, shimmer: 1200 };
+export const DURATION_MS = {
+  short: 150,
+  medium: 250,
+  doubleTap: 400,
+  shimmer: 1200,
+};
 
 export const SHADOW = {
   low: '0 1px 3px rgba(34, 26, 16, 0.16)',

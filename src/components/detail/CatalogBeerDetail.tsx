@@ -29,6 +29,8 @@ export function CatalogBeerDetail({ listedBeer, onBack }: Props): ReactNode {
     useBeerDetail(listedBeer);
   // The sections below the first screen render after it is on display.
   const deferredBeer = useDeferredValue(beer, null);
+  // Without a record, an absent brewery or style is unknown, not missing.
+  const hasLinks = (beer ?? summary.breweryName ?? summary.style) !== null;
 
   function renderStats(): ReactNode {
     if (beer || isDelisted) return <StatTiles beer={summary} />;
@@ -52,7 +54,7 @@ export function CatalogBeerDetail({ listedBeer, onBack }: Props): ReactNode {
         />
       )}
       <DetailHeading name={summary.name} subtitle={beer?.tagline ?? null}>
-        <DetailLinks beer={summary} />
+        {hasLinks && <DetailLinks beer={summary} />}
       </DetailHeading>
       {renderStats()}
       <StockCard beer={summary} canAdd={beer !== null || isDelisted} />

@@ -8,7 +8,7 @@ import type { BeerSummary } from '../../domain/beer';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStockActions } from '../../hooks/useStockActions';
 import { useTemporaryState } from '../../hooks/useTemporaryState';
-import { SPACING } from '../../theme/tokens';
+import { DURATION_MS, SPACING } from '../../theme/tokens';
 import { AppButton } from '../AppButton';
 import { AppText } from '../AppText';
 import { ButtonPair } from '../ButtonPair';
@@ -17,8 +17,6 @@ import { IconCircle } from '../IconCircle';
 import { PlusIcon, RefrigeratorIcon } from '../icons';
 import { UserDataErrorNotice } from '../UserDataErrorViews';
 import { RefillSheet } from './RefillSheet';
-
-const DOUBLE_TAP_MS = 400;
 
 type Props = {
   beer: BeerSummary;
@@ -35,7 +33,10 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
   const { addBeer, markEmpty } = useStockActions();
   const [isRefilling, setIsRefilling] = useState(false);
   // The second tap of a double tap on Add must not reach the new buttons.
-  const [isJustAdded, setIsJustAdded] = useTemporaryState(false, DOUBLE_TAP_MS);
+  const [isJustAdded, setIsJustAdded] = useTemporaryState(
+    false,
+    DURATION_MS.doubleTap,
+  );
 
   function addToStock(): void {
     setIsJustAdded(true);

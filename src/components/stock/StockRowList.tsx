@@ -1,12 +1,17 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import type { FlatList, ListRenderItem } from 'react-native';
+import {
+  type FlatList,
+  type ListRenderItem,
+  StyleSheet,
+  View,
+} from 'react-native';
 import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import type { BeerSummary } from '../../domain/beer';
 import type { StockEntry, StockStatus } from '../../domain/stock';
 import { useScrollingContent } from '../../hooks/useScrollingContent';
 import type { StockRowAction } from '../../hooks/useStockList';
-import { DURATION_MS, SPACING } from '../../theme/tokens';
+import { DURATION_MS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { StockRow } from './StockRow';
 
 const ROW_EXIT = FadeOut.duration(DURATION_MS.short);
@@ -27,7 +32,9 @@ export function StockRowList({
   onBeerPress,
   onAction,
 }: Props): ReactNode {
-  const scrollProps = useScrollingContent<FlatList<StockEntry>>(SPACING.sm);
+  const { ref, contentContainerStyle } = useScrollingContent<
+    FlatList<StockEntry>
+  >(SPACING.sm);
   const renderRow: ListRenderItem<StockEntry> = useCallback(
     ({ item }) => (
       <Animated.View exiting={ROW_EXIT}>
@@ -55,7 +62,12 @@ export function StockRowList({
       initialNumToRender={6}
       maxToRenderPerBatch={3}
       windowSize={5}
-      {...scrollProps}
+      ref={ref}
+      contentContainerStyle={contentContainerStyle}
+      // Room to scroll the last row clear of the toast.
+      ListFooterComponent={
+        entries.length > 0 ? <View style={styles.footer} /> : null
+      }
     />
   );
 }
@@ -63,3 +75,5 @@ export function StockRowList({
 function getEntryKey(entry: StockEntry): string {
   return entry.beerId;
 }
+
+const styles = StyleSheet.create({ footer: { height: TOUCH_TARGET } });
