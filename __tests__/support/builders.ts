@@ -37,3 +37,27 @@ export function buildStockEntry({ quantity = 1, ...fields } = {}) {
     ...fields,
   };
 }
+
+export function buildCustomBeer(fields = {}) {
+  return {
+    name: 'Garage Saison',
+    breweryName: null,
+    style: null,
+    abv: null,
+    ibu: null,
+    srm: null,
+    ...fields,
+  };
+}
+
+export function buildFilters(fields = {}) {
+  return { sort: 'default', abv: null, ibu: null, srm: null, ...fields };
+}
+
+export function buildBeerPage(beers, fields = {}) {
+  return { beers, hasMore: false, totalCount: null, ...fields };
+}
+
+export function getIds(beers) {
+  return beers.map(beer => beer.id);
+}

@@ -1,0 +1,88 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { createFakeCatalogApi } from '../../dev/fakeCatalogApi';
+import { CatalogError } from '../../src/api/CatalogError';
+import { createListMethods } from '../../src/api/listMethods';
+import { createQuery } from '../../src/domain/catalogQuery';
+import { createAppStores, loadAppStores } from '../../src/stores/appStores';
+import { createBeerListStore } from '../../src/stores/beerListStore';
+import { buildBeerPage } from './builders';
+import { createMemoryStorage } from './memoryStorage';
+
+export const ALL_BEERS_QUERY = createQuery('all');
+export const STORAGE_ERROR = new Error('Storage is unavailable');
+
+/** Resolves once every settled promise has run its callbacks. */
+export function flushPromises() {
+  return setImmediate();
+}
+
+/** Moves the fake clock forward and returns the new timestamp. */
+export function advanceClock(durationMs = 1000) {
+  jest.setSystemTime(Date.now() + durationMs);
+  return new Date().toISOString();
+}
+
+/** A value as format version 1 stores it, unless `version` says otherwise. */
+export function buildStoredValue(data, version = 1) {
+  return JSON.stringify({ version, data });
+}
+
+/** Loaded stores over the fake catalog, which `catalog` controls. */
+export async function launchStores({
+  storage = createMemoryStorage(),
+  records = [],
+  catalog = { records },
+  catalogApi = createFakeCatalogApi(() => catalog),
+} = {}) {
+  const stores = createAppStores({ catalogApi, storage });
+  await loadAppStores(stores);
+  return { ...stores, storage, catalog, catalogApi };
+}
+
+/** New stores on the same storage, after the background writes of `app`. */
+export async function relaunchStores(app) {
+  await flushPromises();
+  return launchStores(app);
+}
+
+/** Fetches one page into the cache, and waits for its write. */
+export async function cachePage(app, query = ALL_BEERS_QUERY, page = 1) {
+  await app.catalogSync.fetchPage(query, page, new AbortController().signal);
+  await flushPromises();
+}
+
+export async function openList(app, query = ALL_BEERS_QUERY) {
+  const list = createBeerListStore(app, query);
+  list.open();
+  await flushPromises();
+  return list;
+}
+
+export async function scrollToEnd(list) {
+  list.setLastVisibleIndex(list.getState().beers.length - 1);
+  await flushPromises();
+}
+
+/** List methods whose `requests` stay in flight until the test settles them. */
+export function createManualCatalog() {
+  const requests = [];
+  const catalogApi = createListMethods(
+    (query, page) =>
+      new Promise((resolve, reject) => {
+        requests.push({
+          query,
+          page,
+          respond: (beers, hasMore = true) => {
+            resolve(buildBeerPage(beers, { hasMore }));
+            return flushPromises();
+          },
+          fail: (kind = 'unavailable') => {
+            reject(new CatalogError(kind, `Page ${page} failed`));
+            return flushPromises();
+          },
+        });
+      }),
+  );
+  return { catalogApi, requests };
+}
