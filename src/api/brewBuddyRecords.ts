@@ -68,9 +68,9 @@ type BeerRecord = z.infer<typeof beerRecordSchema>;
 function getServingTemperature(record: BeerRecord): number | null {
   const minimum = record.minimum_serving_temperature;
   const maximum = record.maximum_serving_temperature;
-  return minimum !== null && maximum !== null
-    ? Math.round((minimum + maximum) / 2)
-    : (minimum ?? maximum);
+  if (minimum === null || maximum === null) return minimum ?? maximum;
+  // Math.round(-0.5) is -0, which would be shown as "-0".
+  return Math.round((minimum + maximum) / 2) || 0;
 }
 
 export function parseBeerRecords(records: readonly unknown[]): Beer[] {
