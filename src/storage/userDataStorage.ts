@@ -31,7 +31,7 @@ export const NOTE_COLLECTION: Collection<BeerNote> = {
 export type OpenCollection<Entry> = {
   entries: EntryMap<Entry>;
   hasUnreadableData: boolean;
-  /** Writes the one key that holds `beerId`. */
+  /** Writes the one key that holds `beerId`. Rejects an invalid entry. */
   writeEntry: (entries: EntryMap<Entry>, beerId: string) => Promise<void>;
 };
 
@@ -71,6 +71,8 @@ export async function openCollection<Entry extends UserEntry>(
     entries: EntryMap<Entry>,
     beerId: string,
   ): Promise<void> {
+    // An invalid entry would be confirmed now and dropped by the next read.
+    if (entries.has(beerId)) entrySchema.parse(entries.get(beerId));
     const key = getKey(beerId);
     await copyToRecoveryKey(key);
     const keyEntries = [...entries.values()].filter(
