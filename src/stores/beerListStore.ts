@@ -5,7 +5,7 @@ import {
   MAX_AUTOMATIC_PAGE_COUNT,
   NEXT_PAGE_THRESHOLD,
 } from '../constants/catalog';
-import type { Beer } from '../domain/beer';
+import { type Beer, removeDuplicateBeers } from '../domain/beer';
 import { getListedBeers, isStale } from '../domain/catalogCache';
 import {
   type CatalogQuery,
@@ -51,7 +51,7 @@ export function createBeerListStore(
 
   function findLocalBeers(otherBeers: readonly Beer[]): Beer[] {
     const beers = [...otherBeers, ...getListedBeers(cacheStore.getState())];
-    return beers.filter(createQueryPredicate(query));
+    return removeDuplicateBeers(beers.filter(createQueryPredicate(query)));
   }
 
   function createInitialState(otherBeers: readonly Beer[]): BeerListState {
@@ -67,8 +67,10 @@ export function createBeerListStore(
     const { pages, localBeers, failure } = store.getState();
     const areNeeded =
       isOffline() || (pages.pageCount === 0 && failure !== null);
-    if (areNeeded && localBeers.length === 0) {
-      store.setState(createListContent(query, pages, findLocalBeers([])));
+    // The cache may have gained matches since the list was last open.
+    const matches = areNeeded ? findLocalBeers(localBeers) : [];
+    if (matches.length > localBeers.length) {
+      store.setState(createListContent(query, pages, matches));
     }
     const areObsolete = !isOffline() && !isSearch && pages.pageCount > 0;
     if (areObsolete && localBeers.length > 0) {
