@@ -5,6 +5,7 @@ import {
   EMPTY_CACHE,
   getPageId,
   isPageComplete,
+  markBeerDelisted,
 } from './catalogCache';
 import { createQuery, getQueryKey } from './catalogQuery';
 import { compareTimestamps } from './timestamp';
@@ -48,9 +49,8 @@ export function clearUnprotectedData(
   cache: CatalogCache,
   isProtected: BeerIdPredicate,
 ): CatalogCache {
-  return {
-    ...EMPTY_CACHE,
-    beers: new Map([...cache.beers].filter(([id]) => isProtected(id))),
-    delistedBeerIds: cache.delistedBeerIds.filter(isProtected),
-  };
+  const beers = new Map([...cache.beers].filter(([id]) => isProtected(id)));
+  return cache.delistedBeerIds
+    .filter(isProtected)
+    .reduce(markBeerDelisted, { ...EMPTY_CACHE, beers });
 }
