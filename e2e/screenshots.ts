@@ -3,7 +3,8 @@ import path from 'node:path';
 import type { Page } from '@playwright/test';
 
 import { SCENES } from './scenes';
-import { expect, test } from './support/fixtures';
+import { openScene } from './scenes/scene';
+import { test } from './support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 
@@ -25,10 +26,9 @@ async function scaleText(page: Page, textScale = 1): Promise<void> {
   }, textScale);
 }
 
-for (const [sceneName, openScene] of Object.entries(SCENES)) {
+for (const [sceneName, scene] of Object.entries(SCENES)) {
   test(`captures ${sceneName}`, async ({ app, page }, { project }) => {
-    await expect(await openScene(app)).toBeVisible();
-    await app.waitForStableScreen();
+    await openScene(app, scene);
     await scaleText(page, project.metadata.textScale);
 
     await page.screenshot({

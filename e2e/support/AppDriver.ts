@@ -24,15 +24,11 @@ import type { StoredData } from './storedData';
 
 type UrlParameters = Partial<PreviewOptions> & { width?: 'full' };
 
-type LaunchOptions = UrlParameters & {
-  isFirstLaunch?: boolean;
-  storedData?: StoredData;
-};
+type DeviceState = { isFirstLaunch?: boolean; storedData?: StoredData };
 
-type ProviderOptions = {
+type ProviderOptions = DeviceState & {
   beers?: ProviderBeer[];
   intercept?: Interceptor;
-  storedData?: StoredData;
 };
 
 /** Operates the preview as a user would, in the browser's language. */
@@ -51,7 +47,7 @@ export class AppDriver extends ScreenLocators {
     isFirstLaunch = false,
     storedData,
     ...parameters
-  }: LaunchOptions = {}): Promise<void> {
+  }: DeviceState & UrlParameters = {}): Promise<void> {
     const settings = { ...DEFAULT_SETTINGS, ageNoticeAccepted: true };
     const items = {
       ...(!isFirstLaunch && { [SETTINGS_KEY]: encodeValue(settings) }),
@@ -86,11 +82,11 @@ export class AppDriver extends ScreenLocators {
   async launchWithProvider({
     beers = SAMPLE_BEERS,
     intercept,
-    storedData,
+    ...deviceState
   }: ProviderOptions = {}): Promise<ProviderServer> {
     const database = createProviderDatabase(beers);
     this.provider = await startProviderServer(database, intercept);
-    await this.launch({ catalogUrl: this.provider.url, storedData });
+    await this.launch({ catalogUrl: this.provider.url, ...deviceState });
     return this.provider;
   }
 
@@ -168,8 +164,11 @@ export class AppDriver extends ScreenLocators {
   }
 
   /** Scrolls until `cardCount` cards were mounted, and returns their labels. */
-  async scrollThroughCards(cardCount: number): Promise<string[]> {
-    const labels: string[] = [];
+  async scrollThroughCards(
+    cardCount: number,
+    previousLabels: string[] = [],
+  ): Promise<string[]> {
+    const labels = [...previousLabels];
     const scrollOneStep = async () => {
       const mountedLabels = await this.cards.evaluateAll(cards => {
         cards.at(-1)?.scrollIntoView();

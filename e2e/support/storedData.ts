@@ -16,6 +16,7 @@ import { getSampleBeer, TIMESTAMP } from './beers';
 /** Encoded values by storage key. */
 export type StoredData = Record<string, string>;
 
+/** My stock shows the entries in the order of `quantitiesByName`. */
 export function buildStock(
   quantitiesByName: Record<string, number>,
   otherEntries: Partial<StockEntry>[] = [],
@@ -24,7 +25,7 @@ export function buildStock(
     const entry = createStockEntry(getSampleBeer(name), TIMESTAMP);
     return setEntryQuantity(entry, quantity, TIMESTAMP);
   });
-  return { [STOCK_KEY]: encodeValue([...entries, ...otherEntries]) };
+  return { [STOCK_KEY]: encodeValue([...entries.reverse(), ...otherEntries]) };
 }
 
 export function buildNote(name: string, changes: BeerNoteChanges): StoredData {
