@@ -18,7 +18,7 @@ export function cleanSearchText(text: string): string {
 }
 
 /** The form compared on the device: no case, accents or repeated spaces. */
-export function normalizeSearchText(text: string): string {
+function normalizeSearchText(text: string): string {
   const unaccentedText = cleanSearchText(text)
     .toLowerCase()
     .normalize('NFD')

@@ -20,7 +20,7 @@ export type ChangeResult<Entry> =
   | { outcome: 'saved'; previousEntry?: Entry; entry?: Entry }
   | { outcome: 'unchanged' | 'failed' };
 
-export type UserDataState<Entry> = {
+type UserDataState<Entry> = {
   status: LoadStatus;
   /** The persisted entries with every pending change applied. */
   entries: EntryMap<Entry>;
