@@ -8,7 +8,7 @@ export function Card({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[useStyles().card, style]} {...viewProps} />;
 }
 
-export function Tile({ style, ...viewProps }: ViewProps): ReactNode {
+export function InsetPanel({ style, ...viewProps }: ViewProps): ReactNode {
   return <View style={[useStyles().tile, style]} {...viewProps} />;
 }
 

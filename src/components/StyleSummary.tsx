@@ -6,7 +6,7 @@ import type { StyleFamily } from '../domain/styleFamilies';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { BeerGlass } from './BeerGlass';
-import { Tile } from './Card';
+import { InsetPanel } from './Card';
 
 const GLASS_HEIGHT = 72;
 
@@ -15,7 +15,7 @@ type Props = { family: StyleFamily; children?: ReactNode };
 export function StyleSummary({ family, children }: Props): ReactNode {
   const { t } = useTranslation();
   return (
-    <Tile style={styles.tile}>
+    <InsetPanel style={styles.tile}>
       <View accessible style={styles.row}>
         <BeerGlass
           shape={family.glassShape}
@@ -35,7 +35,7 @@ export function StyleSummary({ family, children }: Props): ReactNode {
         </View>
       </View>
       {children}
-    </Tile>
+    </InsetPanel>
   );
 }
 

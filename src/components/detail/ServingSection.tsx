@@ -11,7 +11,7 @@ import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { BeerGlass } from '../BeerGlass';
-import { Tile } from '../Card';
+import { InsetPanel } from '../Card';
 import { Icon } from '../Icon';
 import { ThermometerIcon } from '../icons';
 import { DetailSection } from './DetailSection';
@@ -50,7 +50,7 @@ type TileProps = { label: string; value: string | null; children: ReactNode };
 
 function ServingTile({ label, value, children }: TileProps): ReactNode {
   return (
-    <Tile {...useFieldAccessibility(label, value)} style={styles.tile}>
+    <InsetPanel {...useFieldAccessibility(label, value)} style={styles.tile}>
       {children}
       <View style={styles.lines}>
         <AppText variant="beerName">{value ?? MISSING_VALUE}</AppText>
@@ -58,7 +58,7 @@ function ServingTile({ label, value, children }: TileProps): ReactNode {
           {label}
         </AppText>
       </View>
-    </Tile>
+    </InsetPanel>
   );
 }
 

@@ -9,7 +9,7 @@ import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
-import { Tile } from '../Card';
+import { InsetPanel } from '../Card';
 import { SrmSwatch } from '../SrmSwatch';
 
 /** The release year is left out for a beer that has no catalog record. */
@@ -38,7 +38,7 @@ type TileProps = { label: string; value: string | null; children?: ReactNode };
 function StatTile({ label, value, children }: TileProps): ReactNode {
   const { isNarrow } = useScreenLayout();
   return (
-    <Tile
+    <InsetPanel
       {...useFieldAccessibility(label, value)}
       style={[styles.tile, isNarrow && styles.halfWidthTile]}
     >
@@ -49,7 +49,7 @@ function StatTile({ label, value, children }: TileProps): ReactNode {
       <AppText variant="label" color="onSurfaceVariant">
         {label}
       </AppText>
-    </Tile>
+    </InsetPanel>
   );
 }
 
