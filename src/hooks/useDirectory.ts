@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../api/CatalogError';
@@ -15,6 +15,13 @@ export type Directory = {
   retry: () => void;
 };
 
+/** An empty list has no `cachedAt`, so it is requested once per launch. */
+function isOutdated(items: Directory['items'], hasFetched: boolean): boolean {
+  if (items === null) return true;
+  if (items.length === 0) return !hasFetched;
+  return items.some(item => isStale(item.cachedAt));
+}
+
 /** The stored styles or breweries, fetched when absent or older than 24 h. */
 export function useDirectory(kind: DirectoryKind): Directory {
   const { cacheStore, catalogSync, networkStore } = useStores();
@@ -22,8 +29,10 @@ export function useDirectory(kind: DirectoryKind): Directory {
   const isOffline = useIsOffline();
   const [isFetching, setIsFetching] = useState(false);
   const [errorKind, setErrorKind] = useState<CatalogErrorKind | null>(null);
+  const hasFetched = useRef(false);
 
   const fetchItems = useCallback(async () => {
+    hasFetched.current = true;
     setIsFetching(true);
     setErrorKind(null);
     try {
@@ -37,8 +46,7 @@ export function useDirectory(kind: DirectoryKind): Directory {
   useFocusEffect(
     useCallback(() => {
       if (isOffline || isFetching || errorKind) return;
-      const isOutdated = items?.some(item => isStale(item.cachedAt)) ?? true;
-      if (isOutdated) void fetchItems();
+      if (isOutdated(items, hasFetched.current)) void fetchItems();
     }, [errorKind, fetchItems, isFetching, isOffline, items]),
   );
 
