@@ -31,6 +31,8 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: [`<rootDir>/__tests__/@${UI_DIRECTORIES}/**/*.test.ts?(x)`],
+    // A file named NAME.android.test.ts runs only on Android.
+    testPathIgnorePatterns: platform === 'ios' ? ['\\.android\\.test\\.'] : [],
     transform: { '\\.mjs$': 'babel-jest' },
     resolver: '<rootDir>/__tests__/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],

@@ -1,9 +1,9 @@
 const resolveReactNative = require('@react-native/jest-preset/jest/resolver');
 
-// Jest would load the CommonJS build of ReanimatedSwipeable, whose worklets
-// fail. Metro follows the `react-native` field, and so does this.
+// Jest would load the CommonJS build of Gesture Handler, whose worklets fail.
+// Metro follows the `react-native` field, and so does this.
 module.exports = (request, options) =>
-  request === 'react-native-gesture-handler/ReanimatedSwipeable'
+  request.startsWith('react-native-gesture-handler')
     ? options.defaultResolver(request, {
         ...options,
         packageFilter: manifest => ({
