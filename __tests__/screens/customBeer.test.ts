@@ -1,0 +1,244 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildStockEntry } from '../support/builders';
+import { launchApp, launchStock } from '../support/launchApp';
+import {
+  getButton,
+  getFieldNames,
+  getHeading,
+  getHeadingNames,
+  getStockRowNames,
+  getStockStatus,
+  queryButton,
+  queryHeading,
+} from '../support/queries';
+import {
+  chooseRowAction,
+  clearCache,
+  enterText,
+  openItem,
+  openTab,
+  pressButton,
+  pressCheckbox,
+  pressTwice,
+  searchCatalog,
+} from '../support/userActions';
+
+const SAVE_BUTTON = 'Save to my stock';
+const DISCARD_TITLE = 'Discard your changes?';
+const CUSTOM_ENTRY = buildStockEntry({
+  beerId: 'custom:1',
+  beerName: 'Home Brew',
+  quantity: 24,
+  customDetails: {
+    breweryName: 'Garage',
+    style: 'Stout',
+    abv: 5.45,
+    ibu: 30,
+    srm: 26,
+  },
+});
+
+async function launchForm() {
+  const app = await launchStock({ stock: [], records: [] });
+  await pressButton('Add your own beer');
+  await enterText('Name', 'Home Brew');
+  return app;
+}
+
+async function launchCustomDetail() {
+  const app = await launchStock({ stock: [CUSTOM_ENTRY], records: [] });
+  await openItem('Home Brew');
+  return app;
+}
+
+describe('Add your own beer', () => {
+  test('needs only a name, and returns to My stock', async () => {
+    await launchForm();
+
+    await pressButton(SAVE_BUTTON);
+
+    expect(getStockStatus('Home Brew')).toBe('On tap, quantity 1');
+  });
+
+  test('stores every field across a relaunch', async () => {
+    const app = await launchForm();
+    await enterText('Brewery', 'Garage');
+    await enterText('Style', 'Stout');
+    await enterText('ABV %', ' 5,4 % ');
+    await enterText('IBU', '30');
+    await enterText('Quantity', '24');
+    await pressCheckbox('SRM 26');
+
+    await pressButton(SAVE_BUTTON);
+    await app.relaunch();
+    await openTab('My stock');
+    await openItem('Home Brew');
+
+    expect(getFieldNames()).toEqual(['ABV, 5.4%', 'IBU, 30', 'SRM, 26']);
+    expect(screen.getByText('Garage · Stout')).toBeOnTheScreen();
+    expect(screen.getByText('On tap · 24')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['Name', ' ', 'Enter a name'],
+    ['Name', 'x'.repeat(61), 'Use 60 characters or fewer'],
+    ['ABV %', '101', 'Enter a number from 0 to 100'],
+    ['IBU', 'many', 'Enter a number from 0 to 1000'],
+    ['Quantity', '0', 'Enter a whole number from 1 to 99'],
+  ])(
+    '%s "%s" stays in its field, with a message',
+    async (label, text, message) => {
+      await launchForm();
+      await enterText(label, text);
+
+      await pressButton(SAVE_BUTTON);
+
+      expect(screen.getByRole('alert')).toHaveTextContent(message);
+      expect(screen.getByLabelText(label)).toHaveProp('value', text);
+    },
+  );
+
+  test('a corrected field loses its message', async () => {
+    await launchForm();
+    await enterText('ABV %', '101');
+    await pressButton(SAVE_BUTTON);
+
+    await enterText('ABV %', '10');
+
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+  });
+
+  test('suggests styles from the guide', async () => {
+    await launchForm();
+    await enterText('Style', 'sto');
+
+    await pressButton('Stout');
+
+    expect(screen.getByLabelText('Style')).toHaveDisplayValue('Stout');
+  });
+
+  test('a double tap on Save adds one entry', async () => {
+    await launchForm();
+
+    await pressTwice(getButton(SAVE_BUTTON));
+
+    expect(getStockRowNames()).toEqual(['Home Brew']);
+  });
+
+  test('keeps the form after a failed write, for another try', async () => {
+    const app = await launchForm();
+    app.storage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+    await pressButton(SAVE_BUTTON);
+    expect(screen.getByText(/^Couldn’t save/)).toBeOnTheScreen();
+    await pressButton(SAVE_BUTTON);
+
+    expect(getStockRowNames()).toEqual(['Home Brew']);
+  });
+
+  test('"No beers match" offers it, with the search text as the name', async () => {
+    await launchApp();
+    await searchCatalog(' Home  Brew ');
+
+    await pressButton('Add your own beer');
+    await pressButton(SAVE_BUTTON);
+
+    expect(getStockRowNames()).toEqual(['Home Brew']);
+  });
+
+  test.each([
+    ['Discard', 'My stock'],
+    ['Keep editing', 'Add your own beer'],
+  ])(
+    'leaving a changed form asks first, and %s shows %s',
+    async (answer, title) => {
+      await launchForm();
+
+      await pressButton('Back');
+      await pressButton(answer);
+
+      expect(getHeading(title)).toBeOnTheScreen();
+      expect(queryHeading(DISCARD_TITLE)).not.toBeOnTheScreen();
+    },
+  );
+
+  test('leaving an unchanged form does not ask', async () => {
+    await launchForm();
+    await enterText('Name', '');
+
+    await pressButton('Back');
+
+    expect(getHeading('My stock')).toBeOnTheScreen();
+  });
+});
+
+describe('a custom beer', () => {
+  test('has only the sections that its form can fill', async () => {
+    await launchCustomDetail();
+
+    expect(getHeadingNames()).toEqual([
+      'Home Brew',
+      'About this style',
+      'My notes',
+    ]);
+  });
+
+  test('shows its brewery and style as plain text', async () => {
+    await launchCustomDetail();
+
+    expect(queryButton(/Garage|Stout/)).not.toBeOnTheScreen();
+  });
+
+  test('is never requested, so never leaves the catalog', async () => {
+    const app = await launchCustomDetail();
+
+    expect(app.catalogApi.getBeer).not.toHaveBeenCalled();
+    expect(screen.queryByText('No longer in catalog')).not.toBeOnTheScreen();
+  });
+
+  test('an edit starts from the stored values, unrounded', async () => {
+    await launchCustomDetail();
+
+    await pressButton('Edit beer');
+
+    expect(screen.getByLabelText('ABV %')).toHaveDisplayValue('5.45');
+    expect(screen.getByRole('checkbox', { name: 'SRM 26' })).toBeChecked();
+  });
+
+  test('an edit updates the detail and keeps the quantity', async () => {
+    await launchCustomDetail();
+    await pressButton('Edit beer');
+    await enterText('Name', 'Batch 2');
+
+    await pressButton('Save changes');
+
+    expect(getHeading('Batch 2')).toBeOnTheScreen();
+    expect(screen.getByText('On tap · 24')).toBeOnTheScreen();
+  });
+
+  test('Remove warns that its notes go too, and removes them', async () => {
+    await launchCustomDetail();
+    await pressCheckbox('Favorite');
+    await pressButton('Back');
+
+    await chooseRowAction('Home Brew', 'Remove');
+    expect(screen.getByText(/its details and notes go too/)).toBeOnTheScreen();
+    await pressButton('Remove');
+    await openTab('Catalog');
+    await pressButton('Favorites and tasted beers');
+
+    expect(getHeading('No favorites yet')).toBeOnTheScreen();
+  });
+
+  test('survives Clear cache', async () => {
+    const app = await launchApp({ stock: [CUSTOM_ENTRY] });
+
+    await clearCache();
+    await app.relaunch();
+    await openTab('My stock');
+    await openItem('Home Brew');
+
+    expect(screen.getByText('Garage · Stout')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,239 @@
+import { screen } from '@testing-library/react-native';
+
+import { getGrid, scrollToCard } from '../support/beerGrid';
+import { buildBeer, buildBeers } from '../support/builders';
+import { launchApp, SAMPLE_RECORDS } from '../support/launchApp';
+import {
+  getButton,
+  getCardNames,
+  getDirectoryNames,
+  getHeading,
+  getListItem,
+  getNames,
+  querySpinner,
+} from '../support/queries';
+import {
+  advanceTime,
+  enterText,
+  ONE_DAY_MS,
+  openItem,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../support/userActions';
+
+const STYLE_NAMES = ['IPA', 'Pilsner', 'Saison', 'Stout'];
+const LOAD_ERROR = 'Couldn’t load beers';
+
+/** Applies `catalogChanges` once the Catalog has loaded, then opens Explore. */
+async function launchExplore(catalogChanges = {}) {
+  const app = await launchApp();
+  Object.assign(app.catalog, catalogChanges);
+  await openTab('Explore');
+  return app;
+}
+
+describe('Explore', () => {
+  test('shows a skeleton, then the styles in alphabetical order', async () => {
+    await launchExplore({ delayMs: 1000 });
+    expect(querySpinner()).toBeOnTheScreen();
+
+    await advanceTime(1000);
+
+    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+  });
+
+  test('sorts an accented brewery name with its base letter', async () => {
+    const records = ['Zed', 'Éloi', 'Anvil'].map(name =>
+      buildBeer({ id: name, breweryId: name, breweryName: name }),
+    );
+    await launchExplore({ records });
+
+    await pressRadio('Breweries');
+
+    expect(getDirectoryNames()).toEqual(['Anvil', 'Éloi', 'Zed']);
+  });
+
+  test('a style row has the guide summary and the count', async () => {
+    await launchExplore();
+
+    expect(getButton('Stout, Roasty, dark, full, 1 beer')).toBeOnTheScreen();
+  });
+
+  test('a row with no count gets the total of its opened list', async () => {
+    const app = await launchApp();
+    jest
+      .mocked(app.catalogApi.listStyles)
+      .mockResolvedValue([
+        { name: 'Stout', beerCount: null, cachedAt: new Date().toISOString() },
+      ]);
+    await openTab('Explore');
+    expect(getListItem('Stout')).not.toHaveTextContent(/beer|—/);
+
+    await openItem('Stout');
+    await pressButton('Back');
+
+    expect(getListItem('Stout')).toHaveTextContent(/1 beer/);
+  });
+
+  test('the filter field ignores case and accents', async () => {
+    await launchExplore();
+    await pressRadio('Breweries');
+
+    await enterText('Filter breweries', 'OSTVIK');
+
+    expect(getDirectoryNames()).toEqual(['Østvik Bryggeri']);
+  });
+
+  test('a filter with no match offers Clear filter', async () => {
+    await launchExplore();
+    await enterText('Filter styles', 'unknown');
+    expect(getHeading('No styles match')).toBeOnTheScreen();
+
+    await pressButton('Clear filter');
+
+    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+  });
+
+  test('shows an error until Retry loads the list', async () => {
+    const app = await launchExplore({ fault: 'serverError' });
+    expect(getHeading(LOAD_ERROR)).toBeOnTheScreen();
+    app.catalog.fault = undefined;
+
+    await pressButton('Retry');
+
+    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+  });
+
+  test('does not repeat a failed request by itself', async () => {
+    const app = await launchExplore({ fault: 'rateLimit' });
+
+    await openTab('Catalog');
+    await openTab('Explore');
+
+    expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(1);
+  });
+
+  test('offline, shows the saved styles under a banner', async () => {
+    const app = await launchExplore();
+    await app.setOffline(true);
+
+    await app.relaunch();
+    await openTab('Explore');
+
+    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+    expect(
+      screen.getByText('Offline – showing saved styles'),
+    ).toBeOnTheScreen();
+  });
+
+  test('offline with nothing saved, shows the error with Retry', async () => {
+    await launchApp({ isOffline: true });
+
+    await openTab('Explore');
+
+    expect(getHeading(LOAD_ERROR)).toBeOnTheScreen();
+    expect(getButton('Retry')).toBeEnabled();
+  });
+
+  test.each([
+    { ageMs: ONE_DAY_MS, requestCount: 1 },
+    { ageMs: ONE_DAY_MS + 1, requestCount: 2 },
+  ])(
+    'shows styles stored $ageMs ms ago at once, with $requestCount requests in all',
+    async ({ ageMs, requestCount }) => {
+      const app = await launchExplore();
+      app.catalog.delayMs = 1000;
+      jest.setSystemTime(Date.now() + ageMs);
+
+      await app.relaunch();
+      await openTab('Explore');
+
+      expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+      expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(requestCount);
+    },
+  );
+
+  test('requests an empty list once per launch', async () => {
+    const app = await launchExplore({ records: [] });
+    app.catalog.records = SAMPLE_RECORDS.slice(0, 1);
+
+    await app.relaunch();
+    await openTab('Explore');
+
+    expect(getDirectoryNames()).toEqual(['Stout']);
+    expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(2);
+  });
+});
+
+describe('Filtered list', () => {
+  test('shows the beers of one brewery under its name', async () => {
+    await launchExplore();
+    await pressRadio('Breweries');
+
+    await openItem('North Quay');
+
+    expect(getHeading('North Quay')).toBeOnTheScreen();
+    expect(getCardNames()).toEqual(['Harbor Stout']);
+  });
+
+  test('introduces a style with its guide entry', async () => {
+    await launchExplore();
+
+    await openItem('Stout');
+
+    expect(getGrid()).toHaveTextContent(
+      /^Typical of the style.*Coffee and cocoa/,
+    );
+  });
+
+  test('pages as the Catalog does', async () => {
+    const records = buildBeers(26, () => ({ style: 'Stout' }));
+    await launchExplore({ records });
+    await openItem('Stout');
+
+    await scrollToCard(24);
+
+    expect(getCardNames()).toEqual(getNames(records));
+  });
+
+  test('Back returns to Explore with its filter text', async () => {
+    await launchExplore();
+    await enterText('Filter styles', 'sto');
+    await openItem('Stout');
+
+    await pressButton('Back');
+
+    expect(getDirectoryNames()).toEqual(['Stout']);
+  });
+
+  test('offline, shows the cached matches of a list never opened', async () => {
+    const app = await launchExplore();
+    await app.setOffline(true);
+
+    await openItem('Stout');
+
+    expect(getCardNames()).toEqual(['Harbor Stout']);
+    expect(screen.getByText('Offline – showing saved beers')).toBeOnTheScreen();
+  });
+
+  test('shows cached matches, with Retry, when the request fails', async () => {
+    const app = await launchExplore();
+    app.catalog.fault = 'serverError';
+
+    await openItem('Stout');
+
+    expect(getCardNames()).toEqual(['Harbor Stout']);
+    expect(getButton('Retry')).toBeEnabled();
+  });
+
+  test('an empty list leads back to Explore', async () => {
+    const app = await launchExplore();
+    app.catalog.records = [];
+    await openItem('Stout');
+
+    await pressButton('Keep browsing');
+
+    expect(getHeading('Explore')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,211 @@
+import { act, screen } from '@testing-library/react-native';
+import { AppState, StatusBar } from 'react-native';
+
+import { version } from '../../package.json';
+import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
+import { buildStockEntry } from '../support/builders';
+import {
+  launchApp,
+  launchStock,
+  NEWER_STOCK_VALUES,
+} from '../support/launchApp';
+import {
+  getButton,
+  getCardNames,
+  getHeading,
+  getListItem,
+} from '../support/queries';
+import {
+  advanceTime,
+  clearCache,
+  openTab,
+  pressButton,
+  pressRadio,
+} from '../support/userActions';
+
+async function launchSettings(options = {}) {
+  const app = await launchApp(options);
+  await openTab('Settings');
+  return app;
+}
+
+async function returnToForeground() {
+  const { calls } = jest.mocked(AppState.addEventListener).mock;
+  await act(async () => calls.forEach(([, listener]) => listener('active')));
+}
+
+describe('theme', () => {
+  test.each([
+    { colorScheme: 'light', colors: LIGHT_COLORS },
+    { colorScheme: 'dark', colors: DARK_COLORS },
+  ])('System follows a $colorScheme phone', async ({ colorScheme, colors }) => {
+    await launchSettings({ display: { colorScheme } });
+
+    expect(getHeading('Settings')).toHaveStyle({ color: colors.onSurface });
+  });
+
+  test('Light overrides a dark phone', async () => {
+    await launchSettings({ display: { colorScheme: 'dark' } });
+
+    await pressRadio('Light');
+
+    expect(getHeading('Settings')).toHaveStyle({
+      color: LIGHT_COLORS.onSurface,
+    });
+  });
+
+  test('Dark reaches the status bar and the system', async () => {
+    const { systemUi } = await launchSettings();
+
+    await pressRadio('Dark');
+
+    expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
+      'light-content',
+    );
+    expect(systemUi.setColorScheme).toHaveBeenLastCalledWith('dark');
+    expect(systemUi.setBackgroundColor).toHaveBeenLastCalledWith(
+      DARK_COLORS.background,
+    );
+  });
+});
+
+describe('language', () => {
+  test.each([
+    ['fr-CA', 'Catalogue'],
+    ['es-MX', 'Catálogo'],
+    ['de-DE', 'Catalog'],
+  ])('System on a phone in %s gives "%s"', async (locale, title) => {
+    await launchApp({ systemLocales: [locale] });
+
+    expect(getHeading(title)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['system', 'Catálogo'],
+    ['en', 'Catalog'],
+  ])(
+    '"%s" gives "%s" after the phone changes to Spanish',
+    async (language, title) => {
+      const app = await launchApp({ settings: { language } });
+      app.getSystemLocales.mockReturnValue(['es-ES']);
+
+      await returnToForeground();
+
+      expect(getHeading(title)).toBeOnTheScreen();
+    },
+  );
+
+  test('reaches the numbers and labels of a mounted Catalog', async () => {
+    await launchSettings();
+
+    await pressRadio('Français');
+    await openTab('Catalogue');
+
+    expect(
+      getButton('Harbor Stout, North Quay, 6,2 % vol., 45 IBU'),
+    ).toBeOnTheScreen();
+  });
+
+  test('reaches the dates and toasts of a mounted My stock', async () => {
+    await launchStock();
+    await openTab('Settings');
+
+    await pressRadio('Français');
+    await openTab('Mon stock');
+    await pressButton('Retirer une unité de Harbor Stout');
+
+    expect(screen.getByText('10 janv. 2027')).toBeOnTheScreen();
+    expect(screen.getByText('Harbor Stout : il en reste 5')).toBeOnTheScreen();
+  });
+
+  test('reports a failed write in the new language', async () => {
+    const app = await launchSettings();
+    app.storage.setItem.mockRejectedValue(new Error('Disk full'));
+
+    await pressRadio('Français');
+
+    expect(
+      screen.getByText(/^Impossible d’enregistrer ce réglage/),
+    ).toBeOnTheScreen();
+  });
+});
+
+describe('Clear cache', () => {
+  test('asks first, and Cancel keeps the saved beers', async () => {
+    const app = await launchSettings();
+
+    await pressButton('Clear cache');
+    await pressButton('Cancel');
+
+    expect(screen.getByText(/^4 saved beers/)).toBeOnTheScreen();
+    expect(app.clearImageCache).not.toHaveBeenCalled();
+  });
+
+  test('removes the saved beers and images', async () => {
+    const app = await launchApp();
+
+    await clearCache();
+
+    expect(screen.getByText(/^0 saved beers/)).toBeOnTheScreen();
+    expect(screen.getByText('Cache cleared')).toBeOnTheScreen();
+    expect(app.clearImageCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('offline, leaves only the beers in stock in the Catalog', async () => {
+    const app = await launchApp({ stock: [buildStockEntry()] });
+    await app.setOffline(true);
+
+    await clearCache();
+    await openTab('Catalog');
+
+    expect(getCardNames()).toEqual(['Harbor Stout']);
+  });
+
+  test.each([
+    ['Catalog', 'Harbor Stout'],
+    ['Explore', 'Stout'],
+  ])('online, %s loads again on the next visit', async (tab, itemName) => {
+    await launchApp();
+    await openTab(tab);
+
+    await clearCache();
+    await openTab(tab);
+
+    expect(getListItem(itemName)).toBeOnTheScreen();
+  });
+
+  test('is not undone by a response that was in flight', async () => {
+    await launchApp({ delayMs: 1000 });
+
+    await clearCache();
+    await advanceTime(1000);
+
+    expect(screen.getByText(/^0 saved beers/)).toBeOnTheScreen();
+  });
+
+  test('reports a failure', async () => {
+    const app = await launchApp();
+    app.storage.multiRemove.mockRejectedValue(new Error('Write failed'));
+
+    await clearCache();
+
+    expect(screen.getByText(/^Couldn’t clear the cache/)).toBeOnTheScreen();
+  });
+
+  test('is disabled while the stock cannot be read', async () => {
+    await launchSettings({ storedValues: NEWER_STOCK_VALUES });
+
+    expect(getButton('Clear cache')).toBeDisabled();
+  });
+});
+
+describe('About', () => {
+  test('has the privacy statement, the credits and the version', async () => {
+    await launchSettings();
+
+    expect(screen.getByText('No data collected')).toBeOnTheScreen();
+    expect(screen.getByText(/Brew Buddy.*not shop stock/)).toBeOnTheScreen();
+    expect(screen.getByText(/MIT License.*Fonts.*Icons/)).toBeOnTheScreen();
+    expect(screen.getByText(version)).toBeOnTheScreen();
+  });
+});

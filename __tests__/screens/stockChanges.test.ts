@@ -1,0 +1,242 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildStockEntry } from '../support/builders';
+import { drag } from '../support/gestures';
+import { launchStock } from '../support/launchApp';
+import { getButton, getStockStatus, queryButton } from '../support/queries';
+import {
+  advanceTime,
+  chooseRowAction,
+  confirmRefill,
+  enterText,
+  finishTransitions,
+  pressButton,
+  pressRadio,
+  pressTwice,
+  resolveAfter,
+} from '../support/userActions';
+
+const DECREMENT_BUTTON = 'Decrease Harbor Stout by 1';
+
+const decrement = () => pressButton(DECREMENT_BUTTON);
+const markEmpty = () => chooseRowAction('Harbor Stout', 'Mark empty');
+
+async function refill() {
+  await chooseRowAction('Harbor Stout', 'Refill');
+  await confirmRefill(12);
+}
+
+async function remove() {
+  await chooseRowAction('Harbor Stout', 'Remove');
+  await pressButton('Remove');
+}
+
+const UNDOABLE_ACTIONS = [
+  { name: 'a decrement', run: decrement, toast: 'Harbor Stout: 5 left' },
+  { name: 'Mark empty', run: markEmpty, toast: 'Harbor Stout marked empty' },
+  { name: 'Refill', run: refill, toast: 'Harbor Stout refilled: 12 on tap' },
+];
+const ACTIONS = [
+  ...UNDOABLE_ACTIONS,
+  { name: 'Remove', run: remove, toast: 'Harbor Stout removed' },
+];
+
+describe('a stock change', () => {
+  test.each(ACTIONS)(
+    '$name gives a toast and haptics',
+    async ({ run, toast }) => {
+      const app = await launchStock();
+
+      await run();
+
+      expect(screen.getByText(toast)).toBeOnTheScreen();
+      expect(app.haptics.play).toHaveBeenCalledTimes(1);
+    },
+  );
+
+  test.each(ACTIONS)(
+    '$name rolls back after a failed write',
+    async ({ run }) => {
+      const app = await launchStock();
+      app.storage.setItem.mockRejectedValue(new Error('Disk full'));
+      app.storage.removeItem.mockRejectedValue(new Error('Disk full'));
+
+      await run();
+
+      expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
+      expect(
+        screen.getByText('Couldn’t save. Nothing was changed.'),
+      ).toBeOnTheScreen();
+      expect(app.haptics.play.mock.calls).toEqual([['error']]);
+    },
+  );
+
+  test('updates the row at once, and shows the toast after the write', async () => {
+    const app = await launchStock();
+    app.storage.setItem.mockImplementationOnce(resolveAfter(1000));
+
+    await decrement();
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 5');
+    expect(screen.queryByText(/5 left/)).not.toBeOnTheScreen();
+    await advanceTime(1000);
+
+    expect(screen.getByText(/5 left/)).toBeOnTheScreen();
+  });
+
+  test('two fast decrements from 6 give 4', async () => {
+    await launchStock();
+
+    await pressTwice(getButton(DECREMENT_BUTTON));
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 4');
+  });
+
+  test('the toast leaves by itself', async () => {
+    await launchStock();
+    await decrement();
+
+    await advanceTime(10_000);
+
+    expect(screen.queryByText(/5 left/)).not.toBeOnTheScreen();
+  });
+});
+
+describe('Undo', () => {
+  async function undo() {
+    await finishTransitions();
+    await pressButton('Undo');
+  }
+
+  test('ignores the second tap of a double tap that lands on it', async () => {
+    await launchStock();
+    await decrement();
+
+    await pressButton('Undo');
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 5');
+  });
+
+  test.each(UNDOABLE_ACTIONS)('reverts $name', async ({ run }) => {
+    await launchStock();
+    await run();
+
+    await undo();
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
+  });
+
+  test('reverts only the last change, once', async () => {
+    await launchStock();
+    await decrement();
+    await decrement();
+
+    await undo();
+
+    expect(screen.getByText('Harbor Stout is back to 5')).toBeOnTheScreen();
+    expect(queryButton('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('is withdrawn as soon as a later action starts', async () => {
+    const app = await launchStock();
+    await decrement();
+    app.storage.setItem.mockImplementationOnce(resolveAfter(1000));
+
+    await decrement();
+
+    expect(queryButton('Undo')).not.toBeOnTheScreen();
+  });
+
+  test('survives a second tap on a row at 0', async () => {
+    await launchStock({ stock: [buildStockEntry({ quantity: 1 })] });
+    await pressTwice(getButton(DECREMENT_BUTTON));
+
+    await undo();
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 1');
+  });
+
+  test('is not offered after Remove', async () => {
+    await launchStock();
+    await decrement();
+
+    await remove();
+
+    expect(queryButton('Undo')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Refill sheet', () => {
+  const getQuantityField = () => screen.getByLabelText('Quantity');
+
+  async function launchSheet() {
+    const app = await launchStock();
+    await chooseRowAction('Harbor Stout', 'Refill');
+    return app;
+  }
+
+  test('starts at 1, which Confirm sets as the total', async () => {
+    await launchSheet();
+
+    await pressButton('Confirm');
+    await finishTransitions();
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 1');
+    expect(queryButton('Confirm')).not.toBeOnTheScreen();
+  });
+
+  test.each([
+    ['5', 'Increase quantity', '6'],
+    ['5', 'Decrease quantity', '4'],
+    ['99', 'Increase quantity', '99'],
+    ['1', 'Decrease quantity', '1'],
+    ['', 'Increase quantity', '1'],
+  ])('from "%s", %s gives %s', async (text, buttonName, expectedText) => {
+    await launchSheet();
+    await enterText('Quantity', text);
+
+    await pressButton(buttonName);
+
+    expect(getQuantityField()).toHaveDisplayValue(expectedText);
+  });
+
+  test('a pack size fills in the quantity', async () => {
+    await launchSheet();
+
+    await pressRadio('24');
+
+    expect(getQuantityField()).toHaveDisplayValue('24');
+  });
+
+  test.each(['0', '100', '1,5', ''])('"%s" disables Confirm', async text => {
+    await launchSheet();
+
+    await enterText('Quantity', text);
+
+    expect(getButton('Confirm')).toBeDisabled();
+    expect(screen.getByRole('alert')).toHaveTextContent(
+      'Enter a whole number from 1 to 99',
+    );
+  });
+
+  test('a double tap on Confirm writes once', async () => {
+    const app = await launchSheet();
+
+    await pressTwice(getButton('Confirm'));
+
+    expect(app.storage.setItem).toHaveBeenCalledTimes(1);
+  });
+
+  test.each([
+    ['Cancel', () => pressButton('Cancel')],
+    ['the scrim', () => pressButton('Close')],
+    ['a drag down', () => drag({ translationY: 200 })],
+  ])('%s closes it with no change', async (_name, close) => {
+    await launchSheet();
+
+    await close();
+    await finishTransitions();
+
+    expect(queryButton('Confirm')).not.toBeOnTheScreen();
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
+  });
+});
