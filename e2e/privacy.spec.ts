@@ -1,0 +1,118 @@
+import type { Request } from '@playwright/test';
+
+import type { AppDriver } from './support/AppDriver';
+import { IMAGE_ORIGIN } from './support/beers';
+import { expect, test } from './support/fixtures';
+import { buildStock } from './support/storedData';
+
+const PRIVATE_TEXT = 'Confidential';
+const CATALOG_PATH_PATTERN = /^\/(beers(\/b\d+)?|typologies|breweries)$/;
+const CATALOG_PARAMETER_PATTERN =
+  /^(_page|_limit|_sort|_order|name_like|typology\.name|brewery\.id|(abv|ibu|srm)_[gl]te)$/;
+/** The headers that Chromium itself sends. Cookie is not among them. */
+const STANDARD_HEADER_PATTERN =
+  /^(accept(-encoding|-language)?|cache-control|connection|host|origin|pragma|referer|sec-.*|user-agent)$/;
+
+async function browseCatalog(app: AppDriver): Promise<void> {
+  await app.scrollThroughCards(30);
+  await app.searchBeers('stout');
+  await app.getCard('Anvil Dry Stout').waitFor();
+  await app.getButton('Sort and filter').click();
+  await app.getRadio('Strongest').click();
+  await app.getByRole('checkbox', 'Over 7%').click();
+  await app.getButton('Show beers').click();
+  await app.getCard('Harbor Stout').waitFor({ state: 'hidden' });
+
+  await app.openTab('Explore');
+  await app.getDirectoryRow('Bock').click();
+  await app.openBeer('Winterbock');
+  await app.getButton('Brewery, Königsfeld Bräu').click();
+  await app.openBeer('Kellerhell');
+}
+
+async function saveUserData(app: AppDriver): Promise<void> {
+  await app.getButton('Add to stock').click();
+  await app.getByRole('checkbox', 'Favorite').click();
+  await app.getButton('Add a note').click();
+  await app.getField('Note').fill(PRIVATE_TEXT);
+  await app.getButton('Save note').click();
+  await app.getButton(`Edit note, ${PRIVATE_TEXT}`).waitFor();
+
+  await app.page.reload();
+  await app.getButton('Favorites and tasted beers').click();
+  await app.goBack();
+  await app.openTab('Stock');
+  await app.getButton('Add your own beer').click();
+  await app.getField('Name').fill(PRIVATE_TEXT);
+  await app.getButton('Save to my stock').click();
+  await app.getStockRow(PRIVATE_TEXT).click();
+  await app.goBack();
+  await app.clearCache();
+}
+
+/** True for a request whose URL and body can hold nothing but a lookup. */
+function isLookup(request: Request, catalogUrl: string): boolean {
+  const { origin, pathname, searchParams } = new URL(request.url());
+  const parameterNames = [...searchParams.keys()];
+  const isImage =
+    origin === IMAGE_ORIGIN &&
+    request.resourceType() === 'image' &&
+    parameterNames.length === 0;
+  const isCatalogQuery =
+    origin === catalogUrl &&
+    CATALOG_PATH_PATTERN.test(pathname) &&
+    parameterNames.every(name => CATALOG_PARAMETER_PATTERN.test(name));
+  return request.method() === 'GET' && (isImage || isCatalogQuery);
+}
+
+test('sends only anonymous catalog and image requests', async ({
+  app,
+  baseURL,
+  context,
+}) => {
+  const requests: Request[] = [];
+  context.on('request', request => {
+    // The preview's own files are bundled in the phone app.
+    if (new URL(request.url()).origin !== baseURL) requests.push(request);
+  });
+  const headerNames = new Set<string>();
+  const provider = await app.launchWithProvider({
+    isFirstLaunch: true,
+    intercept: (request, response, next) => {
+      Object.keys(request.headers).forEach(name => headerNames.add(name));
+      response.setHeader('Set-Cookie', 'visitor=1');
+      next();
+    },
+  });
+
+  await app.getButton('Continue').click();
+  await browseCatalog(app);
+  await saveUserData(app);
+
+  const origins = requests.map(request => new URL(request.url()).origin);
+  expect(new Set(origins)).toEqual(new Set([provider.url, IMAGE_ORIGIN]));
+  expect(
+    requests
+      .filter(request => !isLookup(request, provider.url))
+      .map(request => request.url()),
+  ).toEqual([]);
+  expect(
+    [...headerNames].filter(name => !STANDARD_HEADER_PATTERN.test(name)),
+  ).toEqual([]);
+  expect(provider.requestUrls.join()).not.toContain(PRIVATE_TEXT);
+  expect(await context.cookies()).toEqual([]);
+});
+
+test('sends no catalog request when My stock opens', async ({ app }) => {
+  // Baltic Keel is not on the first page, so it is not cached.
+  const provider = await app.launchWithProvider({
+    storedData: buildStock({ 'Harbor Stout': 2, 'Baltic Keel': 1 }),
+  });
+  await expect(app.getCard('Harbor Stout')).toBeVisible();
+
+  await app.openTab('Stock');
+  await expect(app.getStockRow('Baltic Keel')).toBeVisible();
+  await app.waitForStableScreen();
+
+  expect(provider.requestUrls).toEqual(['/beers?_page=1&_limit=25']);
+});
