@@ -4,7 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { SCENES } from './scenes';
 import { openScene } from './scenes/scene';
-import { test } from './support/fixtures';
+import { expect, test } from './support/fixtures';
 
 const OUTPUT_DIRECTORY = path.join(__dirname, '..', 'screenshots');
 
@@ -28,12 +28,15 @@ async function scaleText(page: Page, textScale = 1): Promise<void> {
 
 for (const [sceneName, scene] of Object.entries(SCENES)) {
   test(`captures ${sceneName}`, async ({ app, page }, { project }) => {
-    await openScene(app, scene);
+    const sceneElement = await openScene(app, scene);
     await scaleText(page, project.metadata.textScale);
 
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, project.name, `${sceneName}.png`),
       animations: 'disabled',
     });
+
+    // The state lasted until it was captured.
+    await expect(sceneElement).toBeVisible();
   });
 }

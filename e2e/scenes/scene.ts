@@ -1,4 +1,4 @@
-import { expect, type Locator } from '@playwright/test';
+import type { Locator } from '@playwright/test';
 
 import type { AppDriver } from '../support/AppDriver';
 
@@ -7,11 +7,14 @@ export type Scene = (app: AppDriver) => Promise<Locator>;
 
 export type Scenes = Record<string, Scene>;
 
-/** The toasts and the request timeout are longer; nothing else is. */
+/** Longer timers never fire: they hide a toast or end a loading state. */
 const MAX_TIMER_MS = 3000;
 
 /** Opens `scene` and keeps it from ending, however slow the machine is. */
-export async function openScene(app: AppDriver, scene: Scene): Promise<void> {
+export async function openScene(
+  app: AppDriver,
+  scene: Scene,
+): Promise<Locator> {
   await app.page.addInitScript(maxTimerMs => {
     window.setTimeout = new Proxy(window.setTimeout, {
       apply: (target, receiver, parameters) =>
@@ -20,6 +23,8 @@ export async function openScene(app: AppDriver, scene: Scene): Promise<void> {
           : Reflect.apply(target, receiver, parameters),
     });
   }, MAX_TIMER_MS);
-  await expect(await scene(app)).toBeVisible();
+  const sceneElement = await scene(app);
+  await sceneElement.waitFor();
   await app.waitForStableScreen();
+  return sceneElement;
 }
