@@ -1,6 +1,6 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, StyleSheet, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { StockEntry } from '../../domain/stock';
@@ -16,6 +16,20 @@ type Props = { entry: StockEntry; onAction: (action: StockRowAction) => void };
 export function StockRowMenu({ entry, onAction }: Props): ReactNode {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
+
+  // Paper's Menu closes on Back but lets the event reach the navigator too.
+  useEffect(() => {
+    if (!isOpen) return undefined;
+    const subscription = BackHandler.addEventListener(
+      'hardwareBackPress',
+      () => {
+        setIsOpen(false);
+        return true;
+      },
+    );
+    return () => subscription.remove();
+  }, [isOpen]);
+
   return (
     <View style={styles.corner}>
       <RoundButton
