@@ -1,9 +1,10 @@
-import { type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactNode, useCallback, useEffect, useMemo } from 'react';
 import {
   FlatList,
   type FlatListProps,
   type ListRenderItem,
   StyleSheet,
+  View,
   type ViewToken,
 } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
@@ -14,8 +15,10 @@ import { useScrollingContent } from '../../hooks/useScrollingContent';
 import { KEYBOARD_SCROLL_PROPS } from '../Screen';
 import { BeerCard } from './BeerCard';
 
+type BeerRow = BeerSummary[];
+
 type Props = Pick<
-  FlatListProps<BeerSummary>,
+  FlatListProps<BeerRow>,
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
@@ -28,6 +31,22 @@ type Props = Pick<
   onLastVisibleIndexChange?: (index: number) => void;
 };
 
+// FlatList's numColumns keys a row by all of its items, so a page that fills
+// the last row would remount that row's cards.
+function splitIntoRows(
+  beers: readonly BeerSummary[],
+  columnCount: number,
+): BeerRow[] {
+  return Array.from(
+    { length: Math.ceil(beers.length / columnCount) },
+    (_, index) => beers.slice(index * columnCount, (index + 1) * columnCount),
+  );
+}
+
+function getRowKey(row: BeerRow): string {
+  return row[0]?.id ?? '';
+}
+
 export function BeerGrid({
   beers,
   contentKey,
@@ -37,15 +56,29 @@ export function BeerGrid({
 }: Props): ReactNode {
   const { columnCount, cardWidth } = useGridLayout();
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<BeerSummary>>(GRID_GAP);
+    useScrollingContent<FlatList<BeerRow>>(GRID_GAP);
+
+  const rows = useMemo(
+    () => splitIntoRows(beers, columnCount),
+    [beers, columnCount],
+  );
 
   useEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [contentKey, ref]);
 
-  const renderCard: ListRenderItem<BeerSummary> = useCallback(
+  const renderRow: ListRenderItem<BeerRow> = useCallback(
     ({ item }) => (
-      <BeerCard beer={item} width={cardWidth} onPress={onBeerPress} />
+      <View style={styles.row}>
+        {item.map(beer => (
+          <BeerCard
+            key={beer.id}
+            beer={beer}
+            width={cardWidth}
+            onPress={onBeerPress}
+          />
+        ))}
+      </View>
     ),
     [cardWidth, onBeerPress],
   );
@@ -53,21 +86,22 @@ export function BeerGrid({
   // onEndReached counts viewport lengths, and the paging rule counts items.
   const reportLastVisibleIndex = useLatestCallback(
     ({ viewableItems }: { viewableItems: ViewToken[] }) => {
-      const index = viewableItems.at(-1)?.index;
-      if (typeof index === 'number') onLastVisibleIndexChange?.(index);
+      const rowIndex = viewableItems.at(-1)?.index;
+      if (typeof rowIndex !== 'number') return;
+      const endIndex = Math.min((rowIndex + 1) * columnCount, beers.length);
+      onLastVisibleIndexChange?.(endIndex - 1);
     },
   );
 
   return (
     <FlatList
-      // FlatList cannot change numColumns while it is mounted.
+      // Another column count invalidates the measured row heights.
       key={columnCount}
       ref={ref}
       testID="beer-grid"
-      data={beers}
-      renderItem={renderCard}
-      numColumns={columnCount}
-      columnWrapperStyle={columnCount > 1 ? styles.row : undefined}
+      data={rows}
+      keyExtractor={getRowKey}
+      renderItem={renderRow}
       contentContainerStyle={contentContainerStyle}
       initialNumToRender={3}
       maxToRenderPerBatch={2}
@@ -79,4 +113,6 @@ export function BeerGrid({
   );
 }
 
-const styles = StyleSheet.create({ row: { gap: GRID_GAP } });
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: GRID_GAP },
+});
