@@ -13,7 +13,7 @@ const ROW_RETENTION_MS = 1000;
 const NO_IDS: readonly string[] = [];
 
 export type StockRowAction = 'decrement' | 'markEmpty' | 'refill' | 'remove';
-export type StockPrompt = { action: 'refill' | 'remove'; entry: StockEntry };
+type StockPrompt = { action: 'refill' | 'remove'; entry: StockEntry };
 
 type StockList = {
   status: LoadStatus;

@@ -8,7 +8,7 @@ export type NetworkMonitor = {
   subscribe: (listener: (isOffline: boolean) => void) => () => void;
 };
 
-export type HapticEffect = 'selection' | 'success' | 'error';
+type HapticEffect = 'selection' | 'success' | 'error';
 
 export type Haptics = { play: (effect: HapticEffect) => void };
 
