@@ -39,7 +39,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        style={styles.input}
+        style={[styles.input, value !== '' && styles.filledInput]}
       />
       <View style={styles.searchIcon}>
         <Icon icon={SearchIcon} color="onSurfaceVariant" />
@@ -64,11 +64,13 @@ const useStyles = createThemedStyles(colors => ({
     fontFamily: TEXT_STYLES.body.fontFamily,
     fontSize: TEXT_STYLES.body.fontSize,
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: TOUCH_TARGET,
+    paddingLeft: TOUCH_TARGET,
+    paddingRight: SPACING.md,
     borderRadius: RADIUS.full,
     color: colors.onSurface,
     backgroundColor: colors.surfaceContainer,
   },
+  filledInput: { paddingRight: TOUCH_TARGET },
   searchIcon: { position: 'absolute', left: SPACING.lg, pointerEvents: 'none' },
   clearButton: { position: 'absolute', right: 0 },
 }));

@@ -2,8 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { useScreenLayout } from '../hooks/useScreenLayout';
 import { SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { AppText } from './AppText';
+import { BeerCount } from './BeerCount';
 import { ArrowLeftIcon } from './icons';
 import { RoundButton } from './RoundButton';
 
@@ -11,12 +13,20 @@ type Props = {
   title: string;
   /** Adds a Back button, and makes the title smaller. */
   onBack?: () => void;
+  /** Left out where the title needs the room. */
+  beerCount?: number | null;
   /** Shown at the end of the bar. */
   children?: ReactNode;
 };
 
-export function TitleBar({ title, onBack, children }: Props): ReactNode {
+export function TitleBar({
+  title,
+  onBack,
+  beerCount = null,
+  children,
+}: Props): ReactNode {
   const { t } = useTranslation();
+  const { isVeryNarrow } = useScreenLayout();
   return (
     <View style={styles.bar}>
       {onBack && (
@@ -34,6 +44,7 @@ export function TitleBar({ title, onBack, children }: Props): ReactNode {
       >
         {title}
       </AppText>
+      {!isVeryNarrow && <BeerCount count={beerCount} />}
       {children}
     </View>
   );

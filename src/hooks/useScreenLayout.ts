@@ -11,7 +11,9 @@ import {
   TAB_BAR_MARGIN,
 } from '../constants/layout';
 
+// Widths are compared after dividing by the font scale.
 const NARROW_WIDTH = 375;
+const VERY_NARROW_WIDTH = 350;
 const SHORT_HEIGHT = 640;
 
 type ScreenLayout = {
@@ -23,6 +25,7 @@ type ScreenLayout = {
   /** The distance from the bottom of the screen to the top of the tab bar. */
   tabBarClearance: number;
   isNarrow: boolean;
+  isVeryNarrow: boolean;
   isShort: boolean;
   isLargeText: boolean;
 };
@@ -32,13 +35,15 @@ export function useScreenLayout(): ScreenLayout {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const width = frame.width - insets.left - insets.right;
+  const scaledWidth = width / Math.max(1, fontScale);
   const tabBarOffset = Math.max(insets.bottom, TAB_BAR_MARGIN);
   return {
     width,
     readableInset: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
     tabBarOffset,
     tabBarClearance: tabBarOffset + TAB_BAR_HEIGHT,
-    isNarrow: width / Math.max(1, fontScale) < NARROW_WIDTH,
+    isNarrow: scaledWidth < NARROW_WIDTH,
+    isVeryNarrow: scaledWidth < VERY_NARROW_WIDTH,
     isShort: frame.height < SHORT_HEIGHT,
     isLargeText: fontScale >= LARGE_FONT_SCALE,
   };

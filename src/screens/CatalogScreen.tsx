@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { BeerCount } from '../components/BeerCount';
 import { BeerListNotice } from '../components/catalog/BeerListNotice';
 import { FilterButton } from '../components/catalog/FilterButton';
 import { NoMatchState } from '../components/catalog/NoMatchState';
@@ -25,8 +24,7 @@ export function CatalogScreen(): ReactNode {
 
   const header = (
     <>
-      <TitleBar title={t('tabs.Catalog')}>
-        <BeerCount count={list.totalCount} />
+      <TitleBar title={t('tabs.Catalog')} beerCount={list.totalCount}>
         <RoundButton
           icon={HeartIcon}
           label={t('myBeers.open')}

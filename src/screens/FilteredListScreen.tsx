@@ -2,7 +2,6 @@ import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AppButton } from '../components/AppButton';
-import { BeerCount } from '../components/BeerCount';
 import { BeerListNotice } from '../components/catalog/BeerListNotice';
 import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
 import { SearchIcon } from '../components/icons';
@@ -30,9 +29,11 @@ export function FilteredListScreen({
 
   const header = (
     <>
-      <TitleBar title={name} onBack={navigation.goBack}>
-        <BeerCount count={list.totalCount} />
-      </TitleBar>
+      <TitleBar
+        title={name}
+        onBack={navigation.goBack}
+        beerCount={list.totalCount}
+      />
       <BeerListNotice list={list} />
     </>
   );

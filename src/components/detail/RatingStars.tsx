@@ -3,20 +3,24 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_RATING } from '../../constants/userData';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { Icon } from '../Icon';
 import { StarIcon, XIcon } from '../icons';
 import { RoundButton } from '../RoundButton';
 import { Touchable } from '../Touchable';
 
 const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
+const MIN_WIDTH_FOR_CLEAR_BUTTON = 340;
 
 type Props = {
   rating: number | null;
   onChange: (rating: number | null) => void;
 };
 
+/** Tapping the chosen star clears the rating, as does the button beside it. */
 export function RatingStars({ rating, onChange }: Props): ReactNode {
   const { t } = useTranslation();
+  const { width } = useScreenLayout();
   return (
     <View style={styles.row}>
       <View role="radiogroup" aria-label={t('notes.rating')} style={styles.row}>
@@ -26,7 +30,7 @@ export function RatingStars({ rating, onChange }: Props): ReactNode {
             role="radio"
             aria-checked={count === rating}
             aria-label={t('notes.stars', { count })}
-            onPress={() => onChange(count)}
+            onPress={() => onChange(count === rating ? null : count)}
             style={styles.star}
           >
             <Icon
@@ -38,7 +42,7 @@ export function RatingStars({ rating, onChange }: Props): ReactNode {
           </Touchable>
         ))}
       </View>
-      {rating !== null && (
+      {rating !== null && width >= MIN_WIDTH_FOR_CLEAR_BUTTON && (
         <RoundButton
           icon={XIcon}
           label={t('notes.clearRating')}
@@ -53,7 +57,6 @@ export function RatingStars({ rating, onChange }: Props): ReactNode {
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
   },
   star: { alignItems: 'center', justifyContent: 'center' },

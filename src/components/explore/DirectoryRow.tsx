@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import { findStyleFamily } from '../../domain/styleGuide';
 import type { DirectoryEntry } from '../../hooks/useDirectoryRows';
+import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
@@ -32,6 +33,7 @@ export const DirectoryRow = memo(function DirectoryRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isVeryNarrow } = useScreenLayout();
   const { type, name, beerCount } = entry;
   const family = type === 'style' ? findStyleFamily(name) : undefined;
   const caption = family ? t(`styleGuide.${family.id}.summary`) : entry.country;
@@ -62,13 +64,14 @@ export const DirectoryRow = memo(function DirectoryRow({
           {name}
         </AppText>
         {caption !== null && (
-          <AppText variant="caption" color="onSurfaceVariant" numberOfLines={2}>
+          <AppText variant="caption" color="onSurfaceVariant">
             {caption}
           </AppText>
         )}
+        {isVeryNarrow && <BeerCount count={beerCount} />}
       </View>
       <View style={styles.trailing}>
-        <BeerCount count={beerCount} />
+        {!isVeryNarrow && <BeerCount count={beerCount} />}
         <Icon icon={ChevronRightIcon} color="onSurfaceVariant" size="medium" />
       </View>
     </Touchable>

@@ -33,7 +33,7 @@ export const general: typeof english = {
     title: 'Abandonner vos modifications\u00a0?',
     message: 'Votre saisie n’a pas été enregistrée.',
     confirm: 'Abandonner',
-    cancel: 'Continuer',
+    cancel: 'Reprendre',
   },
   settings: {
     theme: 'Thème',
