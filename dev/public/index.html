@@ -22,6 +22,9 @@
       textarea {
         outline: none;
       }
+      ::selection {
+        background: #96490a55;
+      }
       @media (min-width: 480px) {
         html:not(.full-width) {
           width: 390px;

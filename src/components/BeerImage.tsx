@@ -41,7 +41,7 @@ export function BeerImage({
       ) : (
         <Image
           source={imageUrl}
-          alt=""
+          accessibilityLabel=""
           cachePolicy="memory-disk"
           transition={isMotionReduced ? 0 : DURATION_MS.short}
           onError={() => setFailedUrl(imageUrl)}

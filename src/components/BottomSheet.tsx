@@ -108,6 +108,7 @@ const useStyles = createThemedStyles(colors => ({
   header: {
     gap: SPACING.lg,
     paddingTop: SPACING.md,
+    paddingBottom: SPACING.xs,
     paddingHorizontal: SPACING.gutter,
   },
   handle: {

@@ -23,6 +23,7 @@ type Props = Pick<
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
   | 'refreshControl'
+  | 'scrollEnabled'
 > & {
   beers: readonly BeerSummary[];
   /** The grid scrolls to its top when this changes. */

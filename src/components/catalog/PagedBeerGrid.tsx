@@ -59,6 +59,7 @@ export function PagedBeerGrid({
       contentKey={getQueryKey(list.query)}
       onBeerPress={onBeerPress}
       onLastVisibleIndexChange={list.setLastVisibleIndex}
+      scrollEnabled={!isLoading || beers.length > 0}
       ListHeaderComponent={header}
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
