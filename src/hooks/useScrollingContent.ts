@@ -13,21 +13,23 @@ type ScrollingContent<Scrollable> = {
 /**
  * Props for a screen's main list: gutters, an end that clears the tab bar,
  * and a scroll to the top when the active tab is tapped.
+ *
+ * Space a FlatList's rows with margins. With `gap`, an offset can fall between
+ * two cells, and the list then mounts every row.
  */
-export function useScrollingContent<Scrollable extends FlatList | ScrollView>(
-  gap: number,
-): ScrollingContent<Scrollable> {
+export function useScrollingContent<
+  Scrollable extends FlatList | ScrollView,
+>(): ScrollingContent<Scrollable> {
   const ref = useRef<Scrollable>(null);
   const { tabBarClearance } = useScreenLayout();
   useScrollToTop(ref);
   const contentContainerStyle = useMemo(
     () => ({
       flexGrow: 1,
-      gap,
       paddingHorizontal: SPACING.gutter,
       paddingBottom: tabBarClearance + SPACING.lg,
     }),
-    [gap, tabBarClearance],
+    [tabBarClearance],
   );
   return { ref, contentContainerStyle };
 }

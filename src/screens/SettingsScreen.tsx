@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { MoonIcon, SmartphoneIcon, SunIcon } from '../components/icons';
 import { LabeledGroup } from '../components/LabeledGroup';
@@ -20,35 +20,39 @@ const THEME_ICONS = { system: SmartphoneIcon, light: SunIcon, dark: MoonIcon };
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { settings, changeSettings } = useSettings();
-  const scrollProps = useScrollingContent<ScrollView>(SPACING.lg);
+  const scrollProps = useScrollingContent<ScrollView>();
   return (
     <Screen header={<TitleBar title={t('tabs.Settings')} />}>
       <ScrollView {...scrollProps}>
-        <LabeledGroup label={t('settings.theme')}>
-          <SegmentedControl
-            label={t('settings.theme')}
-            segments={THEME_SETTINGS.map(value => ({
-              value,
-              label: t(`settings.themes.${value}`),
-              icon: THEME_ICONS[value],
-            }))}
-            value={settings.theme}
-            onChange={theme => changeSettings({ theme })}
-          />
-        </LabeledGroup>
-        <LabeledGroup label={t('settings.language')}>
-          <LanguagePicker
-            value={settings.language}
-            onChange={language => changeSettings({ language })}
-          />
-        </LabeledGroup>
-        <LabeledGroup label={t('settings.storage')}>
-          <ClearCacheCard />
-        </LabeledGroup>
-        <LabeledGroup label={t('about.title')}>
-          <AboutCard />
-        </LabeledGroup>
+        <View style={styles.groups}>
+          <LabeledGroup label={t('settings.theme')}>
+            <SegmentedControl
+              label={t('settings.theme')}
+              segments={THEME_SETTINGS.map(value => ({
+                value,
+                label: t(`settings.themes.${value}`),
+                icon: THEME_ICONS[value],
+              }))}
+              value={settings.theme}
+              onChange={theme => changeSettings({ theme })}
+            />
+          </LabeledGroup>
+          <LabeledGroup label={t('settings.language')}>
+            <LanguagePicker
+              value={settings.language}
+              onChange={language => changeSettings({ language })}
+            />
+          </LabeledGroup>
+          <LabeledGroup label={t('settings.storage')}>
+            <ClearCacheCard />
+          </LabeledGroup>
+          <LabeledGroup label={t('about.title')}>
+            <AboutCard />
+          </LabeledGroup>
+        </View>
       </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ groups: { gap: SPACING.lg } });

@@ -57,7 +57,7 @@ export function BeerGrid({
 }: Props): ReactNode {
   const { columnCount, cardWidth } = useGridLayout();
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<BeerRow>>(GRID_GAP);
+    useScrollingContent<FlatList<BeerRow>>();
 
   const rows = useMemo(
     () => splitIntoRows(beers, columnCount),
@@ -115,5 +115,5 @@ export function BeerGrid({
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: GRID_GAP },
+  row: { flexDirection: 'row', gap: GRID_GAP, marginBottom: GRID_GAP },
 });

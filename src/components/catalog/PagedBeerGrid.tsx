@@ -1,10 +1,16 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, RefreshControl, StyleSheet } from 'react-native';
+import {
+  ActivityIndicator,
+  RefreshControl,
+  StyleSheet,
+  View,
+} from 'react-native';
 
 import type { BeerSummary } from '../../domain/beer';
 import { getQueryKey } from '../../domain/catalogQuery';
 import type { BeerList } from '../../hooks/useBeerList';
+import { GRID_GAP } from '../../hooks/useGridLayout';
 import { useColors } from '../../theme/themeContext';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { CatalogErrorNotice, CatalogErrorState } from '../CatalogErrorViews';
@@ -60,7 +66,9 @@ export function PagedBeerGrid({
       onBeerPress={onBeerPress}
       onLastVisibleIndexChange={list.setLastVisibleIndex}
       scrollEnabled={!isLoading || beers.length > 0}
-      ListHeaderComponent={header}
+      ListHeaderComponent={
+        header && <View style={styles.header}>{header}</View>
+      }
       ListEmptyComponent={renderEmptyState()}
       ListFooterComponent={renderFooter()}
       refreshControl={
@@ -76,4 +84,7 @@ export function PagedBeerGrid({
   );
 }
 
-const styles = StyleSheet.create({ spinner: { height: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  header: { marginBottom: GRID_GAP },
+  spinner: { height: TOUCH_TARGET },
+});

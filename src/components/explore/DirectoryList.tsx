@@ -34,7 +34,7 @@ export function DirectoryList({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const entries = useDirectoryRows(items, filterText);
-  const scrollProps = useScrollingContent<FlatList<DirectoryEntry>>(0);
+  const scrollProps = useScrollingContent<FlatList<DirectoryEntry>>();
 
   function renderEmptyState(): ReactElement {
     if (items === null) {

@@ -32,12 +32,11 @@ export function StockRowList({
   onBeerPress,
   onAction,
 }: Props): ReactNode {
-  const { ref, contentContainerStyle } = useScrollingContent<
-    FlatList<StockEntry>
-  >(SPACING.sm);
+  const { ref, contentContainerStyle } =
+    useScrollingContent<FlatList<StockEntry>>();
   const renderRow: ListRenderItem<StockEntry> = useCallback(
     ({ item }) => (
-      <Animated.View exiting={ROW_EXIT}>
+      <Animated.View exiting={ROW_EXIT} style={styles.row}>
         <StockRow
           entry={item}
           filter={filter}
@@ -76,4 +75,7 @@ function getEntryKey(entry: StockEntry): string {
   return entry.beerId;
 }
 
-const styles = StyleSheet.create({ footer: { height: TOUCH_TARGET } });
+const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm },
+  footer: { height: TOUCH_TARGET },
+});
