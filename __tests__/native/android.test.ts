@@ -116,6 +116,10 @@ describe('Android identity', () => {
     },
   );
 
+  test('locks phones to portrait', () => {
+    expect(application.activity.screenOrientation).toBe('portrait');
+  });
+
   test('declares English, French and Spanish', () => {
     expect(application.localeConfig).toBe('@xml/locale_config');
     expect(

@@ -70,6 +70,12 @@ describe('iOS identity', () => {
     });
   });
 
+  test('locks phones to portrait', () => {
+    expect(info.UISupportedInterfaceOrientations).toEqual([
+      'UIInterfaceOrientationPortrait',
+    ]);
+  });
+
   test('declares English, French and Spanish', () => {
     expect(info.CFBundleLocalizations).toEqual(['en', 'fr', 'es']);
   });

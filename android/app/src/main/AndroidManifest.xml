@@ -30,6 +30,7 @@
       android:name=".MainActivity"
       android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
       android:exported="true"
+      android:screenOrientation="portrait"
       android:launchMode="singleTask"
       android:theme="@style/Theme.Hopshelf.SplashScreen"
       android:windowSoftInputMode="adjustResize">
