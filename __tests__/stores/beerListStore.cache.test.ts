@@ -191,6 +191,16 @@ describe('a list while offline', () => {
     expect(list.getState()).toMatchObject({ request: null, failure: null });
   });
 
+  test('keeps its cards after reconnecting while pages remain', async () => {
+    app.cacheStore.recordView(otherBeer);
+    const list = await openList(app);
+
+    setOffline(false);
+    list.open();
+
+    expect(getShownIds(list)).toContain('other');
+  });
+
   test('gives way to the provider after reconnecting', async () => {
     const list = await openList(app, createQuery('style', 'Stout'));
 

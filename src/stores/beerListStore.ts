@@ -62,8 +62,11 @@ export function createBeerListStore(
     return { ...content, request: null, failure: null };
   }
 
-  /** Local matches stand in for pages that cannot be requested. */
-  function updateLocalBeers(): void {
+  /**
+   * Local matches stand in for pages that cannot be requested. They stay after
+   * a reconnect, so that no card disappears, until the pages replace them all.
+   */
+  function updateLocalBeers(wasRefreshed = false): void {
     const { pages, localBeers, failure } = store.getState();
     const areNeeded =
       isOffline() || (pages.pageCount === 0 && failure !== null);
@@ -72,7 +75,8 @@ export function createBeerListStore(
     if (matches.length > localBeers.length) {
       store.setState(createListContent(query, pages, matches));
     }
-    const areObsolete = !isOffline() && !isSearch && pages.pageCount > 0;
+    const areObsolete =
+      !isOffline() && !isSearch && (wasRefreshed || !pages.hasMore);
     if (areObsolete && localBeers.length > 0) {
       store.setState(createListContent(query, pages, []));
     }
@@ -118,7 +122,7 @@ export function createBeerListStore(
     );
     if (signal.aborted) return;
     store.setState({ request: null, failure });
-    updateLocalBeers();
+    updateLocalBeers(request === 'refresh' && !failure);
     if (!failure) requestNextPageNearEnd();
   }
 
@@ -126,7 +130,9 @@ export function createBeerListStore(
     const { beers, pages, request, failure } = store.getState();
     // A refresh can leave the list shorter than the last reported position.
     lastVisibleIndex = Math.min(lastVisibleIndex, beers.length);
-    const remainingCount = beers.length - 1 - lastVisibleIndex;
+    // Outside a search, local matches come after the end of the pages.
+    const endIndex = (isSearch ? beers : pages.beers).length - 1;
+    const remainingCount = endIndex - lastVisibleIndex;
     const hasNextPage = pages.pageCount > 0 && pages.hasMore;
     const isBlocked =
       request !== null || failure?.request === 'nextPage' || isOffline();
