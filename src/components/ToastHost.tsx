@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useState } from 'react';
+import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -7,9 +7,10 @@ import { useStore } from 'zustand';
 import { MAX_CONTENT_WIDTH } from '../constants/layout';
 import { useStores } from '../context/appContext';
 import { useAnnouncement } from '../hooks/useAnnouncement';
+import { useIsDoubleTapWindow } from '../hooks/useIsDoubleTapWindow';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import type { Toast } from '../stores/toastStore';
-import { DURATION_MS, RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
 import { MAX_FONT_SCALE } from '../theme/typography';
 
 const TOAST_DURATION_MS = { plain: 4000, withUndo: 7000 };
@@ -18,7 +19,8 @@ type Props = { isAboveBar: boolean };
 
 export function ToastHost({ isAboveBar }: Props): ReactNode {
   const { toastStore } = useStores();
-  const toast = useStore(toastStore, state => state.toast);
+  // Deferred, so that the change it reports reaches the screen first.
+  const toast = useDeferredValue(useStore(toastStore, state => state.toast));
   // The key restarts the timer and the announcement for each toast.
   return (
     toast && (
@@ -43,17 +45,13 @@ function ToastBar({ toast, isAboveBar, onHide }: ToastBarProps): ReactNode {
 
   // Undo can appear over the button that was just tapped. The second tap of a
   // double tap must still reach that button.
-  const [isTouchable, setIsTouchable] = useState(false);
-  useEffect(() => {
-    const timer = setTimeout(setIsTouchable, DURATION_MS.doubleTap, true);
-    return () => clearTimeout(timer);
-  }, []);
+  const isDoubleTapWindow = useIsDoubleTapWindow();
 
   return (
     <Snackbar
       visible
       role="alert"
-      pointerEvents={isTouchable ? 'auto' : 'none'}
+      pointerEvents={isDoubleTapWindow ? 'none' : 'auto'}
       // useAnnouncement covers both platforms; a live region would repeat it.
       accessibilityLiveRegion="none"
       duration={TOAST_DURATION_MS[onUndo ? 'withUndo' : 'plain']}
