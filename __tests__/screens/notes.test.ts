@@ -61,6 +61,15 @@ describe('favorite, rating and note', () => {
     expect(queryRating()).not.toBeOnTheScreen();
   });
 
+  test('a second tap on the chosen star clears the rating', async () => {
+    await launchDetail();
+    await addRating();
+
+    await addRating();
+
+    expect(queryRating()).not.toBeOnTheScreen();
+  });
+
   test('a failed write rolls the heart back and says so', async () => {
     const app = await launchDetail();
     app.storage.setItem.mockRejectedValue(new Error('Disk full'));

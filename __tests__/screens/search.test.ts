@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildStockEntry } from '../support/builders';
 import {
   DEFAULT_NAMES,
   launchApp,
@@ -135,6 +136,19 @@ describe('search', () => {
       screen.getByText('Offline – searching saved beers only'),
     ).toBeOnTheScreen();
     expect(getSearchedTexts(app)).toEqual([]);
+  });
+
+  test('offers a custom beer that has the name', async () => {
+    const entry = buildStockEntry({
+      beerId: 'custom:1',
+      beerName: 'Shed Brew',
+    });
+    await launchApp({ stock: [entry] });
+    await searchCatalog('shed');
+
+    await pressButton('Shed Brew');
+
+    expect(getHeading('Shed Brew')).toBeOnTheScreen();
   });
 
   test('keeps its text and results after a visit to a detail', async () => {

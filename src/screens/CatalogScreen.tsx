@@ -53,6 +53,7 @@ export function CatalogScreen(): ReactNode {
         noMatchState={
           <NoMatchState
             query={list.query}
+            onBeerPress={openBeer}
             onClearSearch={() => setSearchText('')}
             onResetFilters={() => setFilters(DEFAULT_FILTERS)}
             onAddCustomBeer={() =>

@@ -22,9 +22,9 @@ export function ExploreScreen(): ReactNode {
   const isOffline = useIsOffline();
   const [kind, setKind] = useState<DirectoryKind>('styles');
   const [filterText, setFilterText] = useState('');
-  const styles = useDirectory('styles');
-  const breweries = useDirectory('breweries');
-  const directory = { styles, breweries }[kind];
+  const styleDirectory = useDirectory('styles');
+  const breweryDirectory = useDirectory('breweries');
+  const directory = kind === 'styles' ? styleDirectory : breweryDirectory;
 
   function changeKind(newKind: DirectoryKind): void {
     setKind(newKind);

@@ -1,10 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import type { BeerSummary } from '../../domain/beer';
 import { countActiveFilters } from '../../domain/beerFilters';
 import type { CatalogQuery } from '../../domain/catalogQuery';
+import { useCustomBeerMatch } from '../../hooks/useCustomBeerMatch';
 import { AppButton } from '../AppButton';
-import { PlusIcon, SearchIcon } from '../icons';
+import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../icons';
 import { StateView } from '../StateView';
 
 type Props = {
@@ -12,6 +14,7 @@ type Props = {
   onClearSearch: () => void;
   onResetFilters: () => void;
   onAddCustomBeer: () => void;
+  onBeerPress: (beer: BeerSummary) => void;
 };
 
 export function NoMatchState({
@@ -19,12 +22,15 @@ export function NoMatchState({
   onClearSearch,
   onResetFilters,
   onAddCustomBeer,
+  onBeerPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
+  const customBeer = useCustomBeerMatch(query);
   const isSearch = query.type === 'search';
   const hasFilters = countActiveFilters(query.filters) > 0;
 
   function getMessage(): string {
+    if (customBeer) return t('catalog.customMatch');
     if (hasFilters) return t('catalog.noFilterMatch');
     return t(isSearch ? 'catalog.noSearchMatch' : 'catalog.noBeers');
   }
@@ -36,6 +42,13 @@ export function NoMatchState({
       title={t('catalog.noMatch')}
       message={getMessage()}
     >
+      {customBeer && (
+        <AppButton
+          icon={RefrigeratorIcon}
+          label={customBeer.name}
+          onPress={() => onBeerPress(customBeer)}
+        />
+      )}
       {hasFilters && (
         <AppButton
           variant="tonal"

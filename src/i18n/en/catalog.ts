@@ -21,7 +21,7 @@ export const catalog = {
     },
     rateLimited: {
       title: 'Too many requests, try again shortly',
-      message: 'The catalog needs about a minute.',
+      message: 'Wait about a minute.',
     },
   },
   catalog: {
@@ -31,6 +31,7 @@ export const catalog = {
     noMatch: 'No beers match',
     noSearchMatch: 'Check the spelling, or try a shorter name.',
     noFilterMatch: 'Try fewer filters.',
+    customMatch: 'One of your own beers has that name.',
     noBeers: 'The catalog lists no beers here yet.',
     keepBrowsing: 'Keep browsing',
     clearSearch: 'Clear search',

@@ -35,8 +35,7 @@ export const userData = {
     },
     loadFailed: 'Couldn’t load your stock',
     removeTitle: 'Remove {{name}}?',
-    removeMessage:
-      'It leaves your stock. You can add it again from the catalog.',
+    removeMessage: 'It leaves your stock. Your rating and notes stay.',
     removeCustomMessage:
       'You added this beer yourself, so its details and notes go too.',
     limitReached:

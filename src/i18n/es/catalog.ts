@@ -23,7 +23,7 @@ export const catalog: typeof english = {
     },
     rateLimited: {
       title: 'Demasiadas solicitudes, inténtalo de nuevo en breve',
-      message: 'El catálogo necesita alrededor de un minuto.',
+      message: 'Espera alrededor de un minuto.',
     },
   },
   catalog: {
@@ -33,6 +33,7 @@ export const catalog: typeof english = {
     noMatch: 'Ninguna cerveza coincide',
     noSearchMatch: 'Revisa la ortografía o prueba con un nombre más corto.',
     noFilterMatch: 'Prueba con menos filtros.',
+    customMatch: 'Una de tus propias cervezas tiene ese nombre.',
     noBeers: 'El catálogo aún no tiene cervezas aquí.',
     keepBrowsing: 'Seguir explorando',
     clearSearch: 'Borrar la búsqueda',
@@ -59,9 +60,9 @@ export const catalog: typeof english = {
     },
     ibu: {
       title: 'Amargor',
-      low: 'Suave',
-      medium: 'Equilibrada',
-      high: 'Amarga',
+      low: 'Bajo',
+      medium: 'Medio',
+      high: 'Alto',
     },
     srm: {
       title: 'Color',

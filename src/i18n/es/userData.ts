@@ -18,7 +18,7 @@ export const userData: typeof english = {
     notInStock: 'No está en tu reserva',
     keptOnDevice: 'Solo en este teléfono',
     add: 'Añadir a la reserva',
-    markEmpty: 'Marcar agotada',
+    markEmpty: 'Dar por agotada',
     refill: 'Reponer',
     remove: 'Quitar',
     decrementBeer: 'Restar una unidad de {{name}}',
@@ -38,7 +38,7 @@ export const userData: typeof english = {
     loadFailed: 'No se pudo cargar tu reserva',
     removeTitle: '¿Quitar {{name}}?',
     removeMessage:
-      'Saldrá de tu reserva. Podrás añadirla de nuevo desde el catálogo.',
+      'Saldrá de tu reserva. Tu valoración y tus notas se conservan.',
     removeCustomMessage:
       'Creaste esta cerveza, así que también se eliminarán sus datos y tus notas.',
     limitReached:

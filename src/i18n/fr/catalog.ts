@@ -23,7 +23,7 @@ export const catalog: typeof english = {
     },
     rateLimited: {
       title: 'Trop de requêtes, réessayez dans un instant',
-      message: 'Le catalogue a besoin d’environ une minute.',
+      message: 'Patientez environ une minute.',
     },
   },
   catalog: {
@@ -34,6 +34,7 @@ export const catalog: typeof english = {
     noMatch: 'Aucune bière ne correspond',
     noSearchMatch: 'Vérifiez l’orthographe ou essayez un nom plus court.',
     noFilterMatch: 'Essayez avec moins de filtres.',
+    customMatch: 'L’une de vos propres bières porte ce nom.',
     noBeers: 'Le catalogue ne contient encore aucune bière ici.',
     keepBrowsing: 'Continuer à explorer',
     clearSearch: 'Effacer la recherche',
@@ -60,9 +61,9 @@ export const catalog: typeof english = {
     },
     ibu: {
       title: 'Amertume',
-      low: 'Douce',
-      medium: 'Équilibrée',
-      high: 'Amère',
+      low: 'Faible',
+      medium: 'Moyenne',
+      high: 'Forte',
     },
     srm: {
       title: 'Couleur',

@@ -16,30 +16,30 @@ export const userData: typeof english = {
     readyToPour_other: '{{count, number}} prêtes à servir',
     changedOn: 'Modifié le {{date}}',
     notInStock: 'Pas dans votre stock',
-    keptOnDevice: 'Reste sur ce téléphone',
+    keptOnDevice: 'Uniquement sur ce téléphone',
     add: 'Ajouter au stock',
-    markEmpty: 'Marquer épuisée',
-    refill: 'Recharger',
+    markEmpty: 'Déclarer épuisée',
+    refill: 'Réassortir',
     remove: 'Retirer',
     decrementBeer: 'Retirer une unité de {{name}}',
-    refillBeer: 'Recharger {{name}}',
+    refillBeer: 'Réassortir {{name}}',
     moreActions: 'Plus d’actions pour {{name}}',
     nothingTracked:
       'Rien pour l’instant – ajoutez des bières depuis leur fiche',
     noEntries: {
       on_tap: {
         title: 'Plus rien en stock',
-        message: 'Rechargez une bière épuisée ou ajoutez-en une.',
+        message: 'Réassortissez une bière épuisée ou ajoutez-en une.',
       },
       empty: {
         title: 'Rien n’est épuisé',
-        message: 'Les bières terminées attendent ici d’être rechargées.',
+        message: 'Les bières terminées attendent ici leur réassort.',
       },
     },
     loadFailed: 'Impossible de charger votre stock',
     removeTitle: 'Retirer {{name}}\u00a0?',
     removeMessage:
-      'Elle quitte votre stock. Vous pourrez l’ajouter de nouveau depuis le catalogue.',
+      'Elle quitte votre stock. Votre évaluation et vos notes sont conservées.',
     removeCustomMessage:
       'Vous avez créé cette bière\u00a0: sa fiche et vos notes seront aussi supprimées.',
     limitReached:
@@ -48,7 +48,7 @@ export const userData: typeof english = {
       added: '{{name}} ajoutée à votre stock',
       edited: '{{name}} enregistrée',
       emptied: '{{name}} est épuisée',
-      refilled: '{{name}} rechargée\u00a0: {{count}} en stock',
+      refilled: '{{name}} réassortie\u00a0: {{count}} en stock',
       decremented_one: '{{name}}\u00a0: il en reste {{count}}',
       decremented_other: '{{name}}\u00a0: il en reste {{count}}',
       restored: '{{name}} repasse à {{count}}',
