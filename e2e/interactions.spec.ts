@@ -1,3 +1,5 @@
+import { createStockEntry } from '../src/domain/stock';
+import { TIMESTAMP } from './support/beers';
 import { expect, test } from './support/fixtures';
 import { dragElement, scrollToCenter, swipeLeft } from './support/gestures';
 import { buildStock } from './support/storedData';
@@ -106,4 +108,19 @@ test.describe('Back', () => {
     await app.waitForStableScreen();
     expect(await row.boundingBox()).toEqual(expectedBox);
   });
+});
+
+test('My stock mounts only the rows near the screen', async ({ app, page }) => {
+  const entries = Array.from({ length: 200 }, (_, index) =>
+    createStockEntry(
+      { id: `id${index}`, name: `Beer ${index}`, imageUrl: null },
+      TIMESTAMP,
+    ),
+  );
+  await app.launchOnStock(buildStock({}, entries));
+  await expect(app.getStockRow('Beer 199')).toBeVisible();
+
+  await app.waitForStableScreen();
+
+  expect(await page.getByTestId('stock-row').count()).toBeLessThan(40);
 });

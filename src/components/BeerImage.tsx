@@ -41,6 +41,8 @@ export function BeerImage({
       ) : (
         <Image
           source={imageUrl}
+          // A reused card must not show its previous beer's image.
+          recyclingKey={imageUrl}
           accessibilityLabel=""
           cachePolicy="memory-disk"
           transition={isMotionReduced ? 0 : DURATION_MS.short}

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 
 import type { ColorRole } from '../theme/colors';
 import { useColors } from '../theme/themeContext';
@@ -14,7 +14,7 @@ type Props = {
   isFilled?: boolean;
 };
 
-export function Icon({
+export const Icon = memo(function Icon({
   icon: Glyph,
   color = 'onSurface',
   size = 'default',
@@ -29,4 +29,4 @@ export function Icon({
       size={ICON_SIZE[size]}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../api/CatalogError';
@@ -49,6 +49,8 @@ export function useBeerDetail(listedBeer: BeerSummary): BeerDetail {
     cache.delistedBeerIds.includes(listedBeer.id),
   );
   const isShown = state.beer !== null;
+  // The request and the cache write wait until the first frame is on screen.
+  const hasRendered = useDeferredValue(true, false);
 
   function requestBeer(): void {
     catalogSync.fetchBeer(listedBeer.id).then(
@@ -67,15 +69,15 @@ export function useBeerDetail(listedBeer: BeerSummary): BeerDetail {
     if (state.errorKind === null) requestBeer();
   });
   useEffect(() => {
-    if (!isOffline) refreshUnlessFailed();
-  }, [isOffline]);
+    if (hasRendered && !isOffline) refreshUnlessFailed();
+  }, [hasRendered, isOffline]);
 
   const recordView = useEffectEvent(() => {
     if (state.beer) cacheStore.recordView(state.beer);
   });
   useEffect(() => {
-    if (isShown) recordView();
-  }, [isShown]);
+    if (hasRendered && isShown) recordView();
+  }, [hasRendered, isShown]);
 
   return {
     ...state,

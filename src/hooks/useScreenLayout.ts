@@ -19,6 +19,7 @@ const SHORT_HEIGHT = 640;
 type ScreenLayout = {
   /** The width between the safe area's sides. */
   width: number;
+  height: number;
   /** The side padding that centers a readable column on a wide screen. */
   readableInset: number;
   tabBarOffset: number;
@@ -39,6 +40,7 @@ export function useScreenLayout(): ScreenLayout {
   const tabBarOffset = Math.max(insets.bottom, TAB_BAR_MARGIN);
   return {
     width,
+    height: frame.height,
     readableInset: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
     tabBarOffset,
     tabBarClearance: tabBarOffset + TAB_BAR_HEIGHT,

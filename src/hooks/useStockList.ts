@@ -61,10 +61,13 @@ export function useStockList(filter: StockStatus): StockList {
         setPrompt({ action, entry });
         return;
       }
-      if (action === 'decrement') setRetainedIds(ids => [...ids, beerId]);
       void actions[action](beerId);
+      const isEmpty = stockStore.getState().entries.get(beerId)?.quantity === 0;
+      if (action === 'decrement' && isEmpty) {
+        setRetainedIds(ids => [...ids, beerId]);
+      }
     },
-    [actions, setRetainedIds],
+    [actions, setRetainedIds, stockStore],
   );
 
   return {

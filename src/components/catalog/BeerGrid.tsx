@@ -1,4 +1,10 @@
-import { type ReactNode, useCallback, useEffect, useMemo } from 'react';
+import {
+  type ReactNode,
+  useCallback,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+} from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -32,8 +38,8 @@ type Props = Pick<
   onLastVisibleIndexChange?: (index: number) => void;
 };
 
-// FlatList's numColumns keys a row by all of its items, so a page that fills
-// the last row would remount that row's cards.
+// FlatList's numColumns keys a row by all of its items, so any change to a row
+// would remount its cards.
 function splitIntoRows(
   beers: readonly BeerSummary[],
   columnCount: number,
@@ -44,10 +50,6 @@ function splitIntoRows(
   );
 }
 
-function getRowKey(row: BeerRow): string {
-  return row[0]?.id ?? '';
-}
-
 export function BeerGrid({
   beers,
   contentKey,
@@ -55,25 +57,28 @@ export function BeerGrid({
   onLastVisibleIndexChange,
   ...listProps
 }: Props): ReactNode {
-  const { columnCount, cardWidth } = useGridLayout();
+  const { columnCount, cardWidth, screenRowCount } = useGridLayout();
   const { ref, contentContainerStyle } =
     useScrollingContent<FlatList<BeerRow>>();
 
-  const rows = useMemo(
-    () => splitIntoRows(beers, columnCount),
-    [beers, columnCount],
-  );
+  // A keystroke renders one screen of cards; the rest follow once it is shown.
+  const isNewContent = useDeferredValue(contentKey) !== contentKey;
+  const rows = useMemo(() => {
+    const allRows = splitIntoRows(beers, columnCount);
+    return isNewContent ? allRows.slice(0, screenRowCount) : allRows;
+  }, [beers, columnCount, isNewContent, screenRowCount]);
 
   useEffect(() => {
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [contentKey, ref]);
 
+  // Rows and cards are keyed by position, so a new result reuses their views.
   const renderRow: ListRenderItem<BeerRow> = useCallback(
     ({ item }) => (
       <View style={styles.row}>
-        {item.map(beer => (
+        {item.map((beer, index) => (
           <BeerCard
-            key={beer.id}
+            key={index}
             beer={beer}
             width={cardWidth}
             onPress={onBeerPress}
@@ -101,12 +106,11 @@ export function BeerGrid({
       ref={ref}
       testID="beer-grid"
       data={rows}
-      keyExtractor={getRowKey}
       renderItem={renderRow}
       contentContainerStyle={contentContainerStyle}
-      initialNumToRender={3}
-      maxToRenderPerBatch={2}
-      windowSize={7}
+      initialNumToRender={screenRowCount}
+      maxToRenderPerBatch={1}
+      windowSize={5}
       onViewableItemsChanged={reportLastVisibleIndex}
       {...KEYBOARD_SCROLL_PROPS}
       {...listProps}

@@ -7,14 +7,12 @@ import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
 import { Card } from '../Card';
 import { Skeleton, SkeletonBlock } from '../Skeleton';
 
-const ROW_COUNT = 3;
-
 export const BeerGridSkeleton = memo(function BeerGridSkeleton(): ReactNode {
-  const { columnCount, cardWidth } = useGridLayout();
+  const { columnCount, cardWidth, screenRowCount } = useGridLayout();
   const imageHeight = (cardWidth - 2 * BORDER_WIDTH) / CARD_IMAGE_ASPECT_RATIO;
   return (
     <Skeleton style={styles.grid}>
-      {Array.from({ length: ROW_COUNT * columnCount }, (_, index) => (
+      {Array.from({ length: screenRowCount * columnCount }, (_, index) => (
         <Card key={index} style={{ width: Math.floor(cardWidth) }}>
           <SkeletonBlock height={imageHeight} radius={0} />
           <View style={styles.body}>

@@ -1,6 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import Animated, { FadeOut } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
@@ -13,7 +14,13 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { StockRowAction } from '../../hooks/useStockList';
-import { OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import {
+  DURATION_MS,
+  OPACITY,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { BeerImage } from '../BeerImage';
@@ -28,6 +35,7 @@ import {
 import { StockRowMenu } from './StockRowMenu';
 import { SwipeActions } from './SwipeActions';
 
+const EXIT_ANIMATION = FadeOut.duration(DURATION_MS.short);
 const THUMBNAIL = { width: 68, height: 84, radius: RADIUS.field };
 
 type Props = {
@@ -76,63 +84,70 @@ export const StockRow = memo(function StockRow({
   }
 
   return (
-    <SwipeActions entry={entry} onAction={runAction}>
-      {isSwiped => (
-        <Card testID="stock-row">
-          <Touchable
-            aria-label={spokenParts.filter(Boolean).join(', ')}
-            accessibilityActions={rowActions.map(({ name }) => ({
-              name,
-              label: t(`stock.${name}`),
-            }))}
-            onAccessibilityAction={runSpokenAction}
-            // A tap on a swiped row only closes it.
-            onPress={isSwiped ? undefined : () => onPress(beer)}
-            style={styles.content}
-          >
-            <View style={status === 'empty' && styles.faded}>
-              <BeerImage beer={beer} {...THUMBNAIL} />
-            </View>
-            <View style={styles.lines}>
-              <AppText variant="beerName" numberOfLines={2} style={styles.name}>
-                {beerName}
-              </AppText>
-              <View
-                style={[
-                  styles.details,
-                  isLargeText
-                    ? styles.aboveControls
-                    : { marginRight: CONTROLS_WIDTH[button] },
-                ]}
-              >
-                <Badge
-                  tone={status === 'on_tap' ? 'tertiary' : 'neutral'}
-                  label={t(`stock.status.${status}`)}
-                />
-                <AppText variant="caption" color="onSurfaceVariant">
-                  {date}
-                </AppText>
-                {isDelisted && (
-                  <AppText variant="caption" color="error">
-                    {t('beer.delisted')}
-                  </AppText>
-                )}
+    <Animated.View exiting={EXIT_ANIMATION} style={styles.row}>
+      <SwipeActions entry={entry} onAction={runAction}>
+        {isSwiped => (
+          <Card testID="stock-row">
+            <Touchable
+              aria-label={spokenParts.filter(Boolean).join(', ')}
+              accessibilityActions={rowActions.map(({ name }) => ({
+                name,
+                label: t(`stock.${name}`),
+              }))}
+              onAccessibilityAction={runSpokenAction}
+              // A tap on a swiped row only closes it.
+              onPress={isSwiped ? undefined : () => onPress(beer)}
+              style={styles.content}
+            >
+              <View style={status === 'empty' && styles.faded}>
+                <BeerImage beer={beer} {...THUMBNAIL} />
               </View>
-            </View>
-          </Touchable>
-          <StockRowControls
-            entry={entry}
-            button={button}
-            onAction={runAction}
-          />
-          <StockRowMenu entry={entry} onAction={runAction} />
-        </Card>
-      )}
-    </SwipeActions>
+              <View style={styles.lines}>
+                <AppText
+                  variant="beerName"
+                  numberOfLines={2}
+                  style={styles.name}
+                >
+                  {beerName}
+                </AppText>
+                <View
+                  style={[
+                    styles.details,
+                    isLargeText
+                      ? styles.aboveControls
+                      : { marginRight: CONTROLS_WIDTH[button] },
+                  ]}
+                >
+                  <Badge
+                    tone={status === 'on_tap' ? 'tertiary' : 'neutral'}
+                    label={t(`stock.status.${status}`)}
+                  />
+                  <AppText variant="caption" color="onSurfaceVariant">
+                    {date}
+                  </AppText>
+                  {isDelisted && (
+                    <AppText variant="caption" color="error">
+                      {t('beer.delisted')}
+                    </AppText>
+                  )}
+                </View>
+              </View>
+            </Touchable>
+            <StockRowControls
+              entry={entry}
+              button={button}
+              onAction={runAction}
+            />
+            <StockRowMenu entry={entry} onAction={runAction} />
+          </Card>
+        )}
+      </SwipeActions>
+    </Animated.View>
   );
 });
 
 const styles = StyleSheet.create({
+  row: { marginBottom: SPACING.sm },
   content: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.sm + 2 },
   faded: { opacity: OPACITY.faded },
   lines: { flex: 1, justifyContent: 'center', gap: SPACING.sm },

@@ -5,16 +5,15 @@ import {
   StyleSheet,
   View,
 } from 'react-native';
-import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
+import Animated, { LinearTransition } from 'react-native-reanimated';
 
 import type { BeerSummary } from '../../domain/beer';
 import type { StockEntry, StockStatus } from '../../domain/stock';
 import { useScrollingContent } from '../../hooks/useScrollingContent';
 import type { StockRowAction } from '../../hooks/useStockList';
-import { DURATION_MS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { DURATION_MS, TOUCH_TARGET } from '../../theme/tokens';
 import { StockRow } from './StockRow';
 
-const ROW_EXIT = FadeOut.duration(DURATION_MS.short);
 const ROW_SHIFT = LinearTransition.duration(DURATION_MS.medium);
 
 type Props = {
@@ -36,14 +35,12 @@ export function StockRowList({
     useScrollingContent<FlatList<StockEntry>>();
   const renderRow: ListRenderItem<StockEntry> = useCallback(
     ({ item }) => (
-      <Animated.View exiting={ROW_EXIT} style={styles.row}>
-        <StockRow
-          entry={item}
-          filter={filter}
-          onPress={onBeerPress}
-          onAction={onAction}
-        />
-      </Animated.View>
+      <StockRow
+        entry={item}
+        filter={filter}
+        onPress={onBeerPress}
+        onAction={onAction}
+      />
     ),
     [filter, onAction, onBeerPress],
   );
@@ -59,8 +56,8 @@ export function StockRowList({
       itemLayoutAnimation={ROW_SHIFT}
       ListEmptyComponent={emptyState}
       initialNumToRender={6}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      maxToRenderPerBatch={2}
+      windowSize={3}
       ref={ref}
       contentContainerStyle={contentContainerStyle}
       // Room to scroll the last row clear of the toast.
@@ -76,6 +73,5 @@ function getEntryKey(entry: StockEntry): string {
 }
 
 const styles = StyleSheet.create({
-  row: { marginBottom: SPACING.sm },
   footer: { height: TOUCH_TARGET },
 });
