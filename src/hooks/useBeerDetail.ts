@@ -49,7 +49,7 @@ export function useBeerDetail(listedBeer: BeerSummary): BeerDetail {
     cache.delistedBeerIds.includes(listedBeer.id),
   );
   const isShown = state.beer !== null;
-  // The request and the cache write wait until the first frame is on screen.
+  // The request waits until the first frame is on screen.
   const hasRendered = useDeferredValue(true, false);
 
   function requestBeer(): void {
@@ -76,8 +76,8 @@ export function useBeerDetail(listedBeer: BeerSummary): BeerDetail {
     if (state.beer) cacheStore.recordView(state.beer);
   });
   useEffect(() => {
-    if (hasRendered && isShown) recordView();
-  }, [hasRendered, isShown]);
+    if (isShown) recordView();
+  }, [isShown]);
 
   return {
     ...state,
