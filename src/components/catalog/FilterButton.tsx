@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -19,12 +19,16 @@ export const FilterButton = memo(function FilterButton({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Fixed while the sheet is open, so that applying does not render it again.
+  const [initialFilters, setInitialFilters] = useState<BeerFilters | null>(
+    null,
+  );
+  const closeSheet = useCallback(() => setInitialFilters(null), []);
   const count = countActiveFilters(filters);
 
   function openSheet(): void {
     Keyboard.dismiss();
-    setIsSheetOpen(true);
+    setInitialFilters(filters);
   }
 
   return (
@@ -44,11 +48,11 @@ export const FilterButton = memo(function FilterButton({
           </AppText>
         </View>
       )}
-      {isSheetOpen && (
+      {initialFilters && (
         <FilterSheet
-          filters={filters}
+          initialFilters={initialFilters}
           onApply={onChange}
-          onClosed={() => setIsSheetOpen(false)}
+          onClosed={closeSheet}
         />
       )}
     </View>

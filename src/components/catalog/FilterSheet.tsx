@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -21,14 +21,18 @@ import { SrmSwatch } from '../SrmSwatch';
 const SWATCH_SRM: Record<RangeLevel, number> = { low: 4, medium: 12, high: 30 };
 
 type Props = {
-  filters: BeerFilters;
+  initialFilters: BeerFilters;
   onApply: (filters: BeerFilters) => void;
   onClosed: () => void;
 };
 
-export function FilterSheet({ filters, onApply, onClosed }: Props): ReactNode {
+export const FilterSheet = memo(function FilterSheet({
+  initialFilters,
+  onApply,
+  onClosed,
+}: Props): ReactNode {
   const { t } = useTranslation();
-  const [draft, setDraft] = useState(filters);
+  const [draft, setDraft] = useState(initialFilters);
   return (
     <BottomSheet
       title={t('filters.title')}
@@ -80,7 +84,7 @@ export function FilterSheet({ filters, onApply, onClosed }: Props): ReactNode {
       </View>
     </BottomSheet>
   );
-}
+});
 
 type FilterChipProps = {
   role: 'radio' | 'checkbox';
