@@ -16,11 +16,12 @@ type Props = TextProps & {
   color?: ColorRole;
 };
 
-const HEADING_VARIANTS: TextVariant[] = [
-  'display',
-  'screenTitle',
-  'sectionTitle',
-];
+const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: MAX_FONT_SCALE.largeHeading,
+  screenTitle: MAX_FONT_SCALE.largeHeading,
+  sectionTitle: MAX_FONT_SCALE.heading,
+  beerName: MAX_FONT_SCALE.heading,
+};
 
 export function AppText({
   variant = 'body',
@@ -29,10 +30,9 @@ export function AppText({
   ...textProps
 }: Props): ReactNode {
   const colors = useColors();
-  const isHeading = HEADING_VARIANTS.includes(variant);
   return (
     <Text
-      maxFontSizeMultiplier={isHeading ? MAX_FONT_SCALE.heading : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[styles[variant], { color: colors[color] }, style]}
       {...textProps}
     />

@@ -9,7 +9,7 @@ import {
   useSelectionColors,
 } from '../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../theme/tokens';
-import { TEXT_STYLES } from '../theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../theme/typography';
 import { Icon } from './Icon';
 import { SearchIcon, XIcon } from './icons';
 import { RoundButton } from './RoundButton';
@@ -36,6 +36,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         value={value}
         onChangeText={onChangeText}
         maxLength={MAX_SEARCH_LENGTH}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.control}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

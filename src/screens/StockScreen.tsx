@@ -20,6 +20,7 @@ import type { StockStatus } from '../domain/stock';
 import { useOpenScreen } from '../hooks/useOpenScreen';
 import { useStockList } from '../hooks/useStockList';
 import type { TabScreenProps } from '../navigation/routes';
+import { MAX_FONT_SCALE } from '../theme/typography';
 
 const FILTERS: StockStatus[] = ['on_tap', 'empty'];
 
@@ -47,7 +48,11 @@ export function StockScreen({
           />
         </TitleBar>
         {hasEntries && (
-          <AppText variant="caption" color="onSurfaceVariant">
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          >
             {t('stock.readyToPour', { count: stock.totalQuantity })}
             {` · ${t('beer.count', { count: entryCounts.on_tap })}`}
           </AppText>

@@ -37,4 +37,4 @@ export const TEXT_STYLES = {
 export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** Limits for text that is already large or that cannot wrap. */
-export const MAX_FONT_SCALE = { heading: 1.3, control: 1.5 };
+export const MAX_FONT_SCALE = { largeHeading: 1.3, heading: 1.6, control: 1.5 };

@@ -65,7 +65,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
             inputMode="numeric"
             selectTextOnFocus
             {...selectionColors}
-            maxFontSizeMultiplier={MAX_FONT_SCALE.heading}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
             style={[styles.input, quantity === null && styles.invalidInput]}
           />
           <RoundButton
