@@ -9,7 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_CONTENT_WIDTH } from '../constants/layout';
 import { useSheetMotion } from '../hooks/useSheetMotion';
 import { createThemedStyles } from '../theme/themeContext';
-import { OPACITY, RADIUS, SPACING } from '../theme/tokens';
+import { BORDER_WIDTH, OPACITY, RADIUS, SPACING } from '../theme/tokens';
 import type { AppButtonProps } from './AppButton';
 import { AppText } from './AppText';
 import { ButtonPair } from './ButtonPair';
@@ -104,6 +104,8 @@ const useStyles = createThemedStyles(colors => ({
     borderTopLeftRadius: RADIUS.sheet,
     borderTopRightRadius: RADIUS.sheet,
     backgroundColor: colors.background,
+    // Separates the sheet from the scrim in the dark theme.
+    boxShadow: `0 -${BORDER_WIDTH}px 0 ${colors.outlineVariant}`,
   },
   header: {
     gap: SPACING.lg,

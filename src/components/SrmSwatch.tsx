@@ -24,6 +24,6 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.full,
     // Keeps the darkest beers visible on the dark theme.
     borderWidth: BORDER_WIDTH,
-    borderColor: `${colors.outline}80`,
+    borderColor: `${colors.outline}BB`,
   },
 }));

@@ -1,11 +1,12 @@
 import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, StyleSheet, View } from 'react-native';
+import { BackHandler, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { StockEntry } from '../../domain/stock';
 import type { StockRowAction } from '../../hooks/useStockList';
-import { RADIUS, TOUCH_TARGET } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/themeContext';
+import { BORDER_WIDTH, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
 import { Icon } from '../Icon';
 import { EllipsisVerticalIcon } from '../icons';
 import { RoundButton } from '../RoundButton';
@@ -15,6 +16,7 @@ type Props = { entry: StockEntry; onAction: (action: StockRowAction) => void };
 
 export function StockRowMenu({ entry, onAction }: Props): ReactNode {
   const { t } = useTranslation();
+  const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
 
   // Paper's Menu closes on Back but lets the event reach the navigator too.
@@ -72,9 +74,13 @@ export function StockRowMenu({ entry, onAction }: Props): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   corner: { position: 'absolute', top: 0, right: 0 },
   // Paper waits for an anchor that has a size.
   anchor: { width: TOUCH_TARGET, height: 1 },
-  menu: { borderRadius: RADIUS.tile },
-});
+  menu: {
+    borderRadius: RADIUS.tile,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outlineVariant,
+  },
+}));
