@@ -19,6 +19,7 @@ import {
   advanceTime,
   chooseRowAction,
   confirmRefill,
+  finishTransitions,
   openItem,
   openTab,
   press,
@@ -154,6 +155,7 @@ describe('stock row actions', () => {
 
     await swipeRow();
     await pressButton(label);
+    await finishTransitions();
 
     expect(getHeading(heading)).toBeOnTheScreen();
   });
@@ -162,6 +164,7 @@ describe('stock row actions', () => {
     await launchStock();
 
     await chooseRowAction('Harbor Stout', label);
+    await finishTransitions();
 
     expect(getHeading(heading)).toBeOnTheScreen();
   });
@@ -174,6 +177,7 @@ describe('stock row actions', () => {
       expect(accessibilityActions).toContainEqual({ name, label });
 
       await runAccessibilityAction(name);
+      await finishTransitions();
 
       expect(getHeading(heading)).toBeOnTheScreen();
     },

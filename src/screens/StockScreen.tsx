@@ -90,6 +90,8 @@ export function StockScreen({
   return (
     <Screen header={header}>
       <StockRowList
+        // A new filter starts a new list, at its top and with no exiting rows.
+        key={filter}
         entries={stock.entries}
         filter={filter}
         emptyState={emptyState}

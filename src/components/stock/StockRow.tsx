@@ -1,7 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
-import Animated, { FadeOut } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
@@ -14,18 +13,13 @@ import {
 import { useFormatters } from '../../hooks/useFormatters';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { StockRowAction } from '../../hooks/useStockList';
-import {
-  DURATION_MS,
-  OPACITY,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET,
-} from '../../theme/tokens';
+import { OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';
 import { BeerImage } from '../BeerImage';
 import { Card } from '../Card';
 import { Touchable } from '../Touchable';
+import { CollapsibleRow } from './CollapsibleRow';
 import { getRowActions } from './stockRowActions';
 import {
   CONTROLS_WIDTH,
@@ -35,11 +29,11 @@ import {
 import { StockRowMenu } from './StockRowMenu';
 import { SwipeActions } from './SwipeActions';
 
-const EXIT_ANIMATION = FadeOut.duration(DURATION_MS.short);
 const THUMBNAIL = { width: 68, height: 84, radius: RADIUS.field };
 
 type Props = {
   entry: StockEntry;
+  isExiting: boolean;
   /** The list's filter, which decides the row's button. */
   filter: StockStatus;
   onPress: (beer: BeerSummary) => void;
@@ -48,6 +42,7 @@ type Props = {
 
 export const StockRow = memo(function StockRow({
   entry,
+  isExiting,
   filter,
   onPress,
   onAction,
@@ -84,7 +79,7 @@ export const StockRow = memo(function StockRow({
   }
 
   return (
-    <Animated.View exiting={EXIT_ANIMATION} style={styles.row}>
+    <CollapsibleRow isCollapsed={isExiting}>
       <SwipeActions entry={entry} onAction={runAction}>
         {isSwiped => (
           <Card testID="stock-row">
@@ -142,12 +137,11 @@ export const StockRow = memo(function StockRow({
           </Card>
         )}
       </SwipeActions>
-    </Animated.View>
+    </CollapsibleRow>
   );
 });
 
 const styles = StyleSheet.create({
-  row: { marginBottom: SPACING.sm },
   content: { flexDirection: 'row', gap: SPACING.md, padding: SPACING.sm + 2 },
   faded: { opacity: OPACITY.faded },
   lines: { flex: 1, justifyContent: 'center', gap: SPACING.sm },

@@ -1,20 +1,13 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import {
-  type FlatList,
-  type ListRenderItem,
-  StyleSheet,
-  View,
-} from 'react-native';
-import Animated, { LinearTransition } from 'react-native-reanimated';
+import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/beer';
 import type { StockEntry, StockStatus } from '../../domain/stock';
+import { type ListRow, useExitingRows } from '../../hooks/useExitingRows';
 import { useScrollingContent } from '../../hooks/useScrollingContent';
 import type { StockRowAction } from '../../hooks/useStockList';
-import { DURATION_MS, TOUCH_TARGET } from '../../theme/tokens';
+import { TOUCH_TARGET } from '../../theme/tokens';
 import { StockRow } from './StockRow';
-
-const ROW_SHIFT = LinearTransition.duration(DURATION_MS.medium);
 
 type Props = {
   entries: StockEntry[];
@@ -32,11 +25,13 @@ export function StockRowList({
   onAction,
 }: Props): ReactNode {
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<StockEntry>>();
-  const renderRow: ListRenderItem<StockEntry> = useCallback(
+    useScrollingContent<FlatList<ListRow>>();
+  const rows = useExitingRows(entries);
+  const renderRow: ListRenderItem<ListRow> = useCallback(
     ({ item }) => (
       <StockRow
-        entry={item}
+        entry={item.entry}
+        isExiting={item.isExiting}
         filter={filter}
         onPress={onBeerPress}
         onAction={onAction}
@@ -45,15 +40,11 @@ export function StockRowList({
     [filter, onAction, onBeerPress],
   );
   return (
-    <Animated.FlatList
-      // A new filter starts a new list, at its top and with no exit animations.
-      key={filter}
-      skipEnteringExitingAnimations
+    <FlatList
       testID="stock-list"
-      data={entries}
-      keyExtractor={getEntryKey}
+      data={rows}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
-      itemLayoutAnimation={ROW_SHIFT}
       ListEmptyComponent={emptyState}
       initialNumToRender={6}
       maxToRenderPerBatch={2}
@@ -62,13 +53,13 @@ export function StockRowList({
       contentContainerStyle={contentContainerStyle}
       // Room to scroll the last row clear of the toast.
       ListFooterComponent={
-        entries.length > 0 ? <View style={styles.footer} /> : null
+        rows.length > 0 ? <View style={styles.footer} /> : null
       }
     />
   );
 }
 
-function getEntryKey(entry: StockEntry): string {
+function getRowKey({ entry }: ListRow): string {
   return entry.beerId;
 }
 
