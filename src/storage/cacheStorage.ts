@@ -9,7 +9,7 @@ import {
   getPageId,
 } from '../domain/catalogCache';
 import { brewerySchema, styleSchema } from '../domain/directory';
-import type { Schema } from '../domain/schemas';
+import { parseValidItems, type Schema } from '../domain/schemas';
 import { compareTimestamps } from '../domain/timestamp';
 import { CACHE_KEY_PREFIX } from './keys';
 import { type KeyValueStorage, listKeys, readItems } from './KeyValueStorage';
@@ -46,12 +46,10 @@ export async function readCache(
   const items = [...(await readItems(storage, CACHE_KEY_PREFIX))];
 
   function parseRecords<Item>(keyPrefix: string, schema: Schema<Item>): Item[] {
-    return items
+    const records = items
       .filter(([key]) => key.startsWith(keyPrefix))
-      .flatMap(([, value]) => {
-        const result = schema.safeParse(decodeValue(value).data);
-        return result.success ? [result.data] : [];
-      });
+      .map(([, value]) => decodeValue(value).data);
+    return parseValidItems(schema, records);
   }
 
   function parseField<Field extends (typeof SINGLE_KEY_FIELDS)[number]>(
