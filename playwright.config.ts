@@ -23,11 +23,7 @@ export default defineConfig({
     timezoneId: 'UTC',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      ...getChromiumOptions(),
-      // Covers Chromium's own requests, which Playwright's routes do not see.
-      args: [`--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE ${HOST}`],
-    },
+    launchOptions: getChromiumOptions(),
   },
   webServer: {
     command: `npm run export-preview && npx sirv dev/build --quiet --host ${HOST} --port ${PORT}`,
