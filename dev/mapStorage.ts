@@ -1,7 +1,8 @@
-import type { KeyValueStorage } from '../../src/storage/KeyValueStorage';
+import type { KeyValueStorage } from '../src/storage/KeyValueStorage';
 
-export function createMemoryStorage(): KeyValueStorage {
-  const values = new Map<string, string>();
+export function createMapStorage(
+  values = new Map<string, string>(),
+): KeyValueStorage {
   return {
     getItem: async key => values.get(key) ?? null,
     setItem: async (key, value) => void values.set(key, value),
