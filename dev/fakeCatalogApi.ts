@@ -2,13 +2,13 @@ import type { BeerPage, CatalogApi } from '../src/api/CatalogApi';
 import { CatalogError } from '../src/api/CatalogError';
 import { createListMethods } from '../src/api/listMethods';
 import { REQUEST_TIMEOUT_MS } from '../src/constants/catalog';
-import { type Beer, beerSchema } from '../src/domain/beer';
-import { sortBeers } from '../src/domain/beerFilters';
+import { type Beer, beerSchema } from '../src/domain/catalog/beer';
+import { sortBeers } from '../src/domain/catalog/beerFilters';
 import {
   type CatalogQuery,
   createQueryPredicate,
-} from '../src/domain/catalogQuery';
-import { brewerySchema, styleSchema } from '../src/domain/directory';
+} from '../src/domain/catalog/catalogQuery';
+import { brewerySchema, styleSchema } from '../src/domain/catalog/directory';
 import { parseValidItems } from '../src/domain/schemas';
 import { getCurrentTimestamp } from '../src/domain/timestamp';
 

@@ -1,4 +1,4 @@
-import { createStockEntry } from '../src/domain/stock';
+import { createStockEntry } from '../src/domain/userData/stock';
 import { TIMESTAMP } from './support/beers';
 import { expect, test } from './support/fixtures';
 import { dragElement, scrollToCenter, swipeLeft } from './support/gestures';

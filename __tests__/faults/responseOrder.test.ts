@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { createQuery } from '../../src/domain/catalogQuery';
-import { createBeerListStore } from '../../src/stores/beerListStore';
+import { createQuery } from '../../src/domain/catalog/catalogQuery';
+import { createBeerListStore } from '../../src/stores/catalog/beerListStore';
 import { buildBeers, getIds } from '../support/builders';
 import {
   createManualCatalog,

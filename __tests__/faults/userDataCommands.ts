@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { upsertBeers } from '../../src/domain/catalogCache';
+import { upsertBeers } from '../../src/domain/catalog/catalogCache';
 import { buildBeer, buildBeers, buildCustomBeer } from '../support/builders';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {

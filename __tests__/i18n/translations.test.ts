@@ -1,5 +1,5 @@
-import { STYLE_FAMILIES } from '../../src/domain/styleFamilies';
-import { findStyleFamily } from '../../src/domain/styleGuide';
+import { STYLE_FAMILIES } from '../../src/domain/catalog/styleFamilies';
+import { findStyleFamily } from '../../src/domain/catalog/styleGuide';
 import { en } from '../../src/i18n/en';
 import { es } from '../../src/i18n/es';
 import { fr } from '../../src/i18n/fr';

@@ -1,4 +1,4 @@
-import { beerSchema } from '../../src/domain/beer';
+import { beerSchema } from '../../src/domain/catalog/beer';
 
 export const TIMESTAMP = '2027-01-08T12:00:00.000Z';
 

@@ -3,9 +3,9 @@ import { setImmediate } from 'node:timers/promises';
 import { createFakeCatalogApi } from '../../dev/fakeCatalogApi';
 import { CatalogError } from '../../src/api/CatalogError';
 import { createListMethods } from '../../src/api/listMethods';
-import { createQuery } from '../../src/domain/catalogQuery';
+import { createQuery } from '../../src/domain/catalog/catalogQuery';
 import { createAppStores, loadAppStores } from '../../src/stores/appStores';
-import { createBeerListStore } from '../../src/stores/beerListStore';
+import { createBeerListStore } from '../../src/stores/catalog/beerListStore';
 import { buildBeerPage } from './builders';
 import { createMemoryStorage } from './memoryStorage';
 

@@ -1,4 +1,4 @@
-import type { Beer } from '../../src/domain/beer';
+import type { Beer } from '../../src/domain/catalog/beer';
 
 export type ProviderBeer = Pick<Beer, 'id' | 'name'> &
   Partial<Omit<Beer, 'ingredients'>> & {

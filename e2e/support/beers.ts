@@ -1,6 +1,6 @@
 import type { ProviderBeer } from '../../dev/provider/providerDatabase';
 import { createSampleRecords } from '../../dev/sampleRecords';
-import { type Beer, beerSchema } from '../../src/domain/beer';
+import { type Beer, beerSchema } from '../../src/domain/catalog/beer';
 
 export const TIMESTAMP = '2026-03-14T12:00:00.000Z';
 /** A reserved host that never resolves; `serveImages` answers for it. */

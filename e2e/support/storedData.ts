@@ -3,12 +3,12 @@ import type { Page } from '@playwright/test';
 import {
   type BeerNoteChanges,
   changeBeerNote,
-} from '../../src/domain/beerNote';
+} from '../../src/domain/userData/beerNote';
 import {
   createStockEntry,
   setEntryQuantity,
   type StockEntry,
-} from '../../src/domain/stock';
+} from '../../src/domain/userData/stock';
 import { NOTE_KEY_PREFIX, STOCK_KEY } from '../../src/storage/keys';
 import { encodeValue } from '../../src/storage/storedValue';
 import { getSampleBeer, TIMESTAMP } from './beers';

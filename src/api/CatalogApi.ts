@@ -1,6 +1,6 @@
-import type { Beer } from '../domain/beer';
-import type { BeerFilters } from '../domain/beerFilters';
-import type { Brewery, Style } from '../domain/directory';
+import type { Beer } from '../domain/catalog/beer';
+import type { BeerFilters } from '../domain/catalog/beerFilters';
+import type { Brewery, Style } from '../domain/catalog/directory';
 
 export type BeerPage = {
   beers: Beer[];

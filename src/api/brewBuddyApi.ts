@@ -1,11 +1,11 @@
 import { type AxiosResponse, create, isAxiosError } from 'axios';
 
 import { REQUEST_TIMEOUT_MS } from '../constants/catalog';
-import type { Beer } from '../domain/beer';
+import type { Beer } from '../domain/catalog/beer';
 import {
   type CatalogQuery,
   createQueryPredicate,
-} from '../domain/catalogQuery';
+} from '../domain/catalog/catalogQuery';
 import {
   getQueryParameters,
   type RequestParameters,

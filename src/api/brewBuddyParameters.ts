@@ -1,7 +1,7 @@
 import escapeStringRegexp from 'escape-string-regexp';
 
-import { type BeerSort, getActiveRanges } from '../domain/beerFilters';
-import type { CatalogQuery } from '../domain/catalogQuery';
+import { type BeerSort, getActiveRanges } from '../domain/catalog/beerFilters';
+import type { CatalogQuery } from '../domain/catalog/catalogQuery';
 
 export type RequestParameters = Record<string, string | number>;
 

@@ -1,13 +1,13 @@
 import { z } from 'zod/v3';
 
-import { type Beer, beerSchema } from '../domain/beer';
+import { type Beer, beerSchema } from '../domain/catalog/beer';
 import {
   type Brewery,
   brewerySchema,
   type Style,
   styleSchema,
-} from '../domain/directory';
-import { classifyIngredient } from '../domain/ingredientKind';
+} from '../domain/catalog/directory';
+import { classifyIngredient } from '../domain/catalog/ingredientKind';
 import {
   createListSchema,
   parseValidItems,

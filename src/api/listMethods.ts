@@ -1,5 +1,5 @@
 import { PAGE_SIZE } from '../constants/catalog';
-import { type CatalogQuery, createQuery } from '../domain/catalogQuery';
+import { type CatalogQuery, createQuery } from '../domain/catalog/catalogQuery';
 import type { BeerPage, CatalogApi } from './CatalogApi';
 
 type ListMethods = Pick<

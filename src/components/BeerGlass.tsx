@@ -1,7 +1,7 @@
 import { memo, type ReactNode, useId } from 'react';
 import Svg, { ClipPath, Defs, G, Path, Rect } from 'react-native-svg';
 
-import type { GlassShape } from '../domain/glassShape';
+import type { GlassShape } from '../domain/catalog/glassShape';
 import { FOAM_COLOR, getSrmColor, HIGHLIGHT_COLOR } from '../theme/beerColors';
 import {
   FOAM_HEIGHT,

@@ -3,7 +3,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
-import type { BeerSummary } from '../domain/beer';
+import type { BeerSummary } from '../domain/catalog/beer';
 import { createThemedStyles } from '../theme/themeContext';
 import { DURATION_MS } from '../theme/tokens';
 import { GlassPanel } from './GlassPanel';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getStyleGlassShape } from '../domain/styleGuide';
+import { getStyleGlassShape } from '../domain/catalog/styleGuide';
 import { getSrmTint } from '../theme/beerColors';
 import { useColors } from '../theme/themeContext';
 import { BeerGlass } from './BeerGlass';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { GlassShape } from '../domain/glassShape';
+import type { GlassShape } from '../domain/catalog/glassShape';
 import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useScreenLayout } from '../hooks/useScreenLayout';
 import { createThemedStyles } from '../theme/themeContext';

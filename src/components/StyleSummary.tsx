@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { StyleFamily } from '../domain/styleFamilies';
+import type { StyleFamily } from '../domain/catalog/styleFamilies';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { BeerGlass } from './BeerGlass';

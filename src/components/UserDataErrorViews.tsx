@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { LoadStatus } from '../stores/userDataStore';
+import type { LoadStatus } from '../stores/userData/userDataStore';
 import { ErrorState } from './ErrorState';
 import { TriangleAlertIcon } from './icons';
 import { Notice } from './Notice';

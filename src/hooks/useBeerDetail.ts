@@ -3,7 +3,11 @@ import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../api/CatalogError';
 import { useStores } from '../context/appContext';
-import { type Beer, type BeerSummary, isFullBeer } from '../domain/beer';
+import {
+  type Beer,
+  type BeerSummary,
+  isFullBeer,
+} from '../domain/catalog/beer';
 import type { AppStores } from '../stores/appStores';
 import { useIsOffline } from './useIsOffline';
 

@@ -5,9 +5,12 @@ import { useStore } from 'zustand';
 import type { CatalogErrorKind } from '../api/CatalogError';
 import { SEARCH_DEBOUNCE_MS } from '../constants/catalog';
 import { useStores } from '../context/appContext';
-import type { Beer } from '../domain/beer';
-import { type CatalogQuery, isStorableQuery } from '../domain/catalogQuery';
-import type { BeerListStore } from '../stores/beerListStore';
+import type { Beer } from '../domain/catalog/beer';
+import {
+  type CatalogQuery,
+  isStorableQuery,
+} from '../domain/catalog/catalogQuery';
+import type { BeerListStore } from '../stores/catalog/beerListStore';
 import { useIsOffline } from './useIsOffline';
 
 export type BeerList = Pick<

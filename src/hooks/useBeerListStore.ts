@@ -1,11 +1,11 @@
 import { useEffect, useMemo } from 'react';
 
 import { useStores } from '../context/appContext';
-import type { CatalogQuery } from '../domain/catalogQuery';
+import type { CatalogQuery } from '../domain/catalog/catalogQuery';
 import {
   type BeerListStore,
   createBeerListStore,
-} from '../stores/beerListStore';
+} from '../stores/catalog/beerListStore';
 
 /**
  * One store per query, so a response to an earlier query has nowhere to go.

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDependencies, useStores } from '../context/appContext';
-import type { BeerSummary } from '../domain/beer';
-import type { BeerNote, BeerNoteChanges } from '../domain/beerNote';
+import type { BeerSummary } from '../domain/catalog/beer';
+import type { BeerNote, BeerNoteChanges } from '../domain/userData/beerNote';
 
 type BeerNoteEditor = {
   note: BeerNote | undefined;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import type { BeerSummary } from '../domain/beer';
+import type { BeerSummary } from '../domain/catalog/beer';
 import { getFormatters } from '../i18n/formatters';
 
 type BeerValues = Record<'abv' | 'ibu' | 'srm', string | null>;

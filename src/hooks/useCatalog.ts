@@ -1,7 +1,10 @@
 import { useMemo, useState } from 'react';
 
-import { type BeerFilters, DEFAULT_FILTERS } from '../domain/beerFilters';
-import { createQuery } from '../domain/catalogQuery';
+import {
+  type BeerFilters,
+  DEFAULT_FILTERS,
+} from '../domain/catalog/beerFilters';
+import { createQuery } from '../domain/catalog/catalogQuery';
 import { cleanSearchText } from '../domain/text';
 import { type BeerList, useBeerList } from './useBeerList';
 import { useBeerListStore } from './useBeerListStore';

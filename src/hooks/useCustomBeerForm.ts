@@ -1,12 +1,12 @@
 import { type Control, type ResolverResult, useForm } from 'react-hook-form';
 
 import { MIN_REFILL_QUANTITY } from '../constants/userData';
-import type { BeerSummary } from '../domain/beer';
+import type { BeerSummary } from '../domain/catalog/beer';
 import {
   type CustomBeerFormInput,
   type CustomBeerFormOutput,
   customBeerFormSchema,
-} from '../domain/customBeerForm';
+} from '../domain/userData/customBeerForm';
 import { useFormatters } from './useFormatters';
 import { useStockActions } from './useStockActions';
 

@@ -1,10 +1,10 @@
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/appContext';
-import type { BeerSummary } from '../domain/beer';
-import type { CatalogQuery } from '../domain/catalogQuery';
-import { isCustomBeerId } from '../domain/customBeer';
-import { getEntrySummary } from '../domain/stock';
+import type { BeerSummary } from '../domain/catalog/beer';
+import type { CatalogQuery } from '../domain/catalog/catalogQuery';
+import { isCustomBeerId } from '../domain/userData/customBeer';
+import { getEntrySummary } from '../domain/userData/stock';
 import { createNameMatcher } from '../domain/text';
 
 /** One of the user's own beers whose name matches a search. */

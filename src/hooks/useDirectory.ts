@@ -4,8 +4,12 @@ import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../api/CatalogError';
 import { useStores } from '../context/appContext';
-import { isStale } from '../domain/catalogCache';
-import type { Brewery, DirectoryKind, Style } from '../domain/directory';
+import { isStale } from '../domain/catalog/catalogCache';
+import type {
+  Brewery,
+  DirectoryKind,
+  Style,
+} from '../domain/catalog/directory';
 import { useIsOffline } from './useIsOffline';
 
 export type Directory = {

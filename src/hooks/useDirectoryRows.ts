@@ -2,8 +2,8 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/appContext';
-import { createQuery, getQueryKey } from '../domain/catalogQuery';
-import type { Brewery, Style } from '../domain/directory';
+import { createQuery, getQueryKey } from '../domain/catalog/catalogQuery';
+import type { Brewery, Style } from '../domain/catalog/directory';
 import { compareNames, createNameMatcher } from '../domain/text';
 import type { Directory } from './useDirectory';
 

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 
-import type { StockEntry } from '../domain/stock';
+import type { StockEntry } from '../domain/userData/stock';
 import { DURATION_MS } from '../theme/tokens';
 
 export type ListRow = { entry: StockEntry; isExiting: boolean };

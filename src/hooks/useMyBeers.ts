@@ -2,12 +2,12 @@ import { useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/appContext';
-import type { BeerSummary } from '../domain/beer';
-import { type BeerNote, isTasted } from '../domain/beerNote';
-import { isCustomBeerId } from '../domain/customBeer';
-import { getEntrySummary } from '../domain/stock';
+import type { BeerSummary } from '../domain/catalog/beer';
+import { type BeerNote, isTasted } from '../domain/userData/beerNote';
+import { isCustomBeerId } from '../domain/userData/customBeer';
+import { getEntrySummary } from '../domain/userData/stock';
 import { sortNewestFirst } from '../domain/timestamp';
-import type { LoadStatus } from '../stores/userDataStore';
+import type { LoadStatus } from '../stores/userData/userDataStore';
 
 export type MyBeersSegment = 'favorites' | 'tasted';
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
 import { useMemo } from 'react';
 
-import type { BeerSummary } from '../domain/beer';
+import type { BeerSummary } from '../domain/catalog/beer';
 import type { RootRoutes } from '../navigation/routes';
 
 type RootNavigation = NativeStackNavigationProp<RootRoutes>;

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { MAX_STOCK_ENTRY_COUNT } from '../constants/userData';
 import { useDependencies, useStores } from '../context/appContext';
-import type { BeerSummary } from '../domain/beer';
-import type { CustomBeer } from '../domain/customBeer';
-import type { StockResult } from '../stores/stockStore';
+import type { BeerSummary } from '../domain/catalog/beer';
+import type { CustomBeer } from '../domain/userData/customBeer';
+import type { StockResult } from '../stores/userData/stockStore';
 
 type ChangeKind =
   | 'added'

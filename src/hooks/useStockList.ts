@@ -2,9 +2,9 @@ import { useCallback, useMemo, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useStores } from '../context/appContext';
-import type { StockEntry, StockStatus } from '../domain/stock';
+import type { StockEntry, StockStatus } from '../domain/userData/stock';
 import { sortNewestFirst } from '../domain/timestamp';
-import type { LoadStatus } from '../stores/userDataStore';
+import type { LoadStatus } from '../stores/userData/userDataStore';
 import { useStockActions } from './useStockActions';
 import { useTemporaryState } from './useTemporaryState';
 

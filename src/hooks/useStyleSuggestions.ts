@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { STYLE_FAMILIES } from '../domain/styleFamilies';
+import { STYLE_FAMILIES } from '../domain/catalog/styleFamilies';
 import { createNameMatcher } from '../domain/text';
 
 const MAX_SUGGESTION_COUNT = 4;

@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
-import type { BeerSummary } from '../domain/beer';
-import type { StockStatus } from '../domain/stock';
+import type { BeerSummary } from '../domain/catalog/beer';
+import type { StockStatus } from '../domain/userData/stock';
 
 export type TabRoutes = {
   Catalog: undefined;

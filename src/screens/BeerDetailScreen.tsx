@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 
 import { CatalogBeerDetail } from '../components/detail/CatalogBeerDetail';
 import { CustomBeerDetail } from '../components/detail/CustomBeerDetail';
-import { isCustomBeerId } from '../domain/customBeer';
+import { isCustomBeerId } from '../domain/userData/customBeer';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function BeerDetailScreen({

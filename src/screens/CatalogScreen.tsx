@@ -11,7 +11,7 @@ import { RoundButton } from '../components/RoundButton';
 import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { TitleBar } from '../components/TitleBar';
-import { DEFAULT_FILTERS } from '../domain/beerFilters';
+import { DEFAULT_FILTERS } from '../domain/catalog/beerFilters';
 import { collapseWhitespace } from '../domain/text';
 import { useCatalog } from '../hooks/useCatalog';
 import { useOpenScreen } from '../hooks/useOpenScreen';

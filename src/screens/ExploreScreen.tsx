@@ -9,7 +9,7 @@ import { Screen } from '../components/Screen';
 import { SearchField } from '../components/SearchField';
 import { SegmentedControl } from '../components/SegmentedControl';
 import { TitleBar } from '../components/TitleBar';
-import type { DirectoryKind } from '../domain/directory';
+import type { DirectoryKind } from '../domain/catalog/directory';
 import { useDirectory } from '../hooks/useDirectory';
 import { useIsOffline } from '../hooks/useIsOffline';
 import { useOpenScreen } from '../hooks/useOpenScreen';

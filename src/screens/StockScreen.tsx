@@ -16,7 +16,7 @@ import {
   UnreadableDataNotice,
   UserDataErrorState,
 } from '../components/UserDataErrorViews';
-import type { StockStatus } from '../domain/stock';
+import type { StockStatus } from '../domain/userData/stock';
 import { useOpenScreen } from '../hooks/useOpenScreen';
 import { useStockList } from '../hooks/useStockList';
 import type { TabScreenProps } from '../navigation/routes';

@@ -1,14 +1,14 @@
 import { z } from 'zod/v3';
 
-import { beerSchema } from '../domain/beer';
+import { beerSchema } from '../domain/catalog/beer';
 import {
   beerCountsSchema,
   type CatalogCache,
   catalogPageSchema,
   EMPTY_CACHE,
   getPageId,
-} from '../domain/catalogCache';
-import { brewerySchema, styleSchema } from '../domain/directory';
+} from '../domain/catalog/catalogCache';
+import { brewerySchema, styleSchema } from '../domain/catalog/directory';
 import { parseValidItems, type Schema } from '../domain/schemas';
 import { compareTimestamps } from '../domain/timestamp';
 import { CACHE_KEY_PREFIX } from './keys';

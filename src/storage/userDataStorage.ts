@@ -1,6 +1,6 @@
-import { type BeerNote, beerNoteSchema } from '../domain/beerNote';
+import { type BeerNote, beerNoteSchema } from '../domain/userData/beerNote';
 import { parseValidItems, type Schema } from '../domain/schemas';
-import { type StockEntry, stockEntrySchema } from '../domain/stock';
+import { type StockEntry, stockEntrySchema } from '../domain/userData/stock';
 import { getCurrentTimestamp } from '../domain/timestamp';
 import { NOTE_KEY_PREFIX, RECOVERY_KEY_PREFIX, STOCK_KEY } from './keys';
 import { type KeyValueStorage, readItems } from './KeyValueStorage';

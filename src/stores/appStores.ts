@@ -2,11 +2,11 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CatalogApi } from '../api/CatalogApi';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
-import { type CacheStore, createCacheStore } from './cacheStore';
-import { type CatalogSync, createCatalogSync } from './catalogSync';
-import { createNoteStore, type NoteStore } from './noteStore';
+import { type CacheStore, createCacheStore } from './catalog/cacheStore';
+import { type CatalogSync, createCatalogSync } from './catalog/catalogSync';
+import { createNoteStore, type NoteStore } from './userData/noteStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createStockStore, type StockStore } from './stockStore';
+import { createStockStore, type StockStore } from './userData/stockStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export type AppStores = {

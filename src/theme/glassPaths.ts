@@ -1,4 +1,4 @@
-import type { GlassShape } from '../domain/glassShape';
+import type { GlassShape } from '../domain/catalog/glassShape';
 
 type GlassPaths = {
   bowlPath: string;

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { CARD_IMAGE_ASPECT_RATIO } from '../../constants/layout';
 import { useStores } from '../../context/appContext';
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerValues } from '../../hooks/useBeerValues';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { createThemedStyles } from '../../theme/themeContext';

@@ -15,7 +15,7 @@ import {
 } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
 import { useScrollingContent } from '../../hooks/useScrollingContent';
 import { KEYBOARD_SCROLL_PROPS } from '../Screen';

@@ -2,7 +2,10 @@ import { memo, type ReactNode, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
-import { type BeerFilters, countActiveFilters } from '../../domain/beerFilters';
+import {
+  type BeerFilters,
+  countActiveFilters,
+} from '../../domain/catalog/beerFilters';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';

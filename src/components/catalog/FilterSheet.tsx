@@ -9,7 +9,7 @@ import {
   RANGE_FIELDS,
   RANGE_LEVELS,
   type RangeLevel,
-} from '../../domain/beerFilters';
+} from '../../domain/catalog/beerFilters';
 import { SPACING } from '../../theme/tokens';
 import { BottomSheet } from '../BottomSheet';
 import { Chip, ChipRow } from '../Chip';

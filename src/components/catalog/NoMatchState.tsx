@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BeerSummary } from '../../domain/beer';
-import { countActiveFilters } from '../../domain/beerFilters';
-import type { CatalogQuery } from '../../domain/catalogQuery';
+import type { BeerSummary } from '../../domain/catalog/beer';
+import { countActiveFilters } from '../../domain/catalog/beerFilters';
+import type { CatalogQuery } from '../../domain/catalog/catalogQuery';
 import { useCustomBeerMatch } from '../../hooks/useCustomBeerMatch';
 import { AppButton } from '../AppButton';
 import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../icons';

@@ -7,8 +7,8 @@ import {
   View,
 } from 'react-native';
 
-import type { BeerSummary } from '../../domain/beer';
-import { getQueryKey } from '../../domain/catalogQuery';
+import type { BeerSummary } from '../../domain/catalog/beer';
+import { getQueryKey } from '../../domain/catalog/catalogQuery';
 import type { BeerList } from '../../hooks/useBeerList';
 import { GRID_GAP } from '../../hooks/useGridLayout';
 import { useColors } from '../../theme/themeContext';

@@ -7,7 +7,7 @@ import {
   INGREDIENT_KINDS,
   type Ingredient,
   type IngredientKind,
-} from '../../domain/beer';
+} from '../../domain/catalog/beer';
 import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';

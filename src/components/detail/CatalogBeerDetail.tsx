@@ -1,7 +1,7 @@
 import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerDetail } from '../../hooks/useBeerDetail';
 import { useFormatters } from '../../hooks/useFormatters';
 import { AppText } from '../AppText';

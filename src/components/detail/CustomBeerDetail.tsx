@@ -4,8 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import type { BeerSummary } from '../../domain/beer';
-import { getEntrySummary } from '../../domain/stock';
+import type { BeerSummary } from '../../domain/catalog/beer';
+import { getEntrySummary } from '../../domain/userData/stock';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { SPACING } from '../../theme/tokens';
 import { PencilIcon } from '../icons';

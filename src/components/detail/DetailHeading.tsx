@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { MISSING_VALUE } from '../../i18n/formatters';

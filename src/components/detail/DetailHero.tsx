@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/appContext';
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
 import { useColors } from '../../theme/themeContext';

@@ -6,7 +6,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';

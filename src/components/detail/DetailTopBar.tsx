@@ -8,7 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerNote } from '../../hooks/useBeerNote';
 import { createThemedStyles } from '../../theme/themeContext';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerNote } from '../../hooks/useBeerNote';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { SPACING } from '../../theme/tokens';

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import type { Beer } from '../../domain/beer';
-import { findGlassShape } from '../../domain/glassShape';
-import { getStyleGlassShape } from '../../domain/styleGuide';
+import type { Beer } from '../../domain/catalog/beer';
+import { findGlassShape } from '../../domain/catalog/glassShape';
+import { getStyleGlassShape } from '../../domain/catalog/styleGuide';
 import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
 import { useFormatters } from '../../hooks/useFormatters';
 import { MISSING_VALUE } from '../../i18n/formatters';

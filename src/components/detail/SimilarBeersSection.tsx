@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { MIN_CARD_WIDTH } from '../../constants/layout';
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useOpenScreen } from '../../hooks/useOpenScreen';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { useSimilarBeers } from '../../hooks/useSimilarBeers';

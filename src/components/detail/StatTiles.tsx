@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { type BeerSummary, isFullBeer } from '../../domain/beer';
+import { type BeerSummary, isFullBeer } from '../../domain/catalog/beer';
 import { useBeerValues } from '../../hooks/useBeerValues';
 import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
 import { useScreenLayout } from '../../hooks/useScreenLayout';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { findStyleFamily } from '../../domain/styleGuide';
+import { findStyleFamily } from '../../domain/catalog/styleGuide';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../AppText';
 import { Badge } from '../Badge';

@@ -2,7 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import type { DirectoryKind } from '../../domain/directory';
+import type { DirectoryKind } from '../../domain/catalog/directory';
 import type { Directory } from '../../hooks/useDirectory';
 import {
   type DirectoryEntry,

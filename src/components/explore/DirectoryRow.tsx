@@ -2,7 +2,7 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { findStyleFamily } from '../../domain/styleGuide';
+import { findStyleFamily } from '../../domain/catalog/styleGuide';
 import type { DirectoryEntry } from '../../hooks/useDirectoryRows';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DirectoryKind } from '../../domain/directory';
+import type { DirectoryKind } from '../../domain/catalog/directory';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { GroupedCard } from '../Card';
 import { Skeleton, SkeletonBlock } from '../Skeleton';

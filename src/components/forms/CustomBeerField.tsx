@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type {
   CustomBeerErrorCode,
   CustomBeerFormInput,
-} from '../../domain/customBeerForm';
+} from '../../domain/userData/customBeerForm';
 import type { CustomBeerControl } from '../../hooks/useCustomBeerForm';
 import { TextField, type TextFieldProps } from './TextField';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isCustomBeerId } from '../../domain/customBeer';
-import type { StockEntry } from '../../domain/stock';
+import { isCustomBeerId } from '../../domain/userData/customBeer';
+import type { StockEntry } from '../../domain/userData/stock';
 import { useStockActions } from '../../hooks/useStockActions';
 import { ConfirmDialog } from '../ConfirmDialog';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useStockActions } from '../../hooks/useStockActions';
 import { useTemporaryState } from '../../hooks/useTemporaryState';

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StockStatus } from '../../domain/stock';
+import type { StockStatus } from '../../domain/userData/stock';
 import { AppButton } from '../AppButton';
 import { CheckIcon, PlusIcon } from '../icons';
 import { StateView } from '../StateView';

@@ -4,12 +4,12 @@ import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
-import type { BeerSummary } from '../../domain/beer';
+import type { BeerSummary } from '../../domain/catalog/beer';
 import {
   getEntrySummary,
   type StockEntry,
   type StockStatus,
-} from '../../domain/stock';
+} from '../../domain/userData/stock';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useScreenLayout } from '../../hooks/useScreenLayout';
 import type { StockRowAction } from '../../hooks/useStockList';

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { StockEntry } from '../../domain/stock';
+import type { StockEntry } from '../../domain/userData/stock';
 import type { StockRowAction } from '../../hooks/useStockList';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';

@@ -1,8 +1,8 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
-import type { BeerSummary } from '../../domain/beer';
-import type { StockEntry, StockStatus } from '../../domain/stock';
+import type { BeerSummary } from '../../domain/catalog/beer';
+import type { StockEntry, StockStatus } from '../../domain/userData/stock';
 import { type ListRow, useExitingRows } from '../../hooks/useExitingRows';
 import { useScrollingContent } from '../../hooks/useScrollingContent';
 import type { StockRowAction } from '../../hooks/useStockList';

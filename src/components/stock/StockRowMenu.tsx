@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
-import type { StockEntry } from '../../domain/stock';
+import type { StockEntry } from '../../domain/userData/stock';
 import type { StockRowAction } from '../../hooks/useStockList';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, TOUCH_TARGET } from '../../theme/tokens';

@@ -5,7 +5,7 @@ import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
-import type { StockEntry } from '../../domain/stock';
+import type { StockEntry } from '../../domain/userData/stock';
 import type { StockRowAction } from '../../hooks/useStockList';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';

@@ -1,4 +1,4 @@
-import type { StockEntry } from '../../domain/stock';
+import type { StockEntry } from '../../domain/userData/stock';
 import type { Tone } from '../../theme/tones';
 import type { IconComponent } from '../Icon';
 import { CircleSlashIcon, RotateCwIcon, TrashIcon } from '../icons';

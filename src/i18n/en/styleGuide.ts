@@ -1,4 +1,4 @@
-import type { StyleFamily } from '../../domain/styleFamilies';
+import type { StyleFamily } from '../../domain/catalog/styleFamilies';
 
 type StyleGuideEntry = {
   /** Offered as a form suggestion, so it must match its own family by keyword. */

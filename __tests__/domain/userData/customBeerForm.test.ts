@@ -1,0 +1,74 @@
+import { customBeerFormSchema } from '../../../src/domain/userData/customBeerForm';
+import { buildCustomBeer } from '../../support/builders';
+
+function parseForm(fields) {
+  return customBeerFormSchema.safeParse({
+    name: 'Garage Saison',
+    breweryName: '',
+    style: ' ',
+    abv: '',
+    ibu: ' ',
+    quantity: '',
+    srm: null,
+    ...fields,
+  });
+}
+
+describe('customBeerFormSchema', () => {
+  test('requires only the name, and defaults to one bottle', () => {
+    expect(parseForm({}).data).toEqual(buildCustomBeer({ quantity: 1 }));
+  });
+
+  test.each([
+    ['name', '  Garage   Ale ', 'Garage Ale'],
+    ['name', 'a'.repeat(60), 'a'.repeat(60)],
+    ['name', '🍺'.repeat(60), '🍺'.repeat(60)],
+    ['breweryName', ' Chez moi ', 'Chez moi'],
+    ['abv', '5,4', 5.4],
+    ['abv', '5.4', 5.4],
+    ['abv', ' 5.4 % ', 5.4],
+    ['abv', '5,4\u202f%', 5.4],
+    ['abv', ',5', 0.5],
+    ['abv', '0', 0],
+    ['abv', '100', 100],
+    ['ibu', '0', 0],
+    ['ibu', '45 IBU', 45],
+    ['ibu', '1000', 1000],
+    ['quantity', '24', 24],
+  ])('reads the %s %j as %j', (field, text, expectedValue) => {
+    expect(parseForm({ [field]: text }).data[field]).toBe(expectedValue);
+  });
+
+  test.each([
+    ['name', '   ', 'nameRequired'],
+    ['name', 'a'.repeat(61), 'textTooLong'],
+    ['breweryName', 'a'.repeat(61), 'textTooLong'],
+    ['style', 'a'.repeat(61), 'textTooLong'],
+    ['abv', 'strong', 'abvInvalid'],
+    ['abv', '%', 'abvInvalid'],
+    ['abv', '-1', 'abvInvalid'],
+    ['abv', '100,1', 'abvInvalid'],
+    ['abv', '5.4.1', 'abvInvalid'],
+    ['abv', '5 4', 'abvInvalid'],
+    ['abv', '1e1', 'abvInvalid'],
+    ['ibu', '1001', 'ibuInvalid'],
+    ['ibu', '1,000', 'ibuInvalid'],
+    ['quantity', '0', 'quantityInvalid'],
+    ['quantity', '100', 'quantityInvalid'],
+    ['quantity', '1,5', 'quantityInvalid'],
+  ])('reports the %s %j as %s', (field, text, message) => {
+    expect(parseForm({ [field]: text }).error.issues).toMatchObject([
+      { path: [field], message },
+    ]);
+  });
+
+  test('reports every invalid field at once', () => {
+    const { error } = parseForm({ name: '', abv: 'x', quantity: '0' });
+
+    expect(error.issues.flatMap(issue => issue.path)).toEqual([
+      'name',
+      'abv',
+      'quantity',
+    ]);
+  });
+});

@@ -1,0 +1,84 @@
+import {
+  createStockEntry,
+  decrementEntry,
+  markEntryEmpty,
+  parseQuantity,
+  refillEntry,
+} from '../../../src/domain/userData/stock';
+import { buildBeer, buildStockEntry, TIMESTAMP } from '../../support/builders';
+
+const updatedAt = '2027-02-01T08:00:00.000Z';
+
+describe('createStockEntry', () => {
+  test('starts on tap at 1, with a copy of the name and image', () => {
+    const imageUrl = 'https://images.example/b1.jpg';
+
+    expect(createStockEntry(buildBeer({ imageUrl }), TIMESTAMP)).toEqual(
+      buildStockEntry({ imageUrl, status: 'on_tap', quantity: 1 }),
+    );
+  });
+});
+
+describe('markEntryEmpty', () => {
+  test('sets the entry to empty at 0', () => {
+    expect(markEntryEmpty(buildStockEntry({ quantity: 6 }), updatedAt)).toEqual(
+      buildStockEntry({ status: 'empty', quantity: 0, updatedAt }),
+    );
+  });
+});
+
+describe('decrementEntry', () => {
+  test.each([
+    [2, 1, 'on_tap'],
+    [1, 0, 'empty'],
+  ])('takes %i to %i, %s', (previousQuantity, quantity, status) => {
+    const entry = buildStockEntry({ quantity: previousQuantity });
+
+    expect(decrementEntry(entry, updatedAt)).toEqual(
+      buildStockEntry({ status, quantity, updatedAt }),
+    );
+  });
+
+  test('leaves an empty entry as it is', () => {
+    const entry = buildStockEntry({ quantity: 0 });
+
+    expect(decrementEntry(entry, updatedAt)).toEqual(entry);
+  });
+});
+
+describe('refillEntry', () => {
+  test.each([
+    [0, 1],
+    [0, 99],
+    [4, 6],
+  ])('replaces the quantity %i with %i', (previousQuantity, quantity) => {
+    const entry = buildStockEntry({ quantity: previousQuantity });
+
+    expect(refillEntry(entry, quantity, updatedAt)).toEqual(
+      buildStockEntry({ status: 'on_tap', quantity, updatedAt }),
+    );
+  });
+
+  test.each([0, 100, 1.5, NaN])('throws for the quantity %p', quantity => {
+    expect(() => refillEntry(buildStockEntry(), quantity, updatedAt)).toThrow(
+      RangeError,
+    );
+  });
+});
+
+describe('parseQuantity', () => {
+  test.each([
+    ['1', 1],
+    ['99', 99],
+    [' 06 ', 6],
+  ])('reads %j as %i', (text, quantity) => {
+    expect(parseQuantity(text)).toBe(quantity);
+  });
+
+  test.each(['', ' ', '0', '100', '1,5', '1.0', '-1', '1e1', '0x9', '1 2'])(
+    'rejects %j',
+    text => {
+      expect(parseQuantity(text)).toBeNull();
+    },
+  );
+});

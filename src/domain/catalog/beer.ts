@@ -1,0 +1,71 @@
+import { z } from 'zod/v3';
+
+import { MAX_ABV, MAX_IBU, MAX_SRM } from '../../constants/catalog';
+import {
+  createListSchema,
+  idSchema,
+  longTextSchema,
+  shortTextSchema,
+  timestampSchema,
+  urlSchema,
+  withNullFallback,
+} from '../schemas';
+
+export const INGREDIENT_KINDS = ['malt', 'hops', 'yeast', 'other'] as const;
+
+const optionalTextSchema = withNullFallback(shortTextSchema);
+
+const ingredientSchema = z.object({
+  kind: z.enum(INGREDIENT_KINDS).catch('other'),
+  name: shortTextSchema,
+  amount: optionalTextSchema,
+});
+
+/** The fields that a card and the detail's heading show. */
+export const beerSummarySchema = z.object({
+  id: idSchema,
+  name: shortTextSchema,
+  breweryId: withNullFallback(idSchema),
+  breweryName: optionalTextSchema,
+  style: optionalTextSchema,
+  abv: withNullFallback(z.number().min(0).max(MAX_ABV)),
+  ibu: withNullFallback(z.number().min(0).max(MAX_IBU)),
+  srm: withNullFallback(z.number().min(0).max(MAX_SRM)),
+  imageUrl: withNullFallback(urlSchema),
+});
+
+/** A record is malformed only without a usable `id` or `name`. */
+export const beerSchema = beerSummarySchema.extend({
+  tagline: optionalTextSchema,
+  description: withNullFallback(longTextSchema),
+  releaseYear: withNullFallback(z.number().int().min(1).max(9999)),
+  servingTempC: withNullFallback(z.number().min(-20).max(100)),
+  fermentation: optionalTextSchema,
+  ingredients: createListSchema(ingredientSchema),
+  foodPairings: createListSchema(shortTextSchema),
+  glassware: optionalTextSchema,
+  cachedAt: timestampSchema,
+  lastViewedAt: withNullFallback(timestampSchema),
+});
+
+export type Ingredient = z.infer<typeof ingredientSchema>;
+export type IngredientKind = Ingredient['kind'];
+export type BeerSummary = z.infer<typeof beerSummarySchema>;
+export type Beer = z.infer<typeof beerSchema>;
+
+export function isFullBeer(beer: BeerSummary): beer is Beer {
+  return 'cachedAt' in beer;
+}
+
+export function getBeerSummary(beer: BeerSummary): BeerSummary {
+  return beerSummarySchema.parse(beer);
+}
+
+/** Keeps the first beer of each id, in order. */
+export function removeDuplicateBeers(beers: readonly Beer[]): Beer[] {
+  const beersById = new Map<string, Beer>();
+  for (const beer of beers) {
+    if (!beersById.has(beer.id)) beersById.set(beer.id, beer);
+  }
+  return [...beersById.values()];
+}

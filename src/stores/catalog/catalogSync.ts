@@ -1,0 +1,104 @@
+import type { BeerPage, CatalogApi } from '../../api/CatalogApi';
+import { getErrorKind } from '../../api/CatalogError';
+import { requestPage } from '../../api/listMethods';
+import type { Beer } from '../../domain/catalog/beer';
+import {
+  type CatalogCache,
+  markBeerDelisted,
+  setBeerCount,
+  upsertBeers,
+  upsertPage,
+} from '../../domain/catalog/catalogCache';
+import {
+  type CatalogQuery,
+  getQueryKey,
+  isStorableQuery,
+} from '../../domain/catalog/catalogQuery';
+import type { DirectoryKind } from '../../domain/catalog/directory';
+import { getCurrentTimestamp } from '../../domain/timestamp';
+import type { CacheStore } from './cacheStore';
+
+/** Requests from the provider, each of which stores its response. */
+export type CatalogSync = {
+  /** The response is not stored if `signal` has been aborted. */
+  fetchPage: (
+    query: CatalogQuery,
+    page: number,
+    signal: AbortSignal,
+  ) => Promise<BeerPage>;
+  fetchBeer: (beerId: string) => Promise<Beer>;
+  fetchDirectory: (kind: DirectoryKind) => Promise<void>;
+};
+
+function storePage(
+  cache: CatalogCache,
+  query: CatalogQuery,
+  page: number,
+  { beers, hasMore, totalCount }: BeerPage,
+): CatalogCache {
+  const cacheWithBeers = upsertBeers(cache, beers);
+  const isUnusable = beers.length === 0 && hasMore;
+  if (!isStorableQuery(query) || isUnusable) return cacheWithBeers;
+
+  const queryKey = getQueryKey(query);
+  const cacheWithPage = upsertPage(cacheWithBeers, {
+    queryKey,
+    page,
+    beerIds: beers.map(beer => beer.id),
+    hasMore,
+    fetchedAt: getCurrentTimestamp(),
+  });
+  const beerCount = page === 1 && !hasMore ? beers.length : totalCount;
+  return beerCount === null
+    ? cacheWithPage
+    : setBeerCount(cacheWithPage, queryKey, beerCount);
+}
+
+export function createCatalogSync(
+  catalogApi: CatalogApi,
+  cacheStore: CacheStore,
+): CatalogSync {
+  /** Call before a request: the updater does nothing after Clear cache. */
+  function createCacheUpdater(): CacheStore['updateCache'] {
+    const { clearCount } = cacheStore.getState();
+    return update => {
+      if (clearCount === cacheStore.getState().clearCount) {
+        cacheStore.updateCache(update);
+      }
+    };
+  }
+
+  return {
+    async fetchPage(query, page, signal) {
+      const updateCache = createCacheUpdater();
+      const beerPage = await requestPage(catalogApi, query, page);
+      if (!signal.aborted) {
+        updateCache(cache => storePage(cache, query, page, beerPage));
+      }
+      return beerPage;
+    },
+
+    async fetchBeer(beerId) {
+      const updateCache = createCacheUpdater();
+      try {
+        const beer = await catalogApi.getBeer(beerId);
+        updateCache(cache => upsertBeers(cache, [beer]));
+        return beer;
+      } catch (error) {
+        if (getErrorKind(error) === 'notFound') {
+          updateCache(cache => markBeerDelisted(cache, beerId));
+        }
+        throw error;
+      }
+    },
+
+    async fetchDirectory(kind) {
+      const updateCache = createCacheUpdater();
+      const directory =
+        kind === 'styles'
+          ? { styles: await catalogApi.listStyles() }
+          : { breweries: await catalogApi.listBreweries() };
+      updateCache(cache => ({ ...cache, ...directory }));
+    },
+  };
+}
