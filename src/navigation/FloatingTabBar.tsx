@@ -4,17 +4,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, View } from 'react-native';
 
-import { AppText } from '../components/AppText';
-import { Icon, type IconComponent } from '../components/Icon';
+import { AppText } from '../components/ui/AppText';
+import { Icon, type IconComponent } from '../components/ui/Icon';
 import {
   BeerIcon,
   CompassIcon,
   RefrigeratorIcon,
   SettingsIcon,
-} from '../components/icons';
-import { Touchable } from '../components/Touchable';
+} from '../components/ui/icons';
+import { Touchable } from '../components/ui/Touchable';
 import { TAB_BAR_HEIGHT, TAB_BAR_MARGIN } from '../constants/layout';
-import { useScreenLayout } from '../hooks/useScreenLayout';
+import { useScreenLayout } from '../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SHADOW, SPACING } from '../theme/tokens';
 import type { TabRoutes } from './routes';

@@ -4,7 +4,7 @@ import { type ReactNode, useMemo } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
-import { ToastHost } from '../components/ToastHost';
+import { ToastHost } from '../components/ui/ToastHost';
 import { useStores } from '../context/appContext';
 import { AgeNoticeScreen } from '../screens/AgeNoticeScreen';
 import { BeerDetailScreen } from '../screens/BeerDetailScreen';

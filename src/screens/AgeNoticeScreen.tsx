@@ -2,12 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { AppButton } from '../components/AppButton';
-import { AppText } from '../components/AppText';
-import { GlassLineup } from '../components/GlassLineup';
-import { PlainPage } from '../components/PlainPage';
-import { useScreenLayout } from '../hooks/useScreenLayout';
-import { useSettings } from '../hooks/useSettings';
+import { AppButton } from '../components/ui/AppButton';
+import { AppText } from '../components/ui/AppText';
+import { GlassLineup } from '../components/beer/GlassLineup';
+import { PlainPage } from '../components/ui/PlainPage';
+import { useScreenLayout } from '../hooks/ui/useScreenLayout';
+import { useSettings } from '../hooks/settings/useSettings';
 import { SPACING } from '../theme/tokens';
 
 const LINEUP_HEIGHT = { default: 192, narrow: 156 };

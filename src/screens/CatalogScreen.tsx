@@ -6,15 +6,15 @@ import { BeerListNotice } from '../components/catalog/BeerListNotice';
 import { FilterButton } from '../components/catalog/FilterButton';
 import { NoMatchState } from '../components/catalog/NoMatchState';
 import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
-import { HeartIcon } from '../components/icons';
-import { RoundButton } from '../components/RoundButton';
-import { Screen } from '../components/Screen';
-import { SearchField } from '../components/SearchField';
-import { TitleBar } from '../components/TitleBar';
+import { HeartIcon } from '../components/ui/icons';
+import { RoundButton } from '../components/ui/RoundButton';
+import { Screen } from '../components/ui/Screen';
+import { SearchField } from '../components/ui/SearchField';
+import { TitleBar } from '../components/ui/TitleBar';
 import { DEFAULT_FILTERS } from '../domain/catalog/beerFilters';
 import { collapseWhitespace } from '../domain/text';
-import { useCatalog } from '../hooks/useCatalog';
-import { useOpenScreen } from '../hooks/useOpenScreen';
+import { useCatalog } from '../hooks/catalog/useCatalog';
+import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 import { SPACING } from '../theme/tokens';
 
 export function CatalogScreen(): ReactNode {

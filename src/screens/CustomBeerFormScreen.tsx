@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { ColorField } from '../components/forms/ColorField';
-import { CustomBeerField } from '../components/forms/CustomBeerField';
-import { CustomBeerPreview } from '../components/forms/CustomBeerPreview';
-import { FormScreen } from '../components/forms/FormScreen';
-import { StyleSuggestions } from '../components/forms/StyleSuggestions';
-import { useCustomBeerForm } from '../hooks/useCustomBeerForm';
-import { useScreenLayout } from '../hooks/useScreenLayout';
+import { ColorField } from '../components/customBeer/ColorField';
+import { CustomBeerField } from '../components/customBeer/CustomBeerField';
+import { CustomBeerPreview } from '../components/customBeer/CustomBeerPreview';
+import { FormScreen } from '../components/ui/FormScreen';
+import { StyleSuggestions } from '../components/customBeer/StyleSuggestions';
+import { useCustomBeerForm } from '../hooks/userData/useCustomBeerForm';
+import { useScreenLayout } from '../hooks/ui/useScreenLayout';
 import type { RootScreenProps } from '../navigation/routes';
 import { SPACING } from '../theme/tokens';
 

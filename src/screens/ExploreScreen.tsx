@@ -1,18 +1,18 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CatalogErrorNotice } from '../components/CatalogErrorViews';
+import { CatalogErrorNotice } from '../components/catalog/CatalogErrorViews';
 import { DirectoryList } from '../components/explore/DirectoryList';
-import { WifiOffIcon } from '../components/icons';
-import { Notice } from '../components/Notice';
-import { Screen } from '../components/Screen';
-import { SearchField } from '../components/SearchField';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { TitleBar } from '../components/TitleBar';
+import { WifiOffIcon } from '../components/ui/icons';
+import { Notice } from '../components/ui/Notice';
+import { Screen } from '../components/ui/Screen';
+import { SearchField } from '../components/ui/SearchField';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { TitleBar } from '../components/ui/TitleBar';
 import type { DirectoryKind } from '../domain/catalog/directory';
-import { useDirectory } from '../hooks/useDirectory';
-import { useIsOffline } from '../hooks/useIsOffline';
-import { useOpenScreen } from '../hooks/useOpenScreen';
+import { useDirectory } from '../hooks/catalog/useDirectory';
+import { useIsOffline } from '../hooks/catalog/useIsOffline';
+import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 
 const KINDS: DirectoryKind[] = ['styles', 'breweries'];
 

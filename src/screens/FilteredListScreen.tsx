@@ -1,19 +1,19 @@
 import { type ReactNode, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../components/AppButton';
+import { AppButton } from '../components/ui/AppButton';
 import { BeerListNotice } from '../components/catalog/BeerListNotice';
 import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
-import { SearchIcon } from '../components/icons';
-import { Screen } from '../components/Screen';
-import { StateView } from '../components/StateView';
-import { StyleSummary } from '../components/StyleSummary';
-import { TitleBar } from '../components/TitleBar';
+import { SearchIcon } from '../components/ui/icons';
+import { Screen } from '../components/ui/Screen';
+import { StateView } from '../components/beer/StateView';
+import { StyleSummary } from '../components/beer/StyleSummary';
+import { TitleBar } from '../components/ui/TitleBar';
 import { createQuery } from '../domain/catalog/catalogQuery';
 import { findStyleFamily } from '../domain/catalog/styleGuide';
-import { useBeerList } from '../hooks/useBeerList';
-import { useBeerListStore } from '../hooks/useBeerListStore';
-import { useOpenScreen } from '../hooks/useOpenScreen';
+import { useBeerList } from '../hooks/catalog/useBeerList';
+import { useBeerListStore } from '../hooks/catalog/useBeerListStore';
+import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 import type { RootScreenProps } from '../navigation/routes';
 
 export function FilteredListScreen({

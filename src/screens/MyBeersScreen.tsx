@@ -1,19 +1,19 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../components/AppButton';
+import { AppButton } from '../components/ui/AppButton';
 import { BeerGrid } from '../components/catalog/BeerGrid';
-import { HeartIcon, StarIcon } from '../components/icons';
-import { Screen } from '../components/Screen';
-import { SegmentedControl } from '../components/SegmentedControl';
-import { StateView } from '../components/StateView';
-import { TitleBar } from '../components/TitleBar';
+import { HeartIcon, StarIcon } from '../components/ui/icons';
+import { Screen } from '../components/ui/Screen';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
+import { StateView } from '../components/beer/StateView';
+import { TitleBar } from '../components/ui/TitleBar';
 import {
   UnreadableDataNotice,
   UserDataErrorState,
-} from '../components/UserDataErrorViews';
-import { type MyBeersSegment, useMyBeers } from '../hooks/useMyBeers';
-import { useOpenScreen } from '../hooks/useOpenScreen';
+} from '../components/stock/UserDataErrorViews';
+import { type MyBeersSegment, useMyBeers } from '../hooks/userData/useMyBeers';
+import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 import type { RootScreenProps } from '../navigation/routes';
 
 const SEGMENTS: MyBeersSegment[] = ['favorites', 'tasted'];

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { AppText } from '../components/AppText';
-import { FormScreen } from '../components/forms/FormScreen';
-import { TextField } from '../components/forms/TextField';
+import { AppText } from '../components/ui/AppText';
+import { FormScreen } from '../components/ui/FormScreen';
+import { TextField } from '../components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '../constants/userData';
-import { useBeerNote } from '../hooks/useBeerNote';
+import { useBeerNote } from '../hooks/userData/useBeerNote';
 import type { RootScreenProps } from '../navigation/routes';
 import { TEXT_STYLES } from '../theme/typography';
 

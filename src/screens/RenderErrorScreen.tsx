@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import type { FallbackProps } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 
-import { ErrorState } from '../components/ErrorState';
-import { TriangleAlertIcon } from '../components/icons';
-import { PlainPage } from '../components/PlainPage';
+import { ErrorState } from '../components/beer/ErrorState';
+import { TriangleAlertIcon } from '../components/ui/icons';
+import { PlainPage } from '../components/ui/PlainPage';
 
 export function RenderErrorScreen({
   resetErrorBoundary,

@@ -2,17 +2,17 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { MoonIcon, SmartphoneIcon, SunIcon } from '../components/icons';
-import { LabeledGroup } from '../components/LabeledGroup';
-import { Screen } from '../components/Screen';
-import { SegmentedControl } from '../components/SegmentedControl';
+import { MoonIcon, SmartphoneIcon, SunIcon } from '../components/ui/icons';
+import { LabeledGroup } from '../components/ui/LabeledGroup';
+import { Screen } from '../components/ui/Screen';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { AboutCard } from '../components/settings/AboutCard';
 import { ClearCacheCard } from '../components/settings/ClearCacheCard';
 import { LanguagePicker } from '../components/settings/LanguagePicker';
-import { TitleBar } from '../components/TitleBar';
+import { TitleBar } from '../components/ui/TitleBar';
 import { THEME_SETTINGS } from '../domain/settings';
-import { useScrollingContent } from '../hooks/useScrollingContent';
-import { useSettings } from '../hooks/useSettings';
+import { useScrollingContent } from '../hooks/ui/useScrollingContent';
+import { useSettings } from '../hooks/settings/useSettings';
 import { SPACING } from '../theme/tokens';
 
 const THEME_ICONS = { system: SmartphoneIcon, light: SunIcon, dark: MoonIcon };

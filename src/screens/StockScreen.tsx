@@ -2,23 +2,23 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText } from '../components/AppText';
-import { PlusIcon } from '../components/icons';
-import { RoundButton } from '../components/RoundButton';
-import { Screen } from '../components/Screen';
-import { SegmentedControl } from '../components/SegmentedControl';
+import { AppText } from '../components/ui/AppText';
+import { PlusIcon } from '../components/ui/icons';
+import { RoundButton } from '../components/ui/RoundButton';
+import { Screen } from '../components/ui/Screen';
+import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { RefillSheet } from '../components/stock/RefillSheet';
 import { RemoveDialog } from '../components/stock/RemoveDialog';
 import { StockEmptyState } from '../components/stock/StockEmptyState';
 import { StockRowList } from '../components/stock/StockRowList';
-import { TitleBar } from '../components/TitleBar';
+import { TitleBar } from '../components/ui/TitleBar';
 import {
   UnreadableDataNotice,
   UserDataErrorState,
-} from '../components/UserDataErrorViews';
+} from '../components/stock/UserDataErrorViews';
 import type { StockStatus } from '../domain/userData/stock';
-import { useOpenScreen } from '../hooks/useOpenScreen';
-import { useStockList } from '../hooks/useStockList';
+import { useOpenScreen } from '../hooks/ui/useOpenScreen';
+import { useStockList } from '../hooks/userData/useStockList';
 import type { TabScreenProps } from '../navigation/routes';
 import { MAX_FONT_SCALE } from '../theme/typography';
 

@@ -6,15 +6,15 @@ import { useStore } from 'zustand';
 import { CARD_IMAGE_ASPECT_RATIO } from '../../constants/layout';
 import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useBeerValues } from '../../hooks/useBeerValues';
+import { useBeerValues } from '../../hooks/catalog/useBeerValues';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { BeerImage } from '../BeerImage';
-import { CheckIcon, StarIcon } from '../icons';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { BeerImage } from '../beer/BeerImage';
+import { CheckIcon, StarIcon } from '../ui/icons';
+import { Touchable } from '../ui/Touchable';
 
 type Props = {
   beer: BeerSummary;

@@ -16,9 +16,9 @@ import {
 import useLatestCallback from 'use-latest-callback';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
-import { useScrollingContent } from '../../hooks/useScrollingContent';
-import { KEYBOARD_SCROLL_PROPS } from '../Screen';
+import { GRID_GAP, useGridLayout } from '../../hooks/catalog/useGridLayout';
+import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
+import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { BeerCard } from './BeerCard';
 
 type BeerRow = BeerSummary[];

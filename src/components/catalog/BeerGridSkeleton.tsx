@@ -2,10 +2,10 @@ import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { CARD_IMAGE_ASPECT_RATIO } from '../../constants/layout';
-import { GRID_GAP, useGridLayout } from '../../hooks/useGridLayout';
+import { GRID_GAP, useGridLayout } from '../../hooks/catalog/useGridLayout';
 import { BORDER_WIDTH, SPACING } from '../../theme/tokens';
-import { Card } from '../Card';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { Card } from '../ui/Card';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 export const BeerGridSkeleton = memo(function BeerGridSkeleton(): ReactNode {
   const { columnCount, cardWidth, screenRowCount } = useGridLayout();

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { BeerList } from '../../hooks/useBeerList';
-import { CatalogErrorNotice } from '../CatalogErrorViews';
-import { WifiOffIcon } from '../icons';
-import { Notice } from '../Notice';
+import type { BeerList } from '../../hooks/catalog/useBeerList';
+import { CatalogErrorNotice } from './CatalogErrorViews';
+import { WifiOffIcon } from '../ui/icons';
+import { Notice } from '../ui/Notice';
 
 /** Says why the list above which it stands may be incomplete. */
 export function BeerListNotice({ list }: { list: BeerList }): ReactNode {

@@ -8,9 +8,9 @@ import {
 } from '../../domain/catalog/beerFilters';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { SlidersHorizontalIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
+import { AppText } from '../ui/AppText';
+import { SlidersHorizontalIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
 import { FilterSheet } from './FilterSheet';
 
 type Props = { filters: BeerFilters; onChange: (filters: BeerFilters) => void };

@@ -11,12 +11,12 @@ import {
   type RangeLevel,
 } from '../../domain/catalog/beerFilters';
 import { SPACING } from '../../theme/tokens';
-import { BottomSheet } from '../BottomSheet';
-import { Chip, ChipRow } from '../Chip';
-import { Icon } from '../Icon';
-import { CheckIcon } from '../icons';
-import { LabeledGroup } from '../LabeledGroup';
-import { SrmSwatch } from '../SrmSwatch';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Chip, ChipRow } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { CheckIcon } from '../ui/icons';
+import { LabeledGroup } from '../ui/LabeledGroup';
+import { SrmSwatch } from '../beer/SrmSwatch';
 
 const SWATCH_SRM: Record<RangeLevel, number> = { low: 4, medium: 12, high: 30 };
 

@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { countActiveFilters } from '../../domain/catalog/beerFilters';
 import type { CatalogQuery } from '../../domain/catalog/catalogQuery';
-import { useCustomBeerMatch } from '../../hooks/useCustomBeerMatch';
-import { AppButton } from '../AppButton';
-import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../icons';
-import { StateView } from '../StateView';
+import { useCustomBeerMatch } from '../../hooks/userData/useCustomBeerMatch';
+import { AppButton } from '../ui/AppButton';
+import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../ui/icons';
+import { StateView } from '../beer/StateView';
 
 type Props = {
   query: CatalogQuery;

@@ -9,11 +9,11 @@ import {
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { getQueryKey } from '../../domain/catalog/catalogQuery';
-import type { BeerList } from '../../hooks/useBeerList';
-import { GRID_GAP } from '../../hooks/useGridLayout';
+import type { BeerList } from '../../hooks/catalog/useBeerList';
+import { GRID_GAP } from '../../hooks/catalog/useGridLayout';
 import { useColors } from '../../theme/themeContext';
 import { TOUCH_TARGET } from '../../theme/tokens';
-import { CatalogErrorNotice, CatalogErrorState } from '../CatalogErrorViews';
+import { CatalogErrorNotice, CatalogErrorState } from './CatalogErrorViews';
 import { BeerGrid } from './BeerGrid';
 import { BeerGridSkeleton } from './BeerGridSkeleton';
 

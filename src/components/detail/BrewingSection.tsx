@@ -8,20 +8,20 @@ import {
   type Ingredient,
   type IngredientKind,
 } from '../../domain/catalog/beer';
-import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
+import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { GroupedCard } from '../Card';
-import type { IconComponent } from '../Icon';
-import { IconRow } from '../IconRow';
+import { AppText } from '../ui/AppText';
+import { GroupedCard } from '../ui/Card';
+import type { IconComponent } from '../ui/Icon';
+import { IconRow } from '../ui/IconRow';
 import {
   DropletsIcon,
   FlaskConicalIcon,
   HopIcon,
   MicroscopeIcon,
   WheatIcon,
-} from '../icons';
+} from '../ui/icons';
 import { DetailSection } from './DetailSection';
 
 const INGREDIENT_ICONS: Record<IngredientKind, IconComponent> = {

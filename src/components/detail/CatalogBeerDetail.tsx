@@ -2,11 +2,11 @@ import { type ReactNode, useDeferredValue } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useBeerDetail } from '../../hooks/useBeerDetail';
-import { useFormatters } from '../../hooks/useFormatters';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { CloudOffIcon, TriangleAlertIcon } from '../icons';
+import { useBeerDetail } from '../../hooks/catalog/useBeerDetail';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { CloudOffIcon, TriangleAlertIcon } from '../ui/icons';
 import { StockCard } from '../stock/StockCard';
 import { BrewingSection } from './BrewingSection';
 import { DetailHeading, DetailLinks } from './DetailHeading';

@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
+import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { Chip, ChipRow } from '../Chip';
-import { Icon } from '../Icon';
-import { ChevronRightIcon } from '../icons';
+import { AppText } from '../ui/AppText';
+import { Chip, ChipRow } from '../ui/Chip';
+import { Icon } from '../ui/Icon';
+import { ChevronRightIcon } from '../ui/icons';
 
 type HeadingProps = {
   name: string;

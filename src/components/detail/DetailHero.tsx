@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SHADOW, SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { BeerImage } from '../BeerImage';
+import { BeerImage } from '../beer/BeerImage';
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 /** The width that a top bar button takes on each side of the image. */

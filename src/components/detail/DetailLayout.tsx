@@ -7,7 +7,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { DetailHero } from './DetailHero';

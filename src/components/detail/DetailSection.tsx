@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 type Props = {
   title: string;

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { CatalogErrorKind } from '../../api/CatalogError';
-import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { useCatalogErrorText } from '../../hooks/useCatalogErrorText';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useCatalogErrorText } from '../../hooks/catalog/useCatalogErrorText';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { AppButton } from '../AppButton';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { IconCircle } from '../IconCircle';
-import { CloudOffIcon, RotateCwIcon } from '../icons';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { AppButton } from '../ui/AppButton';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { IconCircle } from '../ui/IconCircle';
+import { CloudOffIcon, RotateCwIcon } from '../ui/icons';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 
 const STAT_TILE_HEIGHT = 64;
 

@@ -9,12 +9,12 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useBeerNote } from '../../hooks/useBeerNote';
+import { useBeerNote } from '../../hooks/userData/useBeerNote';
 import { createThemedStyles } from '../../theme/themeContext';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { ArrowLeftIcon, HeartIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
+import { AppText } from '../ui/AppText';
+import { ArrowLeftIcon, HeartIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
 
 const FADE_DISTANCE = 48;
 

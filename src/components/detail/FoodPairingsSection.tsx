@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../AppText';
-import { GroupedCard } from '../Card';
-import { IconRow } from '../IconRow';
-import { UtensilsIcon } from '../icons';
+import { AppText } from '../ui/AppText';
+import { GroupedCard } from '../ui/Card';
+import { IconRow } from '../ui/IconRow';
+import { UtensilsIcon } from '../ui/icons';
 import { DetailSection } from './DetailSection';
 
 type Props = { foodPairings: string[] };

@@ -3,15 +3,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useBeerNote } from '../../hooks/useBeerNote';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
+import { useBeerNote } from '../../hooks/userData/useBeerNote';
+import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { Card } from '../Card';
-import { Icon } from '../Icon';
-import { PencilIcon } from '../icons';
-import { Touchable } from '../Touchable';
-import { UserDataErrorNotice } from '../UserDataErrorViews';
+import { AppText } from '../ui/AppText';
+import { Card } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { PencilIcon } from '../ui/icons';
+import { Touchable } from '../ui/Touchable';
+import { UserDataErrorNotice } from '../stock/UserDataErrorViews';
 import { DetailSection } from './DetailSection';
 import { RatingStars } from './RatingStars';
 

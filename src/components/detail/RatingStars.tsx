@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { MAX_RATING } from '../../constants/userData';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { Icon } from '../Icon';
-import { StarIcon, XIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
-import { Touchable } from '../Touchable';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import { Icon } from '../ui/Icon';
+import { StarIcon, XIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
+import { Touchable } from '../ui/Touchable';
 
 const STAR_COUNTS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 const MIN_WIDTH_FOR_CLEAR_BUTTON = 340;

@@ -4,9 +4,9 @@ import { FlatList, StyleSheet } from 'react-native';
 
 import { MIN_CARD_WIDTH } from '../../constants/layout';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useOpenScreen } from '../../hooks/useOpenScreen';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
-import { useSimilarBeers } from '../../hooks/useSimilarBeers';
+import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import { useSimilarBeers } from '../../hooks/catalog/useSimilarBeers';
 import { SPACING } from '../../theme/tokens';
 import { BeerCard } from '../catalog/BeerCard';
 import { DetailSection } from './DetailSection';

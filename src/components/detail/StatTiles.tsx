@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type BeerSummary, isFullBeer } from '../../domain/catalog/beer';
-import { useBeerValues } from '../../hooks/useBeerValues';
-import { useFieldAccessibility } from '../../hooks/useFieldAccessibility';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
+import { useBeerValues } from '../../hooks/catalog/useBeerValues';
+import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { InsetPanel } from '../Card';
-import { SrmSwatch } from '../SrmSwatch';
+import { AppText } from '../ui/AppText';
+import { InsetPanel } from '../ui/Card';
+import { SrmSwatch } from '../beer/SrmSwatch';
 
 /** The release year is left out for a beer that has no catalog record. */
 export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {

@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { findStyleFamily } from '../../domain/catalog/styleGuide';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { StyleSummary } from '../StyleSummary';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { StyleSummary } from '../beer/StyleSummary';
 import { DetailSection } from './DetailSection';
 
 const FOOD_KEYS = ['first', 'second', 'third'] as const;

@@ -5,7 +5,7 @@ import { getInitials } from '../../domain/text';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
-import { AppText } from '../AppText';
+import { AppText } from '../ui/AppText';
 
 const MONOGRAM_TONES = [TONES.primary, TONES.tertiary, TONES.secondary];
 

@@ -3,17 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
 import type { DirectoryKind } from '../../domain/catalog/directory';
-import type { Directory } from '../../hooks/useDirectory';
+import type { Directory } from '../../hooks/catalog/useDirectory';
 import {
   type DirectoryEntry,
   useDirectoryRows,
-} from '../../hooks/useDirectoryRows';
-import { useScrollingContent } from '../../hooks/useScrollingContent';
-import { AppButton } from '../AppButton';
-import { CatalogErrorState } from '../CatalogErrorViews';
-import { SearchIcon } from '../icons';
-import { KEYBOARD_SCROLL_PROPS } from '../Screen';
-import { StateView } from '../StateView';
+} from '../../hooks/catalog/useDirectoryRows';
+import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
+import { AppButton } from '../ui/AppButton';
+import { CatalogErrorState } from '../catalog/CatalogErrorViews';
+import { SearchIcon } from '../ui/icons';
+import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
+import { StateView } from '../beer/StateView';
 import { DirectoryRow } from './DirectoryRow';
 import { DirectorySkeleton } from './DirectorySkeleton';
 

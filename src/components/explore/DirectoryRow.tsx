@@ -3,16 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findStyleFamily } from '../../domain/catalog/styleGuide';
-import type { DirectoryEntry } from '../../hooks/useDirectoryRows';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
+import type { DirectoryEntry } from '../../hooks/catalog/useDirectoryRows';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { BeerCount } from '../BeerCount';
-import { GlassPanel } from '../GlassPanel';
-import { Icon } from '../Icon';
-import { ChevronRightIcon } from '../icons';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { BeerCount } from '../beer/BeerCount';
+import { GlassPanel } from '../beer/GlassPanel';
+import { Icon } from '../ui/Icon';
+import { ChevronRightIcon } from '../ui/icons';
+import { Touchable } from '../ui/Touchable';
 import { BreweryMonogram } from './BreweryMonogram';
 
 export const AVATAR_SIZE = 56;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 
 import type { DirectoryKind } from '../../domain/catalog/directory';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import { GroupedCard } from '../Card';
-import { Skeleton, SkeletonBlock } from '../Skeleton';
+import { GroupedCard } from '../ui/Card';
+import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
 import { AVATAR_SIZE, ROW_PADDING } from './DirectoryRow';
 
 const ROW_COUNT = 7;

@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import packageJson from '../../../package.json';
-import { GroupedCard } from '../Card';
-import { CodeIcon, DatabaseIcon, InfoIcon, ShieldCheckIcon } from '../icons';
+import { GroupedCard } from '../ui/Card';
+import { CodeIcon, DatabaseIcon, InfoIcon, ShieldCheckIcon } from '../ui/icons';
 import { SettingsRow } from './SettingsRow';
 
 export function AboutCard(): ReactNode {

@@ -1,11 +1,11 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useClearCache } from '../../hooks/useClearCache';
-import { Card } from '../Card';
-import { ConfirmDialog } from '../ConfirmDialog';
-import { EraserIcon } from '../icons';
-import { Touchable } from '../Touchable';
+import { useClearCache } from '../../hooks/settings/useClearCache';
+import { Card } from '../ui/Card';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
+import { EraserIcon } from '../ui/icons';
+import { Touchable } from '../ui/Touchable';
 import { SettingsRow } from './SettingsRow';
 
 export function ClearCacheCard(): ReactNode {

@@ -4,11 +4,11 @@ import { StyleSheet } from 'react-native';
 
 import { LANGUAGE_SETTINGS, type Settings } from '../../domain/settings';
 import { SPACING } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { GroupedCard } from '../Card';
-import { Icon } from '../Icon';
-import { CheckIcon } from '../icons';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { GroupedCard } from '../ui/Card';
+import { Icon } from '../ui/Icon';
+import { CheckIcon } from '../ui/icons';
+import { Touchable } from '../ui/Touchable';
 
 type Props = {
   value: Settings['language'];

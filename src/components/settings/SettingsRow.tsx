@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 
-import { AppText } from '../AppText';
-import type { IconComponent } from '../Icon';
-import { IconRow } from '../IconRow';
+import { AppText } from '../ui/AppText';
+import type { IconComponent } from '../ui/Icon';
+import { IconRow } from '../ui/IconRow';
 
 type Props = { icon: IconComponent; title: string; caption: string };
 

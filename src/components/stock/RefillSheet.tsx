@@ -4,19 +4,19 @@ import { TextInput, View } from 'react-native';
 
 import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
 import { parseQuantity, type StockEntry } from '../../domain/userData/stock';
-import { useStockActions } from '../../hooks/useStockActions';
+import { useStockActions } from '../../hooks/userData/useStockActions';
 import {
   createThemedStyles,
   useSelectionColors,
 } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
-import { AppText } from '../AppText';
-import { BottomSheet } from '../BottomSheet';
-import { Chip, ChipRow } from '../Chip';
-import { FieldError } from '../forms/FieldError';
-import { MinusIcon, PlusIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
+import { AppText } from '../ui/AppText';
+import { BottomSheet } from '../ui/BottomSheet';
+import { Chip, ChipRow } from '../ui/Chip';
+import { FieldError } from '../ui/FieldError';
+import { MinusIcon, PlusIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
 
 const PACK_SIZES = [1, 4, 6, 12, 24];
 const INPUT_SIZE = { width: 104, height: 72 };

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { isCustomBeerId } from '../../domain/userData/customBeer';
 import type { StockEntry } from '../../domain/userData/stock';
-import { useStockActions } from '../../hooks/useStockActions';
-import { ConfirmDialog } from '../ConfirmDialog';
+import { useStockActions } from '../../hooks/userData/useStockActions';
+import { ConfirmDialog } from '../ui/ConfirmDialog';
 
 type Props = { entry: StockEntry; onClose: () => void };
 

@@ -5,17 +5,17 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useStockActions } from '../../hooks/useStockActions';
-import { useTemporaryState } from '../../hooks/useTemporaryState';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useStockActions } from '../../hooks/userData/useStockActions';
+import { useTemporaryState } from '../../hooks/ui/useTemporaryState';
 import { DURATION_MS, SPACING } from '../../theme/tokens';
-import { AppButton } from '../AppButton';
-import { AppText } from '../AppText';
-import { ButtonPair } from '../ButtonPair';
-import { Card } from '../Card';
-import { IconCircle } from '../IconCircle';
-import { PlusIcon, RefrigeratorIcon } from '../icons';
-import { UserDataErrorNotice } from '../UserDataErrorViews';
+import { AppButton } from '../ui/AppButton';
+import { AppText } from '../ui/AppText';
+import { ButtonPair } from '../ui/ButtonPair';
+import { Card } from '../ui/Card';
+import { IconCircle } from '../ui/IconCircle';
+import { PlusIcon, RefrigeratorIcon } from '../ui/icons';
+import { UserDataErrorNotice } from './UserDataErrorViews';
 import { RefillSheet } from './RefillSheet';
 
 type Props = {

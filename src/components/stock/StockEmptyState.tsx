@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { StockStatus } from '../../domain/userData/stock';
-import { AppButton } from '../AppButton';
-import { CheckIcon, PlusIcon } from '../icons';
-import { StateView } from '../StateView';
+import { AppButton } from '../ui/AppButton';
+import { CheckIcon, PlusIcon } from '../ui/icons';
+import { StateView } from '../beer/StateView';
 
 type Props = {
   /** Null when the whole stock is empty. */

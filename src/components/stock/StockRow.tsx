@@ -10,15 +10,15 @@ import {
   type StockEntry,
   type StockStatus,
 } from '../../domain/userData/stock';
-import { useFormatters } from '../../hooks/useFormatters';
-import { useScreenLayout } from '../../hooks/useScreenLayout';
-import type { StockRowAction } from '../../hooks/useStockList';
+import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import type { StockRowAction } from '../../hooks/userData/useStockList';
 import { OPACITY, RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { Badge } from '../Badge';
-import { BeerImage } from '../BeerImage';
-import { Card } from '../Card';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Badge } from '../ui/Badge';
+import { BeerImage } from '../beer/BeerImage';
+import { Card } from '../ui/Card';
+import { Touchable } from '../ui/Touchable';
 import { CollapsibleRow } from './CollapsibleRow';
 import { getRowActions } from './stockRowActions';
 import {

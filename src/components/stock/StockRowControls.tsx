@@ -3,13 +3,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { StockEntry } from '../../domain/userData/stock';
-import type { StockRowAction } from '../../hooks/useStockList';
+import type { StockRowAction } from '../../hooks/userData/useStockList';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { AppText } from '../AppText';
-import { MinusIcon, RotateCwIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { MinusIcon, RotateCwIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
+import { Touchable } from '../ui/Touchable';
 
 const REFILL_BUTTON_WIDTH = 88;
 

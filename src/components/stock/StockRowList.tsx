@@ -3,9 +3,9 @@ import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import type { StockEntry, StockStatus } from '../../domain/userData/stock';
-import { type ListRow, useExitingRows } from '../../hooks/useExitingRows';
-import { useScrollingContent } from '../../hooks/useScrollingContent';
-import type { StockRowAction } from '../../hooks/useStockList';
+import { type ListRow, useExitingRows } from '../../hooks/ui/useExitingRows';
+import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
+import type { StockRowAction } from '../../hooks/userData/useStockList';
 import { TOUCH_TARGET } from '../../theme/tokens';
 import { StockRow } from './StockRow';
 

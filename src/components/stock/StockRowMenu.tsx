@@ -4,12 +4,12 @@ import { BackHandler, View } from 'react-native';
 import { Menu } from 'react-native-paper';
 
 import type { StockEntry } from '../../domain/userData/stock';
-import type { StockRowAction } from '../../hooks/useStockList';
+import type { StockRowAction } from '../../hooks/userData/useStockList';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, TOUCH_TARGET } from '../../theme/tokens';
-import { Icon } from '../Icon';
-import { EllipsisVerticalIcon } from '../icons';
-import { RoundButton } from '../RoundButton';
+import { Icon } from '../ui/Icon';
+import { EllipsisVerticalIcon } from '../ui/icons';
+import { RoundButton } from '../ui/RoundButton';
 import { getRowActions } from './stockRowActions';
 
 type Props = { entry: StockEntry; onAction: (action: StockRowAction) => void };

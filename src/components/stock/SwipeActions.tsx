@@ -6,13 +6,13 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { StockEntry } from '../../domain/userData/stock';
-import type { StockRowAction } from '../../hooks/useStockList';
+import type { StockRowAction } from '../../hooks/userData/useStockList';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
-import { AppText } from '../AppText';
-import { Icon } from '../Icon';
-import { Touchable } from '../Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { Touchable } from '../ui/Touchable';
 import { getRowActions } from './stockRowActions';
 
 const ACTION_WIDTH = 72;

@@ -1,7 +1,7 @@
 import type { StockEntry } from '../../domain/userData/stock';
 import type { Tone } from '../../theme/tones';
-import type { IconComponent } from '../Icon';
-import { CircleSlashIcon, RotateCwIcon, TrashIcon } from '../icons';
+import type { IconComponent } from '../ui/Icon';
+import { CircleSlashIcon, RotateCwIcon, TrashIcon } from '../ui/icons';
 
 type RowAction = {
   name: 'markEmpty' | 'refill' | 'remove';

@@ -1,0 +1,86 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import type { GlassShape } from '../../domain/catalog/glassShape';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import { createThemedStyles } from '../../theme/themeContext';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { BeerGlass } from './BeerGlass';
+import type { IconComponent } from '../ui/Icon';
+import { IconCircle } from '../ui/IconCircle';
+
+const ILLUSTRATION_SIZE = { default: 168, short: 104 };
+const GLASS_TO_CIRCLE_RATIO = 0.62;
+
+type Props = {
+  glassShape: GlassShape;
+  icon: IconComponent;
+  title: string;
+  message?: string;
+  /** The buttons that say what to do next. */
+  children?: ReactNode;
+};
+
+/** A full-screen empty or error state. Place it inside a scrolling view. */
+export function StateView({
+  glassShape,
+  icon,
+  title,
+  message,
+  children,
+}: Props): ReactNode {
+  const styles = useStyles();
+  const { isShort } = useScreenLayout();
+  const size = ILLUSTRATION_SIZE[isShort ? 'short' : 'default'];
+  useAnnouncement(title);
+  return (
+    <View style={styles.state}>
+      <View style={[styles.illustration, { width: size, height: size }]}>
+        <BeerGlass
+          shape={glassShape}
+          srm={null}
+          height={size * GLASS_TO_CIRCLE_RATIO}
+        />
+        <View style={[styles.icon, isShort && styles.shortIcon]}>
+          <IconCircle icon={icon} tone="primary" />
+        </View>
+      </View>
+      <AppText role="heading" variant="sectionTitle" style={styles.text}>
+        {title}
+      </AppText>
+      {message !== undefined && (
+        <AppText color="onSurfaceVariant" style={styles.text}>
+          {message}
+        </AppText>
+      )}
+      <View style={styles.actions}>{children}</View>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(colors => ({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  illustration: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: SPACING.md,
+    borderRadius: RADIUS.full,
+    backgroundColor: colors.surfaceContainer,
+  },
+  icon: { position: 'absolute', right: 0, bottom: SPACING.xs },
+  shortIcon: { right: -SPACING.gutter, bottom: 0 },
+  text: { textAlign: 'center' },
+  actions: {
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    gap: SPACING.xs,
+    marginTop: SPACING.md,
+  },
+}));

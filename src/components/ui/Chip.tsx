@@ -1,0 +1,81 @@
+import type { ReactNode } from 'react';
+import { type PressableProps, View } from 'react-native';
+
+import { createThemedStyles } from '../../theme/themeContext';
+import {
+  BORDER_WIDTH,
+  RADIUS,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
+
+const CHIP_HEIGHT = 36;
+
+type Props = Omit<PressableProps, 'style' | 'children'> & {
+  label: string;
+  isFilled?: boolean;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+};
+
+/** Drawn 36 dp high inside a 48 dp target, which Paper's Chip cannot do. */
+export function Chip({
+  label,
+  isFilled = false,
+  leading,
+  trailing,
+  ...pressableProps
+}: Props): ReactNode {
+  const styles = useStyles();
+  return (
+    <Touchable style={styles.target} {...pressableProps}>
+      <View style={[styles.chip, isFilled && styles.filled]}>
+        {leading}
+        <AppText
+          variant="chip"
+          color={isFilled ? 'onSecondaryContainer' : 'onSurface'}
+          numberOfLines={2}
+          style={styles.label}
+        >
+          {label}
+        </AppText>
+        {trailing}
+      </View>
+    </Touchable>
+  );
+}
+
+export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+  return <View style={useStyles().row}>{children}</View>;
+}
+
+const useStyles = createThemedStyles(colors => ({
+  target: {
+    maxWidth: '100%',
+    paddingVertical: (TOUCH_TARGET - CHIP_HEIGHT) / 2,
+  },
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    minHeight: CHIP_HEIGHT,
+    paddingHorizontal: SPACING.md,
+    borderRadius: RADIUS.field,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.outline,
+  },
+  filled: {
+    backgroundColor: colors.secondaryContainer,
+    borderColor: colors.secondaryContainer,
+  },
+  label: { flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.sm,
+    marginTop: -SPACING.xs,
+  },
+}));

@@ -1,0 +1,35 @@
+import { useMemo, useState } from 'react';
+
+import {
+  type BeerFilters,
+  DEFAULT_FILTERS,
+} from '../../domain/catalog/beerFilters';
+import { createQuery } from '../../domain/catalog/catalogQuery';
+import { cleanSearchText } from '../../domain/text';
+import { type BeerList, useBeerList } from './useBeerList';
+import { useBeerListStore } from './useBeerListStore';
+
+type Catalog = {
+  list: BeerList;
+  searchText: string;
+  setSearchText: (text: string) => void;
+  filters: BeerFilters;
+  setFilters: (filters: BeerFilters) => void;
+};
+
+export function useCatalog(): Catalog {
+  const [searchText, setSearchText] = useState('');
+  const [filters, setFilters] = useState(DEFAULT_FILTERS);
+  const cleanText = cleanSearchText(searchText);
+
+  const fullQuery = useMemo(() => createQuery('all', '', filters), [filters]);
+  const query = useMemo(
+    () => (cleanText ? createQuery('search', cleanText, filters) : fullQuery),
+    [cleanText, filters, fullQuery],
+  );
+  // The full list outlives each search, so clearing the field requests nothing.
+  const fullStore = useBeerListStore(fullQuery);
+  const list = useBeerList(useBeerListStore(query, fullStore));
+
+  return { list, searchText, setSearchText, filters, setFilters };
+}

@@ -1,0 +1,63 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef, useState } from 'react';
+import { useStore } from 'zustand';
+
+import { type CatalogErrorKind, getErrorKind } from '../../api/CatalogError';
+import { useStores } from '../../context/appContext';
+import { isStale } from '../../domain/catalog/catalogCache';
+import type {
+  Brewery,
+  DirectoryKind,
+  Style,
+} from '../../domain/catalog/directory';
+import { useIsOffline } from './useIsOffline';
+
+export type Directory = {
+  /** Null until the list has been fetched once. */
+  items: readonly (Style | Brewery)[] | null;
+  errorKind: CatalogErrorKind | null;
+  retry: () => void;
+};
+
+/** An empty list has no `cachedAt`, so it is requested once per launch. */
+function isOutdated(items: Directory['items'], hasFetched: boolean): boolean {
+  if (items === null) return true;
+  if (items.length === 0) return !hasFetched;
+  return items.some(item => isStale(item.cachedAt));
+}
+
+/** The stored styles or breweries, fetched when absent or older than 24 h. */
+export function useDirectory(kind: DirectoryKind): Directory {
+  const { cacheStore, catalogSync, networkStore } = useStores();
+  const items = useStore(cacheStore, cache => cache[kind]);
+  const isOffline = useIsOffline();
+  const [isFetching, setIsFetching] = useState(false);
+  const [errorKind, setErrorKind] = useState<CatalogErrorKind | null>(null);
+  const hasFetched = useRef(false);
+
+  const fetchItems = useCallback(async () => {
+    hasFetched.current = true;
+    setIsFetching(true);
+    setErrorKind(null);
+    try {
+      await catalogSync.fetchDirectory(kind);
+    } catch (error) {
+      if (!networkStore.getState().isOffline) setErrorKind(getErrorKind(error));
+    }
+    setIsFetching(false);
+  }, [catalogSync, kind, networkStore]);
+
+  useFocusEffect(
+    useCallback(() => {
+      if (isOffline || isFetching || errorKind) return;
+      if (isOutdated(items, hasFetched.current)) void fetchItems();
+    }, [errorKind, fetchItems, isFetching, isOffline, items]),
+  );
+
+  const offlineErrorKind = items || isFetching ? null : 'unavailable';
+  return {
+    items,
+    errorKind: isOffline ? offlineErrorKind : errorKind,
+    retry: fetchItems,
+  };
+}

@@ -1,0 +1,58 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useWindowDimensions, type ViewStyle } from 'react-native';
+import { Gesture, type PanGesture } from 'react-native-gesture-handler';
+import {
+  type AnimatedStyle,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+
+import { DURATION_MS } from '../../theme/tokens';
+
+const TIMING = { duration: DURATION_MS.medium };
+const CLOSE_DISTANCE = 96;
+const CLOSE_VELOCITY = 800;
+
+type SheetMotion = {
+  close: () => void;
+  isClosing: boolean;
+  dragGesture: PanGesture;
+  scrimStyle: AnimatedStyle<ViewStyle>;
+  sheetStyle: AnimatedStyle<ViewStyle>;
+};
+
+/** Slides a sheet in on mount, follows a drag, and slides it out on `close`. */
+export function useSheetMotion(onClosed: () => void): SheetMotion {
+  const { height } = useWindowDimensions();
+  const offset = useSharedValue(height);
+  const [isClosing, setIsClosing] = useState(false);
+  const close = () => setIsClosing(true);
+  const notifyClosed = useEffectEvent(onClosed);
+
+  useEffect(() => {
+    offset.set(withTiming(isClosing ? height : 0, TIMING));
+    if (!isClosing) return undefined;
+    const timer = setTimeout(() => notifyClosed(), TIMING.duration);
+    return () => clearTimeout(timer);
+  }, [height, isClosing, offset]);
+
+  const dragGesture = Gesture.Pan()
+    .onUpdate(event => offset.set(Math.max(0, event.translationY)))
+    .onEnd(({ translationY, velocityY }) => {
+      if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) {
+        scheduleOnRN(close);
+      } else {
+        offset.set(withTiming(0, TIMING));
+      }
+    });
+
+  const scrimStyle = useAnimatedStyle(() => ({
+    opacity: 1 - offset.get() / height,
+  }));
+  const sheetStyle = useAnimatedStyle(() => ({
+    transform: [{ translateY: offset.get() }],
+  }));
+  return { close, isClosing, dragGesture, scrimStyle, sheetStyle };
+}
