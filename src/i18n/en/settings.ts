@@ -1,0 +1,42 @@
+export const settings = {
+  settings: {
+    theme: 'Theme',
+    themes: {
+      system: 'System',
+      light: 'Light',
+      dark: 'Dark',
+    },
+    language: 'Language',
+    languages: {
+      system: 'System',
+      en: 'English',
+      fr: 'Français',
+      es: 'Español',
+    },
+    saveFailed: 'Couldn’t save this setting. It lasts until you close the app.',
+    storage: 'Storage',
+    clearCache: 'Clear cache',
+    savedBeers_one: '{{count, number}} saved beer. Your stock stays.',
+    savedBeers_other: '{{count, number}} saved beers. Your stock stays.',
+    clearTitle: 'Clear the cache?',
+    clearMessage:
+      'Saved beers and images will be removed from this phone. Your stock, notes and settings stay.',
+    clearConfirm: 'Clear',
+    cacheCleared: 'Cache cleared',
+    clearFailed: 'Couldn’t clear the cache. Try again.',
+    clearBlocked: 'Unavailable until your stock has loaded.',
+  },
+  about: {
+    title: 'About',
+    privacyTitle: 'No data collected',
+    privacyText:
+      'No ads, accounts or tracking. The app contacts only the catalog provider and its image host.',
+    dataTitle: 'Beer data',
+    dataText:
+      'Brew Buddy (brewbuddy.dev). A reference for styles and breweries, not shop stock.',
+    sourceTitle: 'Open source',
+    sourceText:
+      'MIT License. Fonts: Fraunces and Figtree (SIL Open Font License). Icons: Lucide (ISC License).',
+    versionTitle: 'Version',
+  },
+};

@@ -1,0 +1,25 @@
+import type { detail as english } from '../en/detail';
+
+export const detail: typeof english = {
+  detail: {
+    savedCopy: 'Copia guardada · {{date}}',
+    notSaved: 'Esta cerveza aún no está guardada en tu teléfono.',
+    description: 'Descripción',
+    foodPairings: 'Maridajes',
+    aboutStyle: 'Sobre este estilo',
+    typicalOfStyle: 'Típico del estilo',
+    typicalFoods: 'Suele combinar bien con',
+    serving: 'Servicio',
+    temperature: 'Temperatura',
+    glassware: 'Vaso',
+    brewing: 'Elaboración',
+    fermentation: 'Fermentación',
+    ingredients: {
+      malt: 'Malta',
+      hops: 'Lúpulo',
+      yeast: 'Levadura',
+      other: 'Otros',
+    },
+    similarBeers: 'Cervezas parecidas',
+  },
+};

@@ -1,0 +1,62 @@
+import type { stock as english } from '../en/stock';
+
+export const stock: typeof english = {
+  stock: {
+    status: {
+      on_tap: 'Disponible',
+      empty: 'Agotada',
+    },
+    filter: {
+      on_tap: 'Disponibles',
+      empty: 'Agotadas',
+    },
+    onTapQuantity: 'Disponible · {{quantity}}',
+    quantityValue: 'cantidad {{quantity}}',
+    readyToPour_one: '{{count, number}} lista para servir',
+    readyToPour_other: '{{count, number}} listas para servir',
+    changedOn: 'Modificado el {{date}}',
+    notInStock: 'No está en tu reserva',
+    keptOnDevice: 'Solo en este teléfono',
+    add: 'Añadir a la reserva',
+    markEmpty: 'Dar por agotada',
+    refill: 'Reponer',
+    remove: 'Quitar',
+    decrementBeer: 'Restar una unidad de {{name}}',
+    refillBeer: 'Reponer {{name}}',
+    moreActions: 'Más acciones para {{name}}',
+    nothingTracked: 'Aún no hay nada – añade cervezas desde su ficha',
+    noEntries: {
+      on_tap: {
+        title: 'No queda nada',
+        message: 'Repón una cerveza agotada o añade una nueva.',
+      },
+      empty: {
+        title: 'No se ha agotado nada',
+        message: 'Las cervezas que termines esperarán aquí a que las repongas.',
+      },
+    },
+    loadFailed: 'No se pudo cargar tu reserva',
+    removeTitle: '¿Quitar {{name}}?',
+    removeMessage:
+      'Saldrá de tu reserva. Tu valoración y tus notas se conservan.',
+    removeCustomMessage:
+      'Creaste esta cerveza, así que también se eliminarán sus datos y tus notas.',
+    limitReached:
+      'Tu reserva ha llegado al límite de {{limit, number}} cervezas. Quita una para añadir otra.',
+    toast: {
+      added: '{{name}} añadida a tu reserva',
+      edited: '{{name}} guardada',
+      emptied: '{{name}} se ha agotado',
+      refilled: '{{name}} repuesta: {{count}} en reserva',
+      decremented_one: '{{name}}: queda {{count}}',
+      decremented_other: '{{name}}: quedan {{count}}',
+      restored: '{{name}} vuelve a {{count}}',
+      removed: '{{name}} eliminada',
+    },
+  },
+  refill: {
+    question: '¿Cuántas tienes ahora en total?',
+    decrease: 'Reducir la cantidad',
+    increase: 'Aumentar la cantidad',
+  },
+};

@@ -1,0 +1,63 @@
+import type { stock as english } from '../en/stock';
+
+export const stock: typeof english = {
+  stock: {
+    status: {
+      on_tap: 'En stock',
+      empty: 'Épuisée',
+    },
+    filter: {
+      on_tap: 'En stock',
+      empty: 'Épuisées',
+    },
+    onTapQuantity: 'En stock · {{quantity}}',
+    quantityValue: 'quantité {{quantity}}',
+    readyToPour_one: '{{count, number}} prête à servir',
+    readyToPour_other: '{{count, number}} prêtes à servir',
+    changedOn: 'Modifié le {{date}}',
+    notInStock: 'Pas dans votre stock',
+    keptOnDevice: 'Uniquement sur ce téléphone',
+    add: 'Ajouter au stock',
+    markEmpty: 'Déclarer épuisée',
+    refill: 'Réassortir',
+    remove: 'Retirer',
+    decrementBeer: 'Retirer une unité de {{name}}',
+    refillBeer: 'Réassortir {{name}}',
+    moreActions: 'Plus d’actions pour {{name}}',
+    nothingTracked:
+      'Rien pour l’instant – ajoutez des bières depuis leur fiche',
+    noEntries: {
+      on_tap: {
+        title: 'Plus rien en stock',
+        message: 'Réassortissez une bière épuisée ou ajoutez-en une.',
+      },
+      empty: {
+        title: 'Rien n’est épuisé',
+        message: 'Les bières terminées attendent ici leur réassort.',
+      },
+    },
+    loadFailed: 'Impossible de charger votre stock',
+    removeTitle: 'Retirer {{name}}\u00a0?',
+    removeMessage:
+      'Elle quitte votre stock. Votre évaluation et vos notes sont conservées.',
+    removeCustomMessage:
+      'Vous avez créé cette bière\u00a0: sa fiche et vos notes seront aussi supprimées.',
+    limitReached:
+      'Votre stock a atteint la limite de {{limit, number}} bières. Retirez-en une pour en ajouter une autre.',
+    toast: {
+      added: '{{name}} ajoutée à votre stock',
+      edited: '{{name}} enregistrée',
+      emptied: '{{name}} est épuisée',
+      refilled: '{{name}} réassortie\u00a0: {{count}} en stock',
+      decremented_one: '{{name}}\u00a0: il en reste {{count}}',
+      decremented_other: '{{name}}\u00a0: il en reste {{count}}',
+      restored: '{{name}} repasse à {{count}}',
+      removed: '{{name}} retirée',
+    },
+  },
+  refill: {
+    question: 'Combien en avez-vous au total\u00a0?',
+    decrease: 'Diminuer la quantité',
+    increase: 'Augmenter la quantité',
+  },
+};
