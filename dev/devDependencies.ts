@@ -54,7 +54,7 @@ export function createDevDependencies(
       : createSampleCatalogApi(options, networkMonitor),
     storage: createPrefixedStorage(AsyncStorage, getStoragePrefix(catalogUrl)),
     networkMonitor,
-    haptics: { play: doNothing },
+    haptics: { playEffect: doNothing },
     systemUi: {
       setColorScheme: doNothing,
       setBackgroundColor: doNothing,

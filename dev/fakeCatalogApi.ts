@@ -8,7 +8,7 @@ import {
   type CatalogQuery,
   createQueryPredicate,
 } from '../src/domain/catalog/catalogQuery';
-import { brewerySchema, styleSchema } from '../src/domain/catalog/directory';
+import { brewerySchema, styleSchema } from '../src/domain/catalog/category';
 import { parseValidItems } from '../src/domain/schemas';
 import { getCurrentTimestamp } from '../src/domain/timestamp';
 

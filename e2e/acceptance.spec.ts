@@ -66,7 +66,7 @@ test('check 4: lists only the beers of a style, under its name', async ({
   await app.launch();
   await app.openTab('Explore');
 
-  await app.getDirectoryRow('Bock').click();
+  await app.getCategoryRow('Bock').click();
 
   await expect(app.getHeading('Bock')).toBeVisible();
   await expect

@@ -78,9 +78,9 @@ test('describes a style in Explore, above its list and on a detail', async ({
   const { summary, description, foods } = styleGuide.bock;
   await app.launch();
   await app.openTab('Explore');
-  await expect(app.getDirectoryRow('Bock')).toContainText(summary);
+  await expect(app.getCategoryRow('Bock')).toContainText(summary);
 
-  await app.getDirectoryRow('Bock').click();
+  await app.getCategoryRow('Bock').click();
   await expect(app.getText(description)).toBeVisible();
 
   await app.openBeer('Winterbock');

@@ -98,7 +98,7 @@ test.describe('Back', () => {
   test('returns to the same scroll position in Explore', async ({ app }) => {
     await app.launch();
     await app.openTab('Explore');
-    const row = await scrollToCenter(app.getDirectoryRow('Porter'));
+    const row = await scrollToCenter(app.getCategoryRow('Porter'));
     await app.waitForStableScreen();
     const expectedBox = await row.boundingBox();
 

@@ -24,7 +24,7 @@ async function browseCatalog(app: AppDriver): Promise<void> {
   await app.getCard('Harbor Stout').waitFor({ state: 'hidden' });
 
   await app.openTab('Explore');
-  await app.getDirectoryRow('Bock').click();
+  await app.getCategoryRow('Bock').click();
   await app.openBeer('Winterbock');
   await app.getButton('Brewery, Königsfeld Bräu').click();
   await app.openBeer('Kellerhell');

@@ -66,7 +66,7 @@ describe('haptics', () => {
     ['success', 'notificationSuccess'],
     ['error', 'notificationError'],
   ] as const)('%s triggers %s', (effect, feedbackType) => {
-    haptics.play(effect);
+    haptics.playEffect(effect);
 
     expect(trigger).toHaveBeenCalledWith(feedbackType);
   });

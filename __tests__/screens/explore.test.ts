@@ -6,7 +6,7 @@ import { launchApp, SAMPLE_RECORDS } from '../support/launchApp';
 import {
   getButton,
   getCardNames,
-  getDirectoryNames,
+  getCategoryNames,
   getHeading,
   getListItem,
   getNames,
@@ -40,7 +40,7 @@ describe('Explore', () => {
 
     await advanceTime(1000);
 
-    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+    expect(getCategoryNames()).toEqual(STYLE_NAMES);
   });
 
   test('sorts an accented brewery name with its base letter', async () => {
@@ -51,7 +51,7 @@ describe('Explore', () => {
 
     await pressRadio('Breweries');
 
-    expect(getDirectoryNames()).toEqual(['Anvil', 'Éloi', 'Zed']);
+    expect(getCategoryNames()).toEqual(['Anvil', 'Éloi', 'Zed']);
   });
 
   test('a style row has the guide summary and the count', async () => {
@@ -82,7 +82,7 @@ describe('Explore', () => {
 
     await enterText('Filter breweries', 'OSTVIK');
 
-    expect(getDirectoryNames()).toEqual(['Østvik Bryggeri']);
+    expect(getCategoryNames()).toEqual(['Østvik Bryggeri']);
   });
 
   test('a filter with no match offers Clear filter', async () => {
@@ -92,7 +92,7 @@ describe('Explore', () => {
 
     await pressButton('Clear filter');
 
-    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+    expect(getCategoryNames()).toEqual(STYLE_NAMES);
   });
 
   test('shows an error until Retry loads the list', async () => {
@@ -102,7 +102,7 @@ describe('Explore', () => {
 
     await pressButton('Retry');
 
-    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+    expect(getCategoryNames()).toEqual(STYLE_NAMES);
   });
 
   test('does not repeat a failed request by itself', async () => {
@@ -121,7 +121,7 @@ describe('Explore', () => {
     await app.relaunch();
     await openTab('Explore');
 
-    expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+    expect(getCategoryNames()).toEqual(STYLE_NAMES);
     expect(
       screen.getByText('Offline – showing saved styles'),
     ).toBeOnTheScreen();
@@ -149,7 +149,7 @@ describe('Explore', () => {
       await app.relaunch();
       await openTab('Explore');
 
-      expect(getDirectoryNames()).toEqual(STYLE_NAMES);
+      expect(getCategoryNames()).toEqual(STYLE_NAMES);
       expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(requestCount);
     },
   );
@@ -161,7 +161,7 @@ describe('Explore', () => {
     await app.relaunch();
     await openTab('Explore');
 
-    expect(getDirectoryNames()).toEqual(['Stout']);
+    expect(getCategoryNames()).toEqual(['Stout']);
     expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(2);
   });
 });
@@ -204,7 +204,7 @@ describe('Filtered list', () => {
 
     await pressButton('Back');
 
-    expect(getDirectoryNames()).toEqual(['Stout']);
+    expect(getCategoryNames()).toEqual(['Stout']);
   });
 
   test('offline, shows the cached matches of a list never opened', async () => {

@@ -6,7 +6,7 @@ import {
   clearCache,
   enterText,
   openItem,
-  press,
+  pressElement,
   pressButton,
   pressCheckbox,
   pressRadio,
@@ -190,7 +190,7 @@ describe('My beers', () => {
     await openMyBeers('Favorites');
 
     await openItem('Harbor Stout');
-    await press(getHeart());
+    await pressElement(getHeart());
     await pressButton('Back');
 
     expect(getHeading('No favorites yet')).toBeOnTheScreen();

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStockEntry } from '../support/builders';
-import { drag } from '../support/gestures';
+import { dragElement } from '../support/gestures';
 import { launchStock } from '../support/launchApp';
 import { getButton, getStockStatus, queryButton } from '../support/queries';
 import {
@@ -50,7 +50,7 @@ describe('a stock change', () => {
       await run();
 
       expect(screen.getByText(toast)).toBeOnTheScreen();
-      expect(app.haptics.play).toHaveBeenCalledTimes(1);
+      expect(app.haptics.playEffect).toHaveBeenCalledTimes(1);
     },
   );
 
@@ -67,7 +67,7 @@ describe('a stock change', () => {
       expect(
         screen.getByText('Couldn’t save. Nothing was changed.'),
       ).toBeOnTheScreen();
-      expect(app.haptics.play.mock.calls).toEqual([['error']]);
+      expect(app.haptics.playEffect.mock.calls).toEqual([['error']]);
     },
   );
 
@@ -229,7 +229,7 @@ describe('Refill sheet', () => {
   test.each([
     ['Cancel', () => pressButton('Cancel')],
     ['the scrim', () => pressButton('Close')],
-    ['a drag down', () => drag({ translationY: 200 })],
+    ['a drag down', () => dragElement({ translationY: 200 })],
   ])('%s closes it with no change', async (_name, close) => {
     await launchSheet();
 

@@ -1,7 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildStockEntry } from '../support/builders';
-import { drag } from '../support/gestures';
+import { dragElement } from '../support/gestures';
 import {
   installApp,
   launchStock,
@@ -22,7 +22,7 @@ import {
   finishTransitions,
   openItem,
   openTab,
-  press,
+  pressElement,
   pressButton,
   pressRadio,
 } from '../support/userActions';
@@ -45,7 +45,7 @@ async function swipeRow() {
   await fireEventAsync(screen.getByTestId('stock-row'), 'layout', {
     nativeEvent: { layout: { width: 350 } },
   });
-  await drag({ translationX: -250 });
+  await dragElement({ translationX: -250 });
 }
 
 async function runAccessibilityAction(actionName: string) {
@@ -131,7 +131,7 @@ describe('My stock', () => {
   test('a row at 0 stays for a second tap, then leaves', async () => {
     await launchStock({ stock: [buildStockEntry(), OLDER_ENTRY] });
     const pressFirstButton = () =>
-      press(screen.getAllByRole('button', { name: /^Decrease/ })[0]);
+      pressElement(screen.getAllByRole('button', { name: /^Decrease/ })[0]);
 
     await pressFirstButton();
     await advanceTime(300);

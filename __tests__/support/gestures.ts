@@ -5,7 +5,7 @@ import { fireGestureHandler } from 'react-native-gesture-handler/jest-utils';
 type Translation = { translationX?: number; translationY?: number };
 
 /** Drags the last pan gesture on screen: an open sheet, or the last row. */
-export async function drag(translation: Translation) {
+export async function dragElement(translation: Translation) {
   const gesture = screen
     .UNSAFE_getAllByType(GestureDetector)
     .map(detector => detector.props.gesture)

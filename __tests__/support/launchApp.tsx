@@ -115,7 +115,7 @@ export function installApp({
       ...storedValues,
     }),
     networkMonitor: network,
-    haptics: { play: jest.fn() },
+    haptics: { playEffect: jest.fn() },
     systemUi: {
       setColorScheme: jest.fn(),
       setBackgroundColor: jest.fn(),

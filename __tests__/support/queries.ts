@@ -69,8 +69,8 @@ export function getStockRowNames() {
   return getItemNames('stock-row');
 }
 
-export function getDirectoryNames() {
-  return getItemNames('directory-row');
+export function getCategoryNames() {
+  return getItemNames('category-row');
 }
 
 export function getNames(records: readonly { name?: unknown }[]) {

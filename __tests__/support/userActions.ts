@@ -21,29 +21,29 @@ export async function finishTransitions() {
   await advanceTime(TRANSITION_MS);
 }
 
-export async function press(element) {
+export async function pressElement(element) {
   await fireEventAsync.press(element);
 }
 
 export async function pressButton(name: Name) {
-  await press(getButton(name));
+  await pressElement(getButton(name));
 }
 
 export async function pressRadio(name: Name) {
-  await press(screen.getByRole('radio', { name }));
+  await pressElement(screen.getByRole('radio', { name }));
 }
 
 export async function pressCheckbox(name: Name) {
-  await press(screen.getByRole('checkbox', { name }));
+  await pressElement(screen.getByRole('checkbox', { name }));
 }
 
 export async function openTab(name: string) {
-  await press(getTab(name));
+  await pressElement(getTab(name));
 }
 
 /** Presses the card or row of a beer, a style or a brewery. */
 export async function openItem(name: string) {
-  await press(getListItem(name));
+  await pressElement(getListItem(name));
 }
 
 export async function enterText(label: string, text: string) {
@@ -58,7 +58,7 @@ export async function searchCatalog(text: string) {
 
 export async function chooseRowAction(beerName: string, action: string) {
   await pressButton(`More actions for ${beerName}`);
-  await press(screen.getByRole('menuitem', { name: action }));
+  await pressElement(screen.getByRole('menuitem', { name: action }));
 }
 
 /** Fills in and confirms the Refill sheet, which must be open. */
@@ -77,7 +77,7 @@ export async function clearCache() {
 /** Both taps land before either has any asynchronous effect. */
 export async function pressTwice(element) {
   fireEvent.press(element);
-  await press(element);
+  await pressElement(element);
 }
 
 /** A mock implementation that resolves to `value` after `delayMs`. */

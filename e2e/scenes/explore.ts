@@ -3,14 +3,14 @@ import type { Scene, Scenes } from './scene';
 const openStyles: Scene = async app => {
   await app.launch();
   await app.openTab('Explore');
-  await app.getDirectoryRow('Amber Ale').waitFor();
-  return app.getDirectoryRow('Amber Ale');
+  await app.getCategoryRow('Amber Ale').waitFor();
+  return app.getCategoryRow('Amber Ale');
 };
 
 const openBreweries: Scene = async app => {
   await openStyles(app);
   await app.getSegment(app.t('explore.breweries.title')).click();
-  return app.getDirectoryRow('Abbaye Saint-Éloi');
+  return app.getCategoryRow('Abbaye Saint-Éloi');
 };
 
 const openOfflineStyles: Scene = async app => {
@@ -45,7 +45,7 @@ export const exploreScenes: Scenes = {
   },
   'style-list-offline': async app => {
     await openOfflineStyles(app);
-    await app.getDirectoryRow('Amber Ale').click();
+    await app.getCategoryRow('Amber Ale').click();
     return app.getCard('Copper Kettle');
   },
   'brewery-list': async app => {

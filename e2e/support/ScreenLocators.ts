@@ -42,7 +42,7 @@ export class ScreenLocators {
     return this.cards.filter({ hasText: name });
   }
 
-  getDirectoryRow(name: string): Locator {
+  getCategoryRow(name: string): Locator {
     return this.getButton().filter({ has: this.getText(name) });
   }
 

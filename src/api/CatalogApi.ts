@@ -1,6 +1,6 @@
 import type { Beer } from '../domain/catalog/beer';
 import type { BeerFilters } from '../domain/catalog/beerFilters';
-import type { Brewery, Style } from '../domain/catalog/directory';
+import type { Brewery, Style } from '../domain/catalog/category';
 
 export type BeerPage = {
   beers: Beer[];

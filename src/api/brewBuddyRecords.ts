@@ -6,7 +6,7 @@ import {
   brewerySchema,
   type Style,
   styleSchema,
-} from '../domain/catalog/directory';
+} from '../domain/catalog/category';
 import { classifyIngredient } from '../domain/catalog/ingredientKind';
 import {
   createListSchema,

@@ -18,7 +18,7 @@ export function cleanSearchText(text: string): string {
 }
 
 /** The form compared on the device: no case, accents or repeated spaces. */
-function normalizeSearchText(text: string): string {
+export function normalizeText(text: string): string {
   const unaccentedText = cleanSearchText(text)
     .toLowerCase()
     .normalize('NFD')
@@ -33,13 +33,13 @@ type NamedItem = { name: string };
 const normalizedNames = new WeakMap<NamedItem, string>();
 
 function getNormalizedName(item: NamedItem): string {
-  const name = normalizedNames.get(item) ?? normalizeSearchText(item.name);
+  const name = normalizedNames.get(item) ?? normalizeText(item.name);
   normalizedNames.set(item, name);
   return name;
 }
 
 export function createNameMatcher(text: string): (item: NamedItem) => boolean {
-  const normalizedText = normalizeSearchText(text);
+  const normalizedText = normalizeText(text);
   return item =>
     normalizedText === '' || getNormalizedName(item).includes(normalizedText);
 }
@@ -49,7 +49,7 @@ export function findByKeyword<Group extends { keywords: readonly string[] }>(
   groups: readonly Group[],
   text: string,
 ): Group | undefined {
-  const words = ` ${normalizeSearchText(text).replace(/[^a-z0-9]+/g, ' ')} `;
+  const words = ` ${normalizeText(text).replace(/[^a-z0-9]+/g, ' ')} `;
   return groups.find(group =>
     group.keywords.some(keyword => words.includes(` ${keyword} `)),
   );

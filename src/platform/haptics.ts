@@ -9,5 +9,5 @@ const FEEDBACK_TYPES = {
 } as const;
 
 export const haptics: Haptics = {
-  play: effect => trigger(FEEDBACK_TYPES[effect]),
+  playEffect: effect => trigger(FEEDBACK_TYPES[effect]),
 };

@@ -10,7 +10,7 @@ export type NetworkMonitor = {
 
 type HapticEffect = 'selection' | 'success' | 'error';
 
-export type Haptics = { play: (effect: HapticEffect) => void };
+export type Haptics = { playEffect: (effect: HapticEffect) => void };
 
 /** The parts of the interface that the operating system draws. */
 export type SystemUi = {

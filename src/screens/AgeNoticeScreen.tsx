@@ -4,22 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppButton } from '../components/ui/AppButton';
 import { AppText } from '../components/ui/AppText';
-import { GlassLineup } from '../components/beer/GlassLineup';
-import { PlainPage } from '../components/ui/PlainPage';
+import { GlassIllustration } from '../components/beer/GlassIllustration';
+import { HeaderlessScreen } from '../components/ui/HeaderlessScreen';
 import { useScreenLayout } from '../hooks/ui/useScreenLayout';
 import { useSettings } from '../hooks/settings/useSettings';
 import { SPACING } from '../theme/tokens';
 
-const LINEUP_HEIGHT = { default: 192, narrow: 156 };
+const ILLUSTRATION_HEIGHT = { default: 192, narrow: 156 };
 
 export function AgeNoticeScreen(): ReactNode {
   const { t } = useTranslation();
   const { changeSettings } = useSettings();
   const { isNarrow } = useScreenLayout();
   return (
-    <PlainPage>
+    <HeaderlessScreen>
       <View style={styles.brand}>
-        <GlassLineup height={LINEUP_HEIGHT[isNarrow ? 'narrow' : 'default']} />
+        <GlassIllustration
+          height={ILLUSTRATION_HEIGHT[isNarrow ? 'narrow' : 'default']}
+        />
         <AppText role="heading" variant="display" style={styles.name}>
           {t('ageNotice.appName')}
         </AppText>
@@ -32,7 +34,7 @@ export function AgeNoticeScreen(): ReactNode {
         label={t('ageNotice.continue')}
         onPress={() => changeSettings({ ageNoticeAccepted: true })}
       />
-    </PlainPage>
+    </HeaderlessScreen>
   );
 }
 

@@ -11,5 +11,5 @@ export function BeerDetailScreen({
 }: RootScreenProps<'BeerDetail'>): ReactNode {
   const { beer } = route.params;
   const Detail = isCustomBeerId(beer.id) ? CustomBeerDetail : CatalogBeerDetail;
-  return <Detail listedBeer={beer} onBack={navigation.goBack} />;
+  return <Detail routeBeer={beer} onBack={navigation.goBack} />;
 }

@@ -2,31 +2,31 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { CatalogErrorNotice } from '../components/catalog/CatalogErrorViews';
-import { DirectoryList } from '../components/explore/DirectoryList';
+import { CategoryList } from '../components/explore/CategoryList';
 import { WifiOffIcon } from '../components/ui/icons';
 import { Notice } from '../components/ui/Notice';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { TitleBar } from '../components/ui/TitleBar';
-import type { DirectoryKind } from '../domain/catalog/directory';
-import { useDirectory } from '../hooks/catalog/useDirectory';
+import type { CategoryKind } from '../domain/catalog/category';
+import { useCategories } from '../hooks/catalog/useCategories';
 import { useIsOffline } from '../hooks/catalog/useIsOffline';
 import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 
-const KINDS: DirectoryKind[] = ['styles', 'breweries'];
+const KINDS: CategoryKind[] = ['styles', 'breweries'];
 
 export function ExploreScreen(): ReactNode {
   const { t } = useTranslation();
   const { openFilteredList } = useOpenScreen();
   const isOffline = useIsOffline();
-  const [kind, setKind] = useState<DirectoryKind>('styles');
+  const [kind, setKind] = useState<CategoryKind>('styles');
   const [filterText, setFilterText] = useState('');
-  const styleDirectory = useDirectory('styles');
-  const breweryDirectory = useDirectory('breweries');
-  const directory = kind === 'styles' ? styleDirectory : breweryDirectory;
+  const styleCategories = useCategories('styles');
+  const breweryCategories = useCategories('breweries');
+  const categories = kind === 'styles' ? styleCategories : breweryCategories;
 
-  function changeKind(newKind: DirectoryKind): void {
+  function changeKind(newKind: CategoryKind): void {
     setKind(newKind);
     setFilterText('');
   }
@@ -48,13 +48,13 @@ export function ExploreScreen(): ReactNode {
         value={filterText}
         onChangeText={setFilterText}
       />
-      {directory.items && isOffline && (
+      {categories.items && isOffline && (
         <Notice icon={WifiOffIcon} message={t(`explore.${kind}.offline`)} />
       )}
-      {directory.items && directory.errorKind && (
+      {categories.items && categories.errorKind && (
         <CatalogErrorNotice
-          kind={directory.errorKind}
-          onRetry={directory.retry}
+          kind={categories.errorKind}
+          onRetry={categories.retry}
         />
       )}
     </>
@@ -62,10 +62,10 @@ export function ExploreScreen(): ReactNode {
 
   return (
     <Screen avoidsKeyboard header={header}>
-      <DirectoryList
+      <CategoryList
         key={kind}
         kind={kind}
-        directory={directory}
+        categories={categories}
         filterText={filterText}
         onClearFilter={() => setFilterText('')}
         onEntryPress={openFilteredList}

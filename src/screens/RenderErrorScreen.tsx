@@ -4,20 +4,20 @@ import { useTranslation } from 'react-i18next';
 
 import { ErrorState } from '../components/beer/ErrorState';
 import { TriangleAlertIcon } from '../components/ui/icons';
-import { PlainPage } from '../components/ui/PlainPage';
+import { HeaderlessScreen } from '../components/ui/HeaderlessScreen';
 
 export function RenderErrorScreen({
   resetErrorBoundary,
 }: FallbackProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <PlainPage>
+    <HeaderlessScreen>
       <ErrorState
         icon={TriangleAlertIcon}
         title={t('renderError.title')}
         message={t('renderError.message')}
         onRetry={resetErrorBoundary}
       />
-    </PlainPage>
+    </HeaderlessScreen>
   );
 }

@@ -8,7 +8,7 @@ import {
   EMPTY_CACHE,
   getPageId,
 } from '../domain/catalog/catalogCache';
-import { brewerySchema, styleSchema } from '../domain/catalog/directory';
+import { brewerySchema, styleSchema } from '../domain/catalog/category';
 import { parseValidItems, type Schema } from '../domain/schemas';
 import { compareTimestamps } from '../domain/timestamp';
 import { CACHE_KEY_PREFIX } from './keys';

@@ -46,8 +46,8 @@ export function createAppStores({
 export async function loadAppStores(stores: AppStores): Promise<void> {
   // In sequence, because AsyncStorage batches concurrent reads and fails them
   // together: one bad cache record would otherwise fail the stock read.
-  await stores.settingsStore.load();
-  await stores.stockStore.load();
-  await stores.noteStore.load();
-  await stores.cacheStore.load();
+  await stores.settingsStore.loadSettings();
+  await stores.stockStore.loadEntries();
+  await stores.noteStore.loadEntries();
+  await stores.cacheStore.loadCache();
 }

@@ -6,22 +6,22 @@ import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { readSettings, writeSettings } from '../storage/settingsStorage';
 
 export type SettingsStore = StoreApi<Settings> & {
-  load: () => Promise<void>;
+  loadSettings: () => Promise<void>;
   /** Applies at once. A failed write rejects, and the change stays applied. */
   changeSettings: (changes: Partial<Settings>) => Promise<void>;
 };
 
 export function createSettingsStore(storage: KeyValueStorage): SettingsStore {
   const store = createStore<Settings>(() => DEFAULT_SETTINGS);
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   return {
     ...store,
-    load: async () => {
+    loadSettings: async () => {
       store.setState(await readSettings(storage).catch(() => DEFAULT_SETTINGS));
     },
     changeSettings: changes => {
       store.setState(changes);
-      return enqueue(writeSettings, storage, changes);
+      return enqueueTask(writeSettings, storage, changes);
     },
   };
 }

@@ -191,7 +191,7 @@ describe('clearCache', () => {
     const storage = createMemoryStorage({ 'hopshelf:cache:beer:x': '{' });
     const app = await launchWithViewedBeers(1, storage);
     await cachePage(app);
-    await app.catalogSync.fetchDirectory('styles');
+    await app.catalogSync.fetchCategories('styles');
 
     await app.cacheStore.clearCache();
 
@@ -223,7 +223,7 @@ describe('clearCache', () => {
   test.each([
     ['a page', cachePage],
     ['a beer', app => app.catalogSync.fetchBeer('b1')],
-    ['a directory', app => app.catalogSync.fetchDirectory('styles')],
+    ['a directory', app => app.catalogSync.fetchCategories('styles')],
   ])('does not store %s that was in flight', async (_name, startRequest) => {
     const app = await launchStores({ catalog: { records, delayMs: 200 } });
     const request = startRequest(app);

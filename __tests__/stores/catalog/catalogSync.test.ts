@@ -94,14 +94,14 @@ describe('fetchPage', () => {
   });
 });
 
-describe('fetchDirectory', () => {
+describe('fetchCategories', () => {
   test.each([
     ['styles', 'Stout'],
     ['breweries', 'North Quay'],
   ])('stores the %s', async (kind, name) => {
     const app = await launchStores({ records });
 
-    await app.catalogSync.fetchDirectory(kind);
+    await app.catalogSync.fetchCategories(kind);
 
     expect((await readCache(app))[kind]).toMatchObject([{ name }]);
   });

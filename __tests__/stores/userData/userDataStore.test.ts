@@ -19,7 +19,7 @@ function createStore(value = VALID_VALUE) {
 
 async function loadStore(value) {
   const { storage, store } = createStore(value);
-  await store.load();
+  await store.loadEntries();
   return { storage, store };
 }
 
@@ -46,7 +46,7 @@ describe('createUserDataStore', () => {
     async method => {
       const { store, storage } = createStore();
       storage[method].mockRejectedValueOnce(STORAGE_ERROR);
-      await store.load();
+      await store.loadEntries();
 
       await addEntry(store);
 
@@ -58,9 +58,9 @@ describe('createUserDataStore', () => {
   test('opens on a retry after a failed read', async () => {
     const { store, storage } = createStore();
     storage.multiGet.mockRejectedValueOnce(STORAGE_ERROR);
-    await store.load();
+    await store.loadEntries();
 
-    await store.load();
+    await store.loadEntries();
     await addEntry(store);
 
     expect(getStoredIds(storage)).toEqual(['b1', 'new']);
@@ -167,7 +167,7 @@ describe('createUserDataStore', () => {
   test('keeps a pending change when it is loaded again', async () => {
     const { store } = await loadStore();
 
-    await Promise.all([store.load(), addEntry(store)]);
+    await Promise.all([store.loadEntries(), addEntry(store)]);
 
     expect(getShownIds(store)).toEqual(['b1', 'new']);
   });

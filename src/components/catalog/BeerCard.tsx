@@ -43,7 +43,7 @@ export const BeerCard = memo(function BeerCard({
   const abvText = t('beer.abvValue', { value: abv ?? MISSING_VALUE });
   const ibuText = t('beer.ibuValue', { value: ibu ?? MISSING_VALUE });
   const stockText = quantity > 0 && t('stock.onTapQuantity', { quantity });
-  const spokenParts = [
+  const labelParts = [
     beer.name,
     beer.breweryName,
     abv ? abvText : `${t('beer.abv')} ${t('common.notAvailable')}`,
@@ -56,7 +56,7 @@ export const BeerCard = memo(function BeerCard({
   return (
     <Touchable
       testID="beer-card"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(beer)}
       style={[styles.card, { width }]}
     >

@@ -62,11 +62,14 @@ type RowProps = {
 };
 
 function BrewingRow({ icon, label, lines }: RowProps): ReactNode {
-  const spokenValue = lines
+  const accessibleValue = lines
     .map(({ name, amount }) => (amount ? `${name} ${amount}` : name))
     .join(', ');
   return (
-    <IconRow icon={icon} {...useFieldAccessibility(label, spokenValue || null)}>
+    <IconRow
+      icon={icon}
+      {...useFieldAccessibility(label, accessibleValue || null)}
+    >
       <AppText variant="label" color="onSurfaceVariant">
         {label}
       </AppText>

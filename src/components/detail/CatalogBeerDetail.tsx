@@ -20,13 +20,13 @@ import { SimilarBeersSection } from './SimilarBeersSection';
 import { StatTiles } from './StatTiles';
 import { StyleSection } from './StyleSection';
 
-type Props = { listedBeer: BeerSummary; onBack: () => void };
+type Props = { routeBeer: BeerSummary; onBack: () => void };
 
-export function CatalogBeerDetail({ listedBeer, onBack }: Props): ReactNode {
+export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { summary, beer, errorKind, isDelisted, isSavedCopy, retry } =
-    useBeerDetail(listedBeer);
+    useBeerDetail(routeBeer);
   // The sections below the first screen render after it is on display.
   const deferredBeer = useDeferredValue(beer, null);
   // Without a record, an absent brewery or style is unknown, not missing.

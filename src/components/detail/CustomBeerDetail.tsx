@@ -18,18 +18,18 @@ import { SimilarBeersSection } from './SimilarBeersSection';
 import { StatTiles } from './StatTiles';
 import { StyleSection } from './StyleSection';
 
-type Props = { listedBeer: BeerSummary; onBack: () => void };
+type Props = { routeBeer: BeerSummary; onBack: () => void };
 
 /** Reads only the stock entry: the provider never learns of a custom beer. */
-export function CustomBeerDetail({ listedBeer, onBack }: Props): ReactNode {
+export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { openCustomBeerForm } = useOpenScreen();
   const entry = useStore(useStores().stockStore, state =>
-    state.entries.get(listedBeer.id),
+    state.entries.get(routeBeer.id),
   );
   const beer = useMemo(
-    () => (entry ? getEntrySummary(entry) : listedBeer),
-    [entry, listedBeer],
+    () => (entry ? getEntrySummary(entry) : routeBeer),
+    [entry, routeBeer],
   );
   const subtitle = [beer.breweryName, beer.style].filter(Boolean).join(' · ');
 

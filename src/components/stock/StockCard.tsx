@@ -47,7 +47,7 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
     return (
       <UserDataErrorNotice
         title={t('stock.loadFailed')}
-        onRetry={stockStore.load}
+        onRetry={stockStore.loadEntries}
       />
     );
   }

@@ -63,7 +63,7 @@ export const StockRow = memo(function StockRow({
   const button = filter === 'on_tap' ? 'decrement' : refillButton;
   const rowActions = getRowActions(entry);
   const runAction = (action: StockRowAction) => onAction(action, entry);
-  const spokenParts = [
+  const labelParts = [
     beerName,
     t(`stock.status.${status}`),
     t('stock.quantityValue', { quantity }),
@@ -71,7 +71,9 @@ export const StockRow = memo(function StockRow({
     isDelisted && t('beer.delisted'),
   ];
 
-  function runSpokenAction({ nativeEvent }: AccessibilityActionEvent): void {
+  function runAccessibilityAction({
+    nativeEvent,
+  }: AccessibilityActionEvent): void {
     const action = rowActions.find(
       ({ name }) => name === nativeEvent.actionName,
     );
@@ -84,12 +86,12 @@ export const StockRow = memo(function StockRow({
         {isSwiped => (
           <Card testID="stock-row">
             <Touchable
-              aria-label={spokenParts.filter(Boolean).join(', ')}
+              aria-label={labelParts.filter(Boolean).join(', ')}
               accessibilityActions={rowActions.map(({ name }) => ({
                 name,
                 label: t(`stock.${name}`),
               }))}
-              onAccessibilityAction={runSpokenAction}
+              onAccessibilityAction={runAccessibilityAction}
               // A tap on a swiped row only closes it.
               onPress={isSwiped ? undefined : () => onPress(beer)}
               style={styles.content}

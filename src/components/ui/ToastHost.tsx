@@ -38,8 +38,8 @@ type ToastBarProps = Props & { toast: Toast; onHide: () => void };
 
 function ToastBar({ toast, isAboveBar, onHide }: ToastBarProps): ReactNode {
   const { t } = useTranslation();
-  const { tabBarClearance, tabBarOffset } = useScreenLayout();
-  const paddingBottom = isAboveBar ? tabBarClearance : tabBarOffset;
+  const { tabBarInset, tabBarOffset } = useScreenLayout();
+  const paddingBottom = isAboveBar ? tabBarInset : tabBarOffset;
   const { message, onUndo } = toast;
   useAnnouncement(message);
 

@@ -2,7 +2,7 @@ import { z } from 'zod/v3';
 
 import { CACHE_MAX_AGE_MS } from '../../constants/catalog';
 import type { Beer } from './beer';
-import type { Directories } from './directory';
+import type { CategoryLists } from './category';
 import { countSchema, timestampSchema } from '../schemas';
 
 export const catalogPageSchema = z.object({
@@ -17,7 +17,7 @@ export const beerCountsSchema = z.record(countSchema);
 
 export type CatalogPage = z.infer<typeof catalogPageSchema>;
 
-export type CatalogCache = Directories & {
+export type CatalogCache = CategoryLists & {
   beers: ReadonlyMap<string, Beer>;
   /** Keyed by `getPageId`. */
   pages: ReadonlyMap<string, CatalogPage>;

@@ -27,37 +27,37 @@ type BeerDetail = DetailState & {
 
 function getInitialState(
   { cacheStore, noteStore, networkStore }: AppStores,
-  listedBeer: BeerSummary,
+  routeBeer: BeerSummary,
 ): DetailState {
   const { isOffline } = networkStore.getState();
   const record =
-    cacheStore.getState().beers.get(listedBeer.id) ??
-    (isFullBeer(listedBeer) ? listedBeer : null);
-  const notedBeer = noteStore.getState().entries.get(listedBeer.id)?.beer;
+    cacheStore.getState().beers.get(routeBeer.id) ??
+    (isFullBeer(routeBeer) ? routeBeer : null);
+  const notedBeer = noteStore.getState().entries.get(routeBeer.id)?.beer;
   // Offline, only a beer that was opened before counts as saved.
   const beer = isOffline && !record?.lastViewedAt ? null : record;
   return {
-    summary: record ?? notedBeer ?? listedBeer,
+    summary: record ?? notedBeer ?? routeBeer,
     beer,
     errorKind: isOffline && !beer ? 'unavailable' : null,
   };
 }
 
 /** Shows what the device has at once, and refreshes it while online. */
-export function useBeerDetail(listedBeer: BeerSummary): BeerDetail {
+export function useBeerDetail(routeBeer: BeerSummary): BeerDetail {
   const stores = useStores();
   const { cacheStore, catalogSync } = stores;
   const isOffline = useIsOffline();
-  const [state, setState] = useState(() => getInitialState(stores, listedBeer));
+  const [state, setState] = useState(() => getInitialState(stores, routeBeer));
   const isDelisted = useStore(cacheStore, cache =>
-    cache.delistedBeerIds.includes(listedBeer.id),
+    cache.delistedBeerIds.includes(routeBeer.id),
   );
   const isShown = state.beer !== null;
   // The request waits until the first frame is on screen.
   const hasRendered = useDeferredValue(true, false);
 
   function requestBeer(): void {
-    catalogSync.fetchBeer(listedBeer.id).then(
+    catalogSync.fetchBeer(routeBeer.id).then(
       beer => setState({ summary: beer, beer, errorKind: null }),
       // A failed refresh leaves the beer on screen, with no error.
       error =>

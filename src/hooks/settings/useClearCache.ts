@@ -3,14 +3,14 @@ import { useStore } from 'zustand';
 
 import { useDependencies, useStores } from '../../context/appContext';
 
-type CacheClearer = {
+type ClearCacheAction = {
   savedBeerCount: number;
   /** False while stock is not loaded, because it decides what is kept. */
   canClear: boolean;
   clearCache: () => Promise<void>;
 };
 
-export function useClearCache(): CacheClearer {
+export function useClearCache(): ClearCacheAction {
   const { t } = useTranslation();
   const { clearImageCache } = useDependencies();
   const { cacheStore, stockStore, toastStore } = useStores();

@@ -24,7 +24,7 @@ type ScreenLayout = {
   readableInset: number;
   tabBarOffset: number;
   /** The distance from the bottom of the screen to the top of the tab bar. */
-  tabBarClearance: number;
+  tabBarInset: number;
   isNarrow: boolean;
   isVeryNarrow: boolean;
   isShort: boolean;
@@ -43,7 +43,7 @@ export function useScreenLayout(): ScreenLayout {
     height: frame.height,
     readableInset: Math.max(0, (width - MAX_CONTENT_WIDTH) / 2),
     tabBarOffset,
-    tabBarClearance: tabBarOffset + TAB_BAR_HEIGHT,
+    tabBarInset: tabBarOffset + TAB_BAR_HEIGHT,
     isNarrow: scaledWidth < NARROW_WIDTH,
     isVeryNarrow: scaledWidth < VERY_NARROW_WIDTH,
     isShort: frame.height < SHORT_HEIGHT,

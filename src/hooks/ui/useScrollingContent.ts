@@ -21,15 +21,15 @@ export function useScrollingContent<
   Scrollable extends FlatList | ScrollView,
 >(): ScrollingContent<Scrollable> {
   const ref = useRef<Scrollable>(null);
-  const { tabBarClearance } = useScreenLayout();
+  const { tabBarInset } = useScreenLayout();
   useScrollToTop(ref);
   const contentContainerStyle = useMemo(
     () => ({
       flexGrow: 1,
       paddingHorizontal: SPACING.gutter,
-      paddingBottom: tabBarClearance + SPACING.lg,
+      paddingBottom: tabBarInset + SPACING.lg,
     }),
-    [tabBarClearance],
+    [tabBarInset],
   );
   return { ref, contentContainerStyle };
 }

@@ -23,10 +23,10 @@ export function useBeerNote(beer: BeerSummary): BeerNoteEditor {
   async function changeNote(changes: BeerNoteChanges): Promise<boolean> {
     const { outcome } = await noteStore.changeNote(beer, changes);
     const isSaved = outcome !== 'failed';
-    haptics.play(isSaved ? 'selection' : 'error');
+    haptics.playEffect(isSaved ? 'selection' : 'error');
     if (!isSaved) toastStore.showToast(t('userData.saveFailed'));
     return isSaved;
   }
 
-  return { note, isLoaded, reload: noteStore.load, changeNote };
+  return { note, isLoaded, reload: noteStore.loadEntries, changeNote };
 }

@@ -37,5 +37,10 @@ export function useMyBeers(): MyBeers {
     };
   }, [notes, stockEntries]);
 
-  return { beersBySegment, status, hasUnreadableData, reload: noteStore.load };
+  return {
+    beersBySegment,
+    status,
+    hasUnreadableData,
+    reload: noteStore.loadEntries,
+  };
 }

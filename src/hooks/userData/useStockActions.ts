@@ -48,7 +48,7 @@ export function useStockActions(): StockActions {
       const result = await pendingResult;
       if (result.outcome === 'unchanged') return false;
       if (result.outcome !== 'saved') {
-        haptics.play('error');
+        haptics.playEffect('error');
         toastStore.showToast(
           result.outcome === 'limitReached'
             ? t('stock.limitReached', { limit: MAX_STOCK_ENTRY_COUNT })
@@ -59,10 +59,10 @@ export function useStockActions(): StockActions {
 
       const entry = result.entry ?? result.previousEntry;
       const count = entry?.quantity ?? 0;
-      const isLastBottle = kind === 'decremented' && count === 0;
-      haptics.play(kind === 'decremented' ? 'selection' : 'success');
+      const hasReachedZero = kind === 'decremented' && count === 0;
+      haptics.playEffect(kind === 'decremented' ? 'selection' : 'success');
       toastStore.showToast(
-        t(`stock.toast.${isLastBottle ? 'emptied' : kind}`, {
+        t(`stock.toast.${hasReachedZero ? 'emptied' : kind}`, {
           name: entry?.beerName,
           count,
         }),

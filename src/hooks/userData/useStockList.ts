@@ -74,7 +74,7 @@ export function useStockList(filter: StockStatus): StockList {
     ...list,
     status,
     hasUnreadableData,
-    reload: stockStore.load,
+    reload: stockStore.loadEntries,
     runAction,
     prompt,
     closePrompt: () => setPrompt(null),

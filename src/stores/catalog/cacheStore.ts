@@ -26,7 +26,7 @@ type CacheState = CatalogCache & {
 };
 
 export type CacheStore = StoreApi<CacheState> & {
-  load: () => Promise<void>;
+  loadCache: () => Promise<void>;
   /** Applies the update and eviction at once, and writes in the background. */
   updateCache: (update: (cache: CatalogCache) => CatalogCache) => void;
   recordView: (beer: Beer) => void;
@@ -42,7 +42,7 @@ export function createCacheStore(
     ...EMPTY_CACHE,
     clearCount: 0,
   }));
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   let persistedCache = EMPTY_CACHE;
   let lastOpenedBeerId: string | undefined;
 
@@ -51,7 +51,7 @@ export function createCacheStore(
   const isProtected = (beerId: string) =>
     beerId === lastOpenedBeerId || stockStore.hasEntry(beerId);
 
-  async function load(): Promise<void> {
+  async function loadCache(): Promise<void> {
     persistedCache = await readCache(storage).catch(() => EMPTY_CACHE);
     store.setState(persistedCache);
   }
@@ -66,7 +66,7 @@ export function createCacheStore(
     const cache = update(store.getState());
     store.setState(isStockLoaded() ? evictBeers(cache, isProtected) : cache);
     // Browsing continues from memory, and the next write repeats this one.
-    enqueue(persistCache).catch(() => undefined);
+    enqueueTask(persistCache).catch(() => undefined);
   }
 
   function recordView(beer: Beer): void {
@@ -82,11 +82,11 @@ export function createCacheStore(
       ...clearUnprotectedData(state, stockStore.hasEntry),
       clearCount: state.clearCount + 1,
     }));
-    await enqueue(async () => {
+    await enqueueTask(async () => {
       await persistCache();
       await removeOtherCacheKeys(storage, persistedCache);
     });
   }
 
-  return { ...store, load, updateCache, recordView, clearCache };
+  return { ...store, loadCache, updateCache, recordView, clearCache };
 }

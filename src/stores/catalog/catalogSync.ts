@@ -14,7 +14,7 @@ import {
   getQueryKey,
   isStorableQuery,
 } from '../../domain/catalog/catalogQuery';
-import type { DirectoryKind } from '../../domain/catalog/directory';
+import type { CategoryKind } from '../../domain/catalog/category';
 import { getCurrentTimestamp } from '../../domain/timestamp';
 import type { CacheStore } from './cacheStore';
 
@@ -27,7 +27,7 @@ export type CatalogSync = {
     signal: AbortSignal,
   ) => Promise<BeerPage>;
   fetchBeer: (beerId: string) => Promise<Beer>;
-  fetchDirectory: (kind: DirectoryKind) => Promise<void>;
+  fetchCategories: (kind: CategoryKind) => Promise<void>;
 };
 
 function storePage(
@@ -92,13 +92,13 @@ export function createCatalogSync(
       }
     },
 
-    async fetchDirectory(kind) {
+    async fetchCategories(kind) {
       const updateCache = createCacheUpdater();
-      const directory =
+      const categories =
         kind === 'styles'
           ? { styles: await catalogApi.listStyles() }
           : { breweries: await catalogApi.listBreweries() };
-      updateCache(cache => ({ ...cache, ...directory }));
+      updateCache(cache => ({ ...cache, ...categories }));
     },
   };
 }

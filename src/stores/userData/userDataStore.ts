@@ -28,7 +28,7 @@ type UserDataState<Entry> = {
 };
 
 export type UserDataStore<Entry> = StoreApi<UserDataState<Entry>> & {
-  load: () => Promise<void>;
+  loadEntries: () => Promise<void>;
   /** Shows the change at once and resolves after its write. Never rejects. */
   changeEntry: (
     beerId: string,
@@ -62,7 +62,7 @@ export function createUserDataStore<Entry extends UserEntry>(
     entries: new Map(),
     hasUnreadableData: false,
   }));
-  const enqueue = pLimit(1);
+  const enqueueTask = pLimit(1);
   const pendingChanges = new Set<Change<Entry>>();
   let persistedEntries: EntryMap<Entry> = new Map();
   let writeEntry: OpenCollection<Entry>['writeEntry'] | undefined;
@@ -112,12 +112,12 @@ export function createUserDataStore<Entry extends UserEntry>(
     const change = { beerId, transition };
     store.setState(state => ({ entries: applyChange(state.entries, change) }));
     pendingChanges.add(change);
-    return enqueue(persistChange, change, writeEntry);
+    return enqueueTask(persistChange, change, writeEntry);
   }
 
   return {
     ...store,
-    load: () => enqueue(readEntriesOnce),
+    loadEntries: () => enqueueTask(readEntriesOnce),
     changeEntry,
     hasEntry: beerId =>
       store.getState().entries.has(beerId) || persistedEntries.has(beerId),

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { findStyleFamily } from '../../domain/catalog/styleGuide';
-import type { DirectoryEntry } from '../../hooks/catalog/useDirectoryRows';
+import type { CategoryEntry } from '../../hooks/catalog/useCategoryRows';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
@@ -19,13 +19,13 @@ export const AVATAR_SIZE = 56;
 export const ROW_PADDING = SPACING.sm + 2;
 
 type Props = {
-  entry: DirectoryEntry;
+  entry: CategoryEntry;
   isFirst: boolean;
   isLast: boolean;
-  onPress: (entry: DirectoryEntry) => void;
+  onPress: (entry: CategoryEntry) => void;
 };
 
-export const DirectoryRow = memo(function DirectoryRow({
+export const CategoryRow = memo(function CategoryRow({
   entry,
   isFirst,
   isLast,
@@ -37,15 +37,15 @@ export const DirectoryRow = memo(function DirectoryRow({
   const { type, name, beerCount } = entry;
   const family = type === 'style' ? findStyleFamily(name) : undefined;
   const caption = family ? t(`styleGuide.${family.id}.summary`) : entry.country;
-  const spokenParts = [
+  const labelParts = [
     name,
     caption,
     beerCount !== null && t('beer.count', { count: beerCount }),
   ];
   return (
     <Touchable
-      testID="directory-row"
-      aria-label={spokenParts.filter(Boolean).join(', ')}
+      testID="category-row"
+      aria-label={labelParts.filter(Boolean).join(', ')}
       onPress={() => onPress(entry)}
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >

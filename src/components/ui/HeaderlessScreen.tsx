@@ -6,7 +6,11 @@ import { SPACING } from '../../theme/tokens';
 import { Screen } from './Screen';
 
 /** A page with no title or tab bar, which scrolls if its content overflows. */
-export function PlainPage({ children }: { children: ReactNode }): ReactNode {
+export function HeaderlessScreen({
+  children,
+}: {
+  children: ReactNode;
+}): ReactNode {
   const paddingBottom = useSafeAreaInsets().bottom + SPACING.gutter;
   return (
     <Screen>

@@ -3,11 +3,11 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import { createQuery, getQueryKey } from '../../domain/catalog/catalogQuery';
-import type { Brewery, Style } from '../../domain/catalog/directory';
+import type { Brewery, Style } from '../../domain/catalog/category';
 import { compareNames, createNameMatcher } from '../../domain/text';
-import type { Directory } from './useDirectory';
+import type { CategoryState } from './useCategories';
 
-export type DirectoryEntry = {
+export type CategoryEntry = {
   type: 'style' | 'brewery';
   /** The style name or brewery id. */
   value: string;
@@ -16,7 +16,7 @@ export type DirectoryEntry = {
   beerCount: number | null;
 };
 
-function createEntry(item: Style | Brewery): DirectoryEntry {
+function createEntry(item: Style | Brewery): CategoryEntry {
   const { name, beerCount } = item;
   return 'id' in item
     ? {
@@ -30,17 +30,17 @@ function createEntry(item: Style | Brewery): DirectoryEntry {
 }
 
 /** Alphabetical rows that match `filterText`, with the remembered totals. */
-export function useDirectoryRows(
-  items: Directory['items'],
+export function useCategoryRows(
+  items: CategoryState['items'],
   filterText: string,
-): DirectoryEntry[] {
+): CategoryEntry[] {
   const beerCounts = useStore(
     useStores().cacheStore,
     cache => cache.beerCounts,
   );
 
   const entries = useMemo(() => {
-    const entriesByKey = new Map<string, DirectoryEntry>();
+    const entriesByKey = new Map<string, CategoryEntry>();
     for (const entry of (items ?? []).map(createEntry)) {
       const queryKey = getQueryKey(createQuery(entry.type, entry.value));
       const beerCount = beerCounts[queryKey] ?? entry.beerCount;

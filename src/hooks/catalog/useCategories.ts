@@ -7,12 +7,12 @@ import { useStores } from '../../context/appContext';
 import { isStale } from '../../domain/catalog/catalogCache';
 import type {
   Brewery,
-  DirectoryKind,
+  CategoryKind,
   Style,
-} from '../../domain/catalog/directory';
+} from '../../domain/catalog/category';
 import { useIsOffline } from './useIsOffline';
 
-export type Directory = {
+export type CategoryState = {
   /** Null until the list has been fetched once. */
   items: readonly (Style | Brewery)[] | null;
   errorKind: CatalogErrorKind | null;
@@ -20,14 +20,17 @@ export type Directory = {
 };
 
 /** An empty list has no `cachedAt`, so it is requested once per launch. */
-function isOutdated(items: Directory['items'], hasFetched: boolean): boolean {
+function isOutdated(
+  items: CategoryState['items'],
+  hasFetched: boolean,
+): boolean {
   if (items === null) return true;
   if (items.length === 0) return !hasFetched;
   return items.some(item => isStale(item.cachedAt));
 }
 
 /** The stored styles or breweries, fetched when absent or older than 24 h. */
-export function useDirectory(kind: DirectoryKind): Directory {
+export function useCategories(kind: CategoryKind): CategoryState {
   const { cacheStore, catalogSync, networkStore } = useStores();
   const items = useStore(cacheStore, cache => cache[kind]);
   const isOffline = useIsOffline();
@@ -40,7 +43,7 @@ export function useDirectory(kind: DirectoryKind): Directory {
     setIsFetching(true);
     setErrorKind(null);
     try {
-      await catalogSync.fetchDirectory(kind);
+      await catalogSync.fetchCategories(kind);
     } catch (error) {
       if (!networkStore.getState().isOffline) setErrorKind(getErrorKind(error));
     }

@@ -23,8 +23,8 @@ export type Style = z.infer<typeof styleSchema>;
 export type Brewery = z.infer<typeof brewerySchema>;
 
 /** Explore's two lists. Each is null until it has been fetched. */
-export type Directories = {
+export type CategoryLists = {
   styles: Style[] | null;
   breweries: Brewery[] | null;
 };
-export type DirectoryKind = keyof Directories;
+export type CategoryKind = keyof CategoryLists;

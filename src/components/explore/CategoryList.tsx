@@ -2,46 +2,46 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
-import type { DirectoryKind } from '../../domain/catalog/directory';
-import type { Directory } from '../../hooks/catalog/useDirectory';
+import type { CategoryKind } from '../../domain/catalog/category';
+import type { CategoryState } from '../../hooks/catalog/useCategories';
 import {
-  type DirectoryEntry,
-  useDirectoryRows,
-} from '../../hooks/catalog/useDirectoryRows';
+  type CategoryEntry,
+  useCategoryRows,
+} from '../../hooks/catalog/useCategoryRows';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import { AppButton } from '../ui/AppButton';
 import { CatalogErrorState } from '../catalog/CatalogErrorViews';
 import { SearchIcon } from '../ui/icons';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { StateView } from '../beer/StateView';
-import { DirectoryRow } from './DirectoryRow';
-import { DirectorySkeleton } from './DirectorySkeleton';
+import { CategoryRow } from './CategoryRow';
+import { CategorySkeleton } from './CategorySkeleton';
 
 type Props = {
-  kind: DirectoryKind;
-  directory: Directory;
+  kind: CategoryKind;
+  categories: CategoryState;
   filterText: string;
   onClearFilter: () => void;
-  onEntryPress: (entry: DirectoryEntry) => void;
+  onEntryPress: (entry: CategoryEntry) => void;
 };
 
-export function DirectoryList({
+export function CategoryList({
   kind,
-  directory: { items, errorKind, retry },
+  categories: { items, errorKind, retry },
   filterText,
   onClearFilter,
   onEntryPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const entries = useDirectoryRows(items, filterText);
-  const scrollProps = useScrollingContent<FlatList<DirectoryEntry>>();
+  const entries = useCategoryRows(items, filterText);
+  const scrollProps = useScrollingContent<FlatList<CategoryEntry>>();
 
   function renderEmptyState(): ReactElement {
     if (items === null) {
       return errorKind ? (
         <CatalogErrorState kind={errorKind} onRetry={retry} />
       ) : (
-        <DirectorySkeleton kind={kind} />
+        <CategorySkeleton kind={kind} />
       );
     }
     const hasFilter = filterText.trim() !== '';
@@ -68,7 +68,7 @@ export function DirectoryList({
       data={entries}
       keyExtractor={entry => entry.value}
       renderItem={({ item, index }) => (
-        <DirectoryRow
+        <CategoryRow
           entry={item}
           isFirst={index === 0}
           isLast={index === entries.length - 1}

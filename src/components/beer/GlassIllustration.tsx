@@ -6,11 +6,11 @@ import { useColors } from '../../theme/themeContext';
 import { BeerGlass } from './BeerGlass';
 
 /** Three filled glasses in a warm glow, `height` tall. */
-export function GlassLineup({ height }: { height: number }): ReactNode {
+export function GlassIllustration({ height }: { height: number }): ReactNode {
   const { primary } = useColors();
   const glowSize = height * 1.8;
   return (
-    <View style={styles.lineup}>
+    <View style={styles.illustration}>
       <View style={styles.glow}>
         <Svg aria-hidden width={glowSize} height={glowSize} viewBox="0 0 2 2">
           <Defs>
@@ -32,7 +32,7 @@ export function GlassLineup({ height }: { height: number }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  lineup: { alignItems: 'center', justifyContent: 'center' },
+  illustration: { alignItems: 'center', justifyContent: 'center' },
   glow: { position: 'absolute' },
   glasses: { flexDirection: 'row', alignItems: 'flex-end' },
 });

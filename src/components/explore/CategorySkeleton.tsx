@@ -1,19 +1,15 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { DirectoryKind } from '../../domain/catalog/directory';
+import type { CategoryKind } from '../../domain/catalog/category';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { GroupedCard } from '../ui/Card';
 import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-import { AVATAR_SIZE, ROW_PADDING } from './DirectoryRow';
+import { AVATAR_SIZE, ROW_PADDING } from './CategoryRow';
 
 const ROW_COUNT = 7;
 
-export function DirectorySkeleton({
-  kind,
-}: {
-  kind: DirectoryKind;
-}): ReactNode {
+export function CategorySkeleton({ kind }: { kind: CategoryKind }): ReactNode {
   return (
     <Skeleton>
       <GroupedCard>
