@@ -25,6 +25,14 @@ const layerZones = LAYERS.slice(1).map((layer, index) => ({
     .map(name => `./src/${name}`),
 }));
 
+// Navigation is the top layer, but the UI layers may import its route types.
+const UI_LAYERS = ['screens', 'components', 'hooks'];
+const navigationZones = LAYERS.flat().map(name => ({
+  target: `./src/${name}`,
+  from: './src/navigation',
+  except: UI_LAYERS.includes(name) ? ['./routes.ts'] : [],
+}));
+
 const HERMES_MESSAGE = 'Hermes does not implement this.';
 
 const missingInHermes = [
@@ -61,6 +69,7 @@ module.exports = defineConfig([
         {
           zones: [
             ...layerZones,
+            ...navigationZones,
             { target: ['./src', './App.tsx', './index.ts'], from: './dev' },
           ],
         },
