@@ -3,7 +3,7 @@ import { defineConfig } from '@playwright/test';
 import { getChromiumOptions } from './dev/chromium';
 
 const HOST = '127.0.0.1';
-const PORT = 8082;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8082);
 const PREVIEW_URL = `http://${HOST}:${PORT}`;
 
 export default defineConfig({
