@@ -82,7 +82,7 @@ describe('Add your own beer', () => {
 
   test.each([
     ['Name', ' ', 'Enter a name'],
-    ['Name', 'x'.repeat(61), 'Use 60 characters or fewer'],
+    ['Name', 'x'.repeat(121), 'Use 120 characters or fewer'],
     ['ABV %', '101', 'Enter a number from 0 to 100'],
     ['IBU', 'many', 'Enter a number from 0 to 1000'],
     ['Quantity', '0', 'Enter a whole number from 1 to 99'],

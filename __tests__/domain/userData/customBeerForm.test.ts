@@ -21,8 +21,8 @@ describe('customBeerFormSchema', () => {
 
   test.each([
     ['name', '  Garage   Ale ', 'Garage Ale'],
-    ['name', 'a'.repeat(60), 'a'.repeat(60)],
-    ['name', '🍺'.repeat(60), '🍺'.repeat(60)],
+    ['name', 'a'.repeat(120), 'a'.repeat(120)],
+    ['name', '🍺'.repeat(120), '🍺'.repeat(120)],
     ['breweryName', ' Chez moi ', 'Chez moi'],
     ['abv', '5,4', 5.4],
     ['abv', '5.4', 5.4],
@@ -41,7 +41,7 @@ describe('customBeerFormSchema', () => {
 
   test.each([
     ['name', '   ', 'nameRequired'],
-    ['name', 'a'.repeat(61), 'textTooLong'],
+    ['name', 'a'.repeat(121), 'nameTooLong'],
     ['breweryName', 'a'.repeat(61), 'textTooLong'],
     ['style', 'a'.repeat(61), 'textTooLong'],
     ['abv', 'strong', 'abvInvalid'],

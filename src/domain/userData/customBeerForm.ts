@@ -1,45 +1,42 @@
 import { z } from 'zod/v3';
 
-import { MAX_ABV, MAX_IBU } from '../../constants/catalog';
+import { MIN_REFILL_QUANTITY } from '../../constants/userData';
 import {
-  MAX_CUSTOM_TEXT_LENGTH,
-  MIN_REFILL_QUANTITY,
-} from '../../constants/userData';
+  cleanFieldText,
+  isWithinLength,
+  MAX_FIELD_LENGTHS,
+  parseAbv,
+  parseIbu,
+  type TextField,
+} from './fieldParsers';
 import { parseQuantity } from './stock';
-import { collapseWhitespace } from '../text';
 
 /** Each issue's message is one of these codes, which the form translates. */
 export type CustomBeerErrorCode =
   | 'nameRequired'
+  | 'nameTooLong'
   | 'textTooLong'
   | 'abvInvalid'
   | 'ibuInvalid'
   | 'quantityInvalid';
 
-function parseDecimal(text: string, maxValue: number): number | null {
-  if (!/^(\d+[.,]?\d*|[.,]\d+)$/.test(text)) return null;
-  const value = Number(text.replace(',', '.'));
-  return value <= maxValue ? value : null;
+const cleanTextSchema = z.string().transform(cleanFieldText);
+
+function createTextFieldSchema(
+  field: TextField,
+  errorCode: CustomBeerErrorCode,
+) {
+  return cleanTextSchema.refine(
+    text => isWithinLength(text, MAX_FIELD_LENGTHS[field]),
+    errorCode,
+  );
 }
 
-function parseAbv(text: string): number | null {
-  return parseDecimal(text.replace(/ ?[%°]$/, ''), MAX_ABV);
+function createOptionalTextFieldSchema(field: TextField) {
+  return createTextFieldSchema(field, 'textTooLong').transform(
+    text => text || null,
+  );
 }
-
-function parseIbu(text: string): number | null {
-  // "1,000" is one or one thousand, depending on the language.
-  if (/[.,]\d{3}/.test(text)) return null;
-  return parseDecimal(text.replace(/ ?ibu$/i, ''), MAX_IBU);
-}
-
-const cleanTextSchema = z.string().transform(collapseWhitespace);
-
-const textFieldSchema = cleanTextSchema.refine(
-  text => Array.from(text).length <= MAX_CUSTOM_TEXT_LENGTH,
-  'textTooLong' satisfies CustomBeerErrorCode,
-);
-
-const optionalTextFieldSchema = textFieldSchema.transform(text => text || null);
 
 /** An empty field gives null; other text must be accepted by `parseNumber`. */
 function createNumberFieldSchema(
@@ -52,12 +49,12 @@ function createNumberFieldSchema(
 }
 
 export const customBeerFormSchema = z.object({
-  name: textFieldSchema.refine(
+  name: createTextFieldSchema('name', 'nameTooLong').refine(
     name => name !== '',
     'nameRequired' satisfies CustomBeerErrorCode,
   ),
-  breweryName: optionalTextFieldSchema,
-  style: optionalTextFieldSchema,
+  breweryName: createOptionalTextFieldSchema('breweryName'),
+  style: createOptionalTextFieldSchema('style'),
   abv: createNumberFieldSchema(parseAbv, 'abvInvalid'),
   ibu: createNumberFieldSchema(parseIbu, 'ibuInvalid'),
   quantity: createNumberFieldSchema(parseQuantity, 'quantityInvalid').transform(

@@ -12,6 +12,7 @@ export const customBeer = {
     save: 'Save changes',
     errors: {
       nameRequired: 'Enter a name',
+      nameTooLong: 'Use 120 characters or fewer',
       textTooLong: 'Use 60 characters or fewer',
       abvInvalid: 'Enter a number from 0 to 100',
       ibuInvalid: 'Enter a number from 0 to 1000',

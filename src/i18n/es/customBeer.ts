@@ -14,6 +14,7 @@ export const customBeer: typeof english = {
     save: 'Guardar cambios',
     errors: {
       nameRequired: 'Escribe un nombre',
+      nameTooLong: 'Usa 120 caracteres como máximo',
       textTooLong: 'Usa 60 caracteres como máximo',
       abvInvalid: 'Escribe un número del 0 al 100',
       ibuInvalid: 'Escribe un número del 0 al 1000',

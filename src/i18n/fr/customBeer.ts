@@ -14,6 +14,7 @@ export const customBeer: typeof english = {
     save: 'Enregistrer',
     errors: {
       nameRequired: 'Saisissez un nom',
+      nameTooLong: '120 caractères au maximum',
       textTooLong: '60 caractères au maximum',
       abvInvalid: 'Saisissez un nombre de 0 à 100',
       ibuInvalid: 'Saisissez un nombre de 0 à 1000',

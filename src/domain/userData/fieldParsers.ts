@@ -1,0 +1,79 @@
+import { MAX_ABV, MAX_IBU } from '../../constants/catalog';
+import {
+  MAX_CUSTOM_TEXT_LENGTH,
+  MAX_NAME_LENGTH,
+  MAX_RATING,
+} from '../../constants/userData';
+import { collapseWhitespace } from '../text';
+
+// The form and import share these. Each parser takes the result of
+// `cleanFieldText`, and returns null for text that is empty or invalid.
+
+const MIN_VINTAGE = 1800;
+const MAX_VINTAGE = 2100;
+
+/** In code points, so that an emoji counts once. */
+export const MAX_FIELD_LENGTHS = {
+  name: MAX_NAME_LENGTH,
+  breweryName: MAX_CUSTOM_TEXT_LENGTH,
+  style: MAX_CUSTOM_TEXT_LENGTH,
+  location: MAX_CUSTOM_TEXT_LENGTH,
+};
+
+export type TextField = keyof typeof MAX_FIELD_LENGTHS;
+
+/** Removes the zero-width spaces that pasted text carries, and extra spaces. */
+export function cleanFieldText(text: string): string {
+  return collapseWhitespace(text.replace(/[\u200b\u2060\ufeff]/g, ''));
+}
+
+export function isWithinLength(text: string, maxLength: number): boolean {
+  return text.length <= maxLength || Array.from(text).length <= maxLength;
+}
+
+/** Accepts a decimal point or a decimal comma, but no sign or exponent. */
+export function parseDecimal(text: string): number | null {
+  return /^(\d+([.,]\d*)?|[.,]\d+)$/.test(text)
+    ? Number(text.replace(',', '.'))
+    : null;
+}
+
+export function parseWholeNumber(text: string): number | null {
+  return /^\d+$/.test(text) ? Number(text) : null;
+}
+
+function limitToRange(
+  value: number | null,
+  minValue: number,
+  maxValue: number,
+): number | null {
+  return value !== null && value >= minValue && value <= maxValue
+    ? value
+    : null;
+}
+
+export function parseAbv(text: string): number | null {
+  const numberText = text.replace(/ ?[%°º]? ?(abv|vol\.?|alc\.?)?$/i, '');
+  return limitToRange(parseDecimal(numberText), 0, MAX_ABV);
+}
+
+export function parseIbu(text: string): number | null {
+  // "1,000" is one or one thousand, depending on the language.
+  if (/[.,]\d{3}/.test(text)) return null;
+  return limitToRange(parseDecimal(text.replace(/ ?ibus?$/i, '')), 0, MAX_IBU);
+}
+
+export function parseVintage(text: string): number | null {
+  return limitToRange(parseWholeNumber(text), MIN_VINTAGE, MAX_VINTAGE);
+}
+
+/** Accepts "4,25", "4/5", "4 stars" and "★★★★☆". Zero is no rating. */
+export function parseRating(text: string): number | null {
+  const starText = text.replace(/[☆\ufe0f ]/g, '');
+  const rating = /^[★⭐*]+$/.test(starText)
+    ? starText.length
+    : parseDecimal(
+        text.replace(/ ?(\/ ?5|[★⭐*]|stars?|étoiles?|estrellas?)$/i, ''),
+      );
+  return rating === 0 ? null : limitToRange(rating, 0, MAX_RATING);
+}
