@@ -4,28 +4,28 @@ import { useTranslation } from 'react-i18next';
 import packageJson from '../../../package.json';
 import { GroupedCard } from '../ui/Card';
 import { CodeIcon, DatabaseIcon, InfoIcon, ShieldCheckIcon } from '../ui/icons';
-import { SettingsRow } from './SettingsRow';
+import { ListRow } from '../ui/ListRow';
 
 export function AboutCard(): ReactNode {
   const { t } = useTranslation();
   return (
     <GroupedCard>
-      <SettingsRow
+      <ListRow
         icon={ShieldCheckIcon}
         title={t('about.privacyTitle')}
         caption={t('about.privacyText')}
       />
-      <SettingsRow
+      <ListRow
         icon={DatabaseIcon}
         title={t('about.dataTitle')}
         caption={t('about.dataText')}
       />
-      <SettingsRow
+      <ListRow
         icon={CodeIcon}
         title={t('about.sourceTitle')}
         caption={t('about.sourceText')}
       />
-      <SettingsRow
+      <ListRow
         icon={InfoIcon}
         title={t('about.versionTitle')}
         caption={packageJson.version}

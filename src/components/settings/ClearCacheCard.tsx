@@ -6,7 +6,7 @@ import { Card } from '../ui/Card';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 import { EraserIcon } from '../ui/icons';
 import { Touchable } from '../ui/Touchable';
-import { SettingsRow } from './SettingsRow';
+import { ListRow } from '../ui/ListRow';
 
 export function ClearCacheCard(): ReactNode {
   const { t } = useTranslation();
@@ -15,7 +15,7 @@ export function ClearCacheCard(): ReactNode {
   return (
     <Card>
       <Touchable disabled={!canClear} onPress={() => setIsConfirming(true)}>
-        <SettingsRow
+        <ListRow
           icon={EraserIcon}
           title={t('settings.clearCache')}
           caption={

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, View } from 'react-native';
+import { type PressableProps, ScrollView, View } from 'react-native';
 
+import { useFormatters } from '../../hooks/ui/useFormatters';
 import { createThemedStyles } from '../../theme/themeContext';
 import {
   BORDER_WIDTH,
@@ -15,6 +16,7 @@ const CHIP_HEIGHT = 36;
 
 type Props = Omit<PressableProps, 'style' | 'children'> & {
   label: string;
+  count?: number;
   isFilled?: boolean;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,12 +25,14 @@ type Props = Omit<PressableProps, 'style' | 'children'> & {
 /** Drawn 36 dp high inside a 48 dp target, which Paper's Chip cannot do. */
 export function Chip({
   label,
+  count,
   isFilled = false,
   leading,
   trailing,
   ...pressableProps
 }: Props): ReactNode {
   const styles = useStyles();
+  const { formatInteger } = useFormatters();
   return (
     <Touchable style={styles.target} {...pressableProps}>
       <View style={[styles.chip, isFilled && styles.filled]}>
@@ -40,6 +44,7 @@ export function Chip({
           style={styles.label}
         >
           {label}
+          {count !== undefined && `\u2002${formatInteger(count)}`}
         </AppText>
         {trailing}
       </View>
@@ -47,8 +52,26 @@ export function Chip({
   );
 }
 
-export function ChipRow({ children }: { children: ReactNode }): ReactNode {
+type RowProps = { children: ReactNode };
+
+export function ChipRow({ children }: RowProps): ReactNode {
   return <View style={useStyles().row}>{children}</View>;
+}
+
+/** One line of chips that scrolls under the gutters of its padded parent. */
+export function ScrollingChipRow({ children }: RowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollingRow}
+      contentContainerStyle={styles.scrollingContent}
+    >
+      {children}
+    </ScrollView>
+  );
 }
 
 const useStyles = createThemedStyles(colors => ({
@@ -78,4 +101,6 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
     marginTop: -SPACING.xs,
   },
+  scrollingRow: { flexGrow: 0, marginHorizontal: -SPACING.gutter },
+  scrollingContent: { gap: SPACING.sm, paddingHorizontal: SPACING.gutter },
 }));
