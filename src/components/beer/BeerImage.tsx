@@ -4,20 +4,22 @@ import { View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { createThemedStyles } from '../../theme/themeContext';
 import { DURATION_MS } from '../../theme/tokens';
 import { GlassPanel } from './GlassPanel';
+import { LabelArtPanel } from './LabelArt';
 
 const GLASS_TO_IMAGE_RATIO = 0.58;
 
 type Props = Pick<ImageProps, 'contentFit' | 'onLoad'> & {
-  beer: Pick<BeerSummary, 'imageUrl' | 'style' | 'srm'>;
+  beer: BeerSummary;
   width: number;
   height: number;
   radius?: number;
 };
 
-/** The label art, or the beer's glass when the image is missing or fails. */
+/** A custom beer's label art, or a catalog beer's image or else its glass. */
 export function BeerImage({
   beer,
   width,
@@ -29,6 +31,18 @@ export function BeerImage({
   const isMotionReduced = useReducedMotion();
   const [failedUrl, setFailedUrl] = useState<string | null>(null);
   const { imageUrl } = beer;
+
+  if (isCustomBeerId(beer.id)) {
+    return (
+      <LabelArtPanel
+        name={beer.name}
+        breweryName={beer.breweryName}
+        width={width}
+        height={height}
+        radius={radius}
+      />
+    );
+  }
   return (
     <View style={[styles.frame, { width, height, borderRadius: radius }]}>
       {imageUrl === null || imageUrl === failedUrl ? (
