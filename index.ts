@@ -7,6 +7,8 @@ import LinearGradient from 'react-native-linear-gradient';
 import { App } from './App';
 import { BREW_BUDDY_URL, createBrewBuddyApi } from './src/api/brewBuddyApi';
 import type { AppDependencies } from './src/context/AppDependencies';
+import { datePicker } from './src/platform/datePicker';
+import { files } from './src/platform/files';
 import { haptics } from './src/platform/haptics';
 import { clearImageCache } from './src/platform/imageCache';
 import { createNetworkMonitor } from './src/platform/networkMonitor';
@@ -19,6 +21,8 @@ const dependencies: AppDependencies = {
   networkMonitor: createNetworkMonitor(),
   haptics,
   systemUi,
+  datePicker,
+  files,
   getSystemLocales,
   clearImageCache,
   LinearGradient,

@@ -1,12 +1,17 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { Asset } from 'expo-asset';
+import { Platform } from 'react-native';
 
 import { createBrewBuddyApi } from '../src/api/brewBuddyApi';
 import type { CatalogApi } from '../src/api/CatalogApi';
 import type { AppDependencies } from '../src/context/AppDependencies';
+import { datePicker } from '../src/platform/datePicker';
+import { files } from '../src/platform/files';
 import { createNetworkMonitor } from '../src/platform/networkMonitor';
 import { getSystemLocales } from '../src/platform/systemLocales';
 import type { NetworkMonitor } from '../src/platform/types';
+import { BrowserCalendar } from './BrowserCalendar';
+import { browserFiles } from './browserFiles';
 import { createFakeCatalogApi } from './fakeCatalogApi';
 import { createPrefixedStorage, getStoragePrefix } from './prefixedStorage';
 import type { PreviewOptions } from './previewOptions';
@@ -14,6 +19,7 @@ import { createSampleRecords } from './sampleRecords';
 import { SvgGradient } from './SvgGradient';
 
 const labels = require.context('./labels');
+const isBrowser = Platform.OS === 'web';
 const doNothing = () => undefined;
 
 const OFFLINE_MONITOR: NetworkMonitor = {
@@ -41,7 +47,7 @@ function createSampleCatalogApi(
   }));
 }
 
-/** Stand-ins that work both in a browser and on a phone. */
+/** Runs in a browser and on a phone, which keeps its own date and file pickers. */
 export function createDevDependencies(
   options: PreviewOptions,
 ): AppDependencies {
@@ -60,6 +66,10 @@ export function createDevDependencies(
       setBackgroundColor: doNothing,
       hideLaunchScreen: doNothing,
     },
+    datePicker: isBrowser
+      ? { kind: 'inline', Calendar: BrowserCalendar }
+      : datePicker,
+    files: isBrowser ? browserFiles : files,
     getSystemLocales,
     clearImageCache: () => Promise.resolve(),
     LinearGradient: SvgGradient,

@@ -1,5 +1,5 @@
 import { act, render, screen } from '@testing-library/react-native';
-import { Dimensions, useColorScheme, View } from 'react-native';
+import { Dimensions, TextInput, useColorScheme, View } from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -12,9 +12,11 @@ import {
   type FakeRecord,
 } from '../../dev/fakeCatalogApi';
 import { createSampleRecords } from '../../dev/sampleRecords';
+import type { DatePicker } from '../../src/platform/types';
 import { SETTINGS_KEY, STOCK_KEY } from '../../src/storage/keys';
 import { encodeValue } from '../../src/storage/storedValue';
 import { buildStockEntry } from './builders';
+import { createControlledFiles } from './controlledFiles';
 import { createMemoryStorage } from './memoryStorage';
 import { advanceTime, openItem, openTab } from './userActions';
 
@@ -33,6 +35,20 @@ export const DEFAULT_NAMES = [
 /** Stock in a format that this release cannot read. */
 export const NEWER_STOCK_VALUES = {
   [STOCK_KEY]: JSON.stringify({ version: 999, data: [] }),
+};
+
+/** Shows the date as text, and ignores a date after `maximumDate`. */
+export const TEXT_DATE_PICKER: DatePicker = {
+  kind: 'inline',
+  Calendar: ({ value, maximumDate, onChange }) => (
+    <TextInput
+      aria-label="Calendar"
+      value={value}
+      onChangeText={date => {
+        if (!maximumDate || date <= maximumDate) onChange(date);
+      }}
+    />
+  ),
 };
 
 type Display = {
@@ -121,6 +137,8 @@ export function installApp({
       setBackgroundColor: jest.fn(),
       hideLaunchScreen: jest.fn(),
     },
+    datePicker: TEXT_DATE_PICKER,
+    files: createControlledFiles(),
     getSystemLocales: jest.fn(() => systemLocales),
     clearImageCache: jest.fn(async () => undefined),
     LinearGradient: jest.fn(() => <View />),

@@ -68,6 +68,14 @@ export async function confirmRefill(quantity: number) {
   await finishTransitions();
 }
 
+/** Sets the DateField named `label` to `date`, given as `YYYY-MM-DD`. */
+export async function pickDate(label: string, date: string) {
+  await pressButton(new RegExp(`^${label}, `));
+  await enterText('Calendar', date);
+  await pressButton('Set date');
+  await finishTransitions();
+}
+
 export async function clearCache() {
   await openTab('Settings');
   await pressButton('Clear cache');

@@ -125,6 +125,15 @@ export class AppDriver extends ScreenLocators {
     await this.getByRole('searchbox', this.t('catalog.search')).fill(text);
   }
 
+  /** Sets the DateField named `label` to `date`, given as `YYYY-MM-DD`. */
+  async pickDate(label: string, date: string): Promise<void> {
+    const calendar = this.page.getByLabel('Calendar', { exact: true });
+    await this.getButton(new RegExp(`^${label}, `)).click();
+    await calendar.fill(date);
+    await this.getButton(this.t('dateField.confirm')).click();
+    await expect(calendar).toBeHidden();
+  }
+
   async decrementBeer(name: string): Promise<void> {
     await this.getButton(this.t('stock.decrementBeer', { name })).click();
   }

@@ -1,5 +1,7 @@
 import type { CatalogApi } from '../api/CatalogApi';
 import type {
+  DatePicker,
+  FileAccess,
   GradientComponent,
   Haptics,
   NetworkMonitor,
@@ -14,6 +16,8 @@ export type AppDependencies = {
   networkMonitor: NetworkMonitor;
   haptics: Haptics;
   systemUi: SystemUi;
+  datePicker: DatePicker;
+  files: FileAccess;
   getSystemLocales: () => string[];
   clearImageCache: () => Promise<void>;
   LinearGradient: GradientComponent;

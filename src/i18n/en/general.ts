@@ -11,6 +11,11 @@ export const general = {
     notAvailable: 'not available',
     goToCatalog: 'Go to Catalog',
   },
+  dateField: {
+    confirm: 'Set date',
+    noDate: 'no date',
+    clear: 'Clear date: {{label}}',
+  },
   tabs: {
     Catalog: 'Catalog',
     Explore: 'Explore',

@@ -13,6 +13,11 @@ export const general: typeof english = {
     notAvailable: 'no disponible',
     goToCatalog: 'Ir al catálogo',
   },
+  dateField: {
+    confirm: 'Elegir fecha',
+    noDate: 'sin fecha',
+    clear: 'Borrar fecha: {{label}}',
+  },
   tabs: {
     Catalog: 'Catálogo',
     Explore: 'Explorar',

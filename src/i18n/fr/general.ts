@@ -13,6 +13,11 @@ export const general: typeof english = {
     notAvailable: 'non disponible',
     goToCatalog: 'Voir le catalogue',
   },
+  dateField: {
+    confirm: 'Choisir',
+    noDate: 'aucune date',
+    clear: 'Effacer la date : {{label}}',
+  },
   tabs: {
     Catalog: 'Catalogue',
     Explore: 'Explorer',
