@@ -1,8 +1,8 @@
 import {
   cleanSearchText,
   compareNames,
-  createNameMatcher,
   getInitials,
+  normalizeText,
   truncateText,
 } from '../../src/domain/text';
 
@@ -19,30 +19,14 @@ describe('cleanSearchText', () => {
   });
 });
 
-describe('createNameMatcher', () => {
+describe('normalizeText', () => {
   test.each([
-    ['STOUT', 'Harbor Stout'],
-    ['bor st', 'Harbor Stout'],
-    ['creme', 'Crème Brûlée'],
-    ['crème', 'Creme Brulee'],
-    ['nogne', 'Nøgne Ø'],
-    ['weiss', 'Weißbier'],
-    ['coeur', 'Cœur de Malt'],
-    ['harbor   stout', 'Harbor  Stout'],
-    ["brewer's", 'Brewer’s Sunday'],
-    ['brewer’s', "Brewer's Sunday"],
-    ['常陸', '常陸野ネスト'],
-    ['  ', 'Harbor Stout'],
-  ])('finds %j in %j', (text, name) => {
-    expect(createNameMatcher(text)({ name })).toBe(true);
+    ['  Nøgne  Ø ', 'nogne o'],
+    ['Brewer’s Cre\u0300me', "brewer's creme"],
+    ['AB:01 (w/ R&D)', 'ab:01 (w/ r&d)'],
+  ])('turns %j into %j', (text, expectedText) => {
+    expect(normalizeText(text)).toBe(expectedText);
   });
-
-  test.each([...'([*\\%&#.', '常陸', '🍺', 'porter'])(
-    'does not find %j in a name without it',
-    text => {
-      expect(createNameMatcher(text)({ name: 'Harbor Stout' })).toBe(false);
-    },
-  );
 });
 
 describe('compareNames', () => {
@@ -52,6 +36,18 @@ describe('compareNames', () => {
     expect(names.sort(compareNames).join()).toBe(
       'anvil,Bock,Émeraude,Fjord,Zoigl',
     );
+  });
+
+  test('orders numbers by value', () => {
+    const names = ['Batch 10', 'Batch 9', 'Batch'];
+
+    expect(names.sort(compareNames).join()).toBe('Batch,Batch 9,Batch 10');
+  });
+
+  test('ignores punctuation', () => {
+    const names = ['Nebula', '#Mashtag', 'Lager'];
+
+    expect(names.sort(compareNames).join()).toBe('Lager,#Mashtag,Nebula');
   });
 });
 

@@ -1,23 +1,24 @@
 import latinize from 'latinize';
 
+import { memoize } from './memoize';
+
 const APOSTROPHE_PATTERN = /[‘’‛ʼ`´′]/g;
 const COMBINING_MARK_PATTERN = /[\u0300-\u036f]/g;
-
-// A fixed locale keeps catalog order the same in every interface language.
-export const compareNames = new Intl.Collator('en', { numeric: true }).compare;
 
 export function collapseWhitespace(text: string): string {
   return text.replace(/\s+/g, ' ').trim();
 }
 
-/** The form sent to the provider. Case and accents are kept. */
-export function cleanSearchText(text: string): string {
-  return collapseWhitespace(text)
-    .replace(APOSTROPHE_PATTERN, "'")
-    .normalize('NFC');
+export function normalizeApostrophes(text: string): string {
+  return text.replace(APOSTROPHE_PATTERN, "'");
 }
 
-/** The form compared on the device: no case, accents or repeated spaces. */
+/** The form sent to the provider. Case and accents are kept. */
+export function cleanSearchText(text: string): string {
+  return normalizeApostrophes(collapseWhitespace(text)).normalize('NFC');
+}
+
+/** Ignores only case, accents, the kind of apostrophe and repeated spaces. */
 export function normalizeText(text: string): string {
   const unaccentedText = cleanSearchText(text)
     .toLowerCase()
@@ -27,21 +28,52 @@ export function normalizeText(text: string): string {
   return latinize(unaccentedText);
 }
 
-type NamedItem = { name: string };
-
-// Every keystroke matches every loaded name, so each is normalized only once.
-const normalizedNames = new WeakMap<NamedItem, string>();
-
-function getNormalizedName(item: NamedItem): string {
-  const name = normalizedNames.get(item) ?? normalizeText(item.name);
-  normalizedNames.set(item, name);
-  return name;
+function computeFoldedCharacter(character: string): string {
+  if (character === '&') return ' and ';
+  if (/\s/.test(character)) return ' ';
+  if (/['\p{M}]/u.test(normalizeApostrophes(character))) return '';
+  if (!/[\p{L}\p{N}]/u.test(character)) return '-';
+  // NFKC maps full-width forms and ligatures; ½ and ŀ expand to punctuation.
+  return normalizeText(character.normalize('NFKC')).replace(
+    /[^\p{L}\p{N}]/gu,
+    '',
+  );
 }
 
-export function createNameMatcher(text: string): (item: NamedItem) => boolean {
-  const normalizedText = normalizeText(text);
-  return item =>
-    normalizedText === '' || getNormalizedName(item).includes(normalizedText);
+// On Hermes, Unicode normalization is a native call, so each distinct
+// character is folded once. ASCII letters, digits and spaces skip the callback.
+const foldCharacter = memoize(computeFoldedCharacter);
+
+/**
+ * The form that search compares: lowercase letters and digits with no accents
+ * or apostrophes, "and" for "&", and "-" for other symbols.
+ */
+export function foldText(text: string): string {
+  return text.toLowerCase().replace(/[^a-z0-9 \n-]/gu, foldCharacter);
+}
+
+/** The folded words of `text`; none when it has no letter or digit. */
+export function splitWords(text: string): string[] {
+  return foldText(text).match(/[^ \n-]+/g) ?? [];
+}
+
+const SORT_KEY_DIGIT_COUNT = 10;
+
+const getSortKey = memoize((name: string) =>
+  splitWords(name)
+    .join(' ')
+    .replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),
+);
+
+/**
+ * Alphabetical order in every interface language, with numbers by value. It
+ * compares cached keys, since `Intl.Collator` is a native call on Hermes.
+ */
+export function compareNames(left: string, right: string): number {
+  const leftKey = getSortKey(left);
+  const rightKey = getSortKey(right);
+  if (leftKey === rightKey) return 0;
+  return leftKey < rightKey ? -1 : 1;
 }
 
 /** Returns the first group that has a keyword in `text` as whole words. */

@@ -6,7 +6,7 @@ import {
   getActiveRanges,
   isInRange,
 } from './beerFilters';
-import { createNameMatcher } from '../text';
+import { createNameMatcher } from '../textMatcher';
 
 export type CatalogQuery = {
   type: 'all' | 'search' | 'style' | 'brewery';

@@ -4,7 +4,8 @@ import { useStore } from 'zustand';
 import { useStores } from '../../context/appContext';
 import { createQuery, getQueryKey } from '../../domain/catalog/catalogQuery';
 import type { Brewery, Style } from '../../domain/catalog/category';
-import { compareNames, createNameMatcher } from '../../domain/text';
+import { compareNames } from '../../domain/text';
+import { createNameMatcher } from '../../domain/textMatcher';
 import type { CategoryState } from './useCategories';
 
 export type CategoryEntry = {

@@ -5,7 +5,7 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import type { CatalogQuery } from '../../domain/catalog/catalogQuery';
 import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { getEntrySummary } from '../../domain/userData/stock';
-import { createNameMatcher } from '../../domain/text';
+import { createNameMatcher } from '../../domain/textMatcher';
 
 /** One of the user's own beers whose name matches a search. */
 export function useCustomBeerMatch(

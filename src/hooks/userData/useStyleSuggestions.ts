@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { STYLE_FAMILIES } from '../../domain/catalog/styleFamilies';
-import { createNameMatcher } from '../../domain/text';
+import { createNameMatcher } from '../../domain/textMatcher';
 
 const MAX_SUGGESTION_COUNT = 4;
 
