@@ -36,11 +36,6 @@
           transform: translateZ(0);
           overflow: clip;
         }
-        /* Paper positions a menu in window coordinates. */
-        html:not(.full-width) [data-testid='menu-view'] {
-          left: auto !important;
-          right: 28px;
-        }
       }
     </style>
     <script>

@@ -1,6 +1,7 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { fixTapIntervals } from './taps';
 
 export { expect };
 
@@ -20,6 +21,7 @@ export const test = baseTest.extend<{ app: AppDriver }>({
         return route.abort();
       },
     );
+    await fixTapIntervals(page);
 
     await runTest(app);
 

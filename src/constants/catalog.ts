@@ -1,7 +1,6 @@
 export const PAGE_SIZE = 25;
 export const REQUEST_TIMEOUT_MS = 10_000;
 export const SEARCH_DEBOUNCE_MS = 300;
-export const MAX_SEARCH_LENGTH = 60;
 
 /** The next page is requested within this many items of the end. */
 export const NEXT_PAGE_THRESHOLD = 5;

@@ -18,15 +18,6 @@ import { TabNavigator } from './TabNavigator';
 
 const Stack = createNativeStackNavigator<RootRoutes>();
 
-/** The toast must not cover the tab bar or a form's Save button. */
-function hasBottomBar(routeName: keyof RootRoutes | undefined): boolean {
-  return (
-    routeName === 'Tabs' ||
-    routeName === 'CustomBeerForm' ||
-    routeName === 'NoteForm'
-  );
-}
-
 export function RootNavigator(): ReactNode {
   const isAgeNoticeAccepted = useStore(
     useStores().settingsStore,
@@ -43,10 +34,10 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer theme={theme}>
       <Stack.Navigator
-        layout={({ state, children }) => (
+        layout={({ children }) => (
           <>
             {children}
-            <ToastHost isAboveBar={hasBottomBar(state.routes.at(-1)?.name)} />
+            <ToastHost />
           </>
         )}
         screenOptions={{

@@ -10,6 +10,7 @@ import { HeartIcon } from '../components/ui/icons';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
+import { BeerCount } from '../components/beer/BeerCount';
 import { TitleBar } from '../components/ui/TitleBar';
 import { DEFAULT_FILTERS } from '../domain/catalog/beerFilters';
 import { collapseWhitespace } from '../domain/text';
@@ -24,7 +25,10 @@ export function CatalogScreen(): ReactNode {
 
   const header = (
     <>
-      <TitleBar title={t('tabs.Catalog')} beerCount={list.totalCount}>
+      <TitleBar
+        title={t('tabs.Catalog')}
+        caption={<BeerCount count={list.totalCount} />}
+      >
         <RoundButton
           icon={HeartIcon}
           label={t('myBeers.open')}

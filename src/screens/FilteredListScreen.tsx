@@ -8,6 +8,7 @@ import { SearchIcon } from '../components/ui/icons';
 import { Screen } from '../components/ui/Screen';
 import { StateView } from '../components/beer/StateView';
 import { StyleSummary } from '../components/beer/StyleSummary';
+import { BeerCount } from '../components/beer/BeerCount';
 import { TitleBar } from '../components/ui/TitleBar';
 import { createQuery } from '../domain/catalog/catalogQuery';
 import { findStyleFamily } from '../domain/catalog/styleGuide';
@@ -32,7 +33,7 @@ export function FilteredListScreen({
       <TitleBar
         title={name}
         onBack={navigation.goBack}
-        beerCount={list.totalCount}
+        caption={<BeerCount count={list.totalCount} />}
       />
       <BeerListNotice list={list} />
     </>

@@ -27,7 +27,6 @@ export const OPACITY = { pressed: 0.7, disabled: 0.4, faded: 0.55 };
 export const DURATION_MS = {
   short: 150,
   medium: 250,
-  doubleTap: 400,
   shimmer: 1200,
 };
 

@@ -7,14 +7,14 @@ import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useStockActions } from '../../hooks/userData/useStockActions';
-import { useTemporaryState } from '../../hooks/ui/useTemporaryState';
-import { DURATION_MS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { ButtonPair } from '../ui/ButtonPair';
 import { Card } from '../ui/Card';
 import { IconCircle } from '../ui/IconCircle';
 import { PlusIcon, RefrigeratorIcon } from '../ui/icons';
+import { ToastExclusionZone } from '../ui/ToastExclusionZone';
 import { UserDataErrorNotice } from './UserDataErrorViews';
 import { RefillSheet } from './RefillSheet';
 
@@ -32,16 +32,6 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
   const isLoaded = useStore(stockStore, state => state.status === 'ready');
   const { addBeer, markEmpty } = useStockActions();
   const [isRefilling, setIsRefilling] = useState(false);
-  // The second tap of a double tap on Add must not reach the new buttons.
-  const [isJustAdded, setIsJustAdded] = useTemporaryState(
-    false,
-    DURATION_MS.doubleTap,
-  );
-
-  function addToStock(): void {
-    setIsJustAdded(true);
-    void addBeer(beer);
-  }
 
   if (!isLoaded) {
     return (
@@ -63,7 +53,7 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
           <AppButton
             label={t('stock.add')}
             icon={PlusIcon}
-            onPress={addToStock}
+            onPress={() => void addBeer(beer)}
             style={styles.addButton}
           />
         </Card>
@@ -73,7 +63,7 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
 
   const isOnTap = entry.status === 'on_tap';
   return (
-    <Card style={[styles.card, isJustAdded && styles.inert]}>
+    <Card style={styles.card}>
       <View style={styles.statusRow}>
         <IconCircle
           icon={RefrigeratorIcon}
@@ -84,17 +74,19 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
           caption={t('stock.changedOn', { date: formatDate(entry.updatedAt) })}
         />
       </View>
-      <ButtonPair
-        secondary={{
-          label: t('stock.markEmpty'),
-          isDisabled: !isOnTap,
-          onPress: () => void markEmpty(beer.id),
-        }}
-        primary={{
-          label: t('stock.refill'),
-          onPress: () => setIsRefilling(true),
-        }}
-      />
+      <ToastExclusionZone>
+        <ButtonPair
+          secondary={{
+            label: t('stock.markEmpty'),
+            isDisabled: !isOnTap,
+            onPress: () => void markEmpty(beer.id),
+          }}
+          primary={{
+            label: t('stock.refill'),
+            onPress: () => setIsRefilling(true),
+          }}
+        />
+      </ToastExclusionZone>
       {isRefilling && (
         <RefillSheet entry={entry} onClosed={() => setIsRefilling(false)} />
       )}
@@ -119,7 +111,6 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md, padding: SPACING.lg },
   addRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   addButton: { flexGrow: 1 },
-  inert: { pointerEvents: 'none' },
   statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   statusText: { flexGrow: 1, flexShrink: 1 },
 });

@@ -19,7 +19,6 @@ import { Badge } from '../ui/Badge';
 import { BeerImage } from '../beer/BeerImage';
 import { Card } from '../ui/Card';
 import { Touchable } from '../ui/Touchable';
-import { CollapsibleRow } from './CollapsibleRow';
 import { getRowActions } from './stockRowActions';
 import {
   CONTROLS_WIDTH,
@@ -33,7 +32,6 @@ const THUMBNAIL = { width: 68, height: 84, radius: RADIUS.field };
 
 type Props = {
   entry: StockEntry;
-  isExiting: boolean;
   /** The list's filter, which decides the row's button. */
   filter: StockStatus;
   onPress: (beer: BeerSummary) => void;
@@ -42,7 +40,6 @@ type Props = {
 
 export const StockRow = memo(function StockRow({
   entry,
-  isExiting,
   filter,
   onPress,
   onAction,
@@ -81,65 +78,59 @@ export const StockRow = memo(function StockRow({
   }
 
   return (
-    <CollapsibleRow isCollapsed={isExiting}>
-      <SwipeActions entry={entry} onAction={runAction}>
-        {isSwiped => (
-          <Card testID="stock-row">
-            <Touchable
-              aria-label={labelParts.filter(Boolean).join(', ')}
-              accessibilityActions={rowActions.map(({ name }) => ({
-                name,
-                label: t(`stock.${name}`),
-              }))}
-              onAccessibilityAction={runAccessibilityAction}
-              // A tap on a swiped row only closes it.
-              onPress={isSwiped ? undefined : () => onPress(beer)}
-              style={styles.content}
-            >
-              <View style={status === 'empty' && styles.faded}>
-                <BeerImage beer={beer} {...THUMBNAIL} />
-              </View>
-              <View style={styles.lines}>
-                <AppText
-                  variant="beerName"
-                  numberOfLines={2}
-                  style={styles.name}
-                >
-                  {beerName}
+    <SwipeActions entry={entry} onAction={runAction}>
+      {isSwiped => (
+        <Card testID="stock-row">
+          <Touchable
+            aria-label={labelParts.filter(Boolean).join(', ')}
+            accessibilityActions={rowActions.map(({ name }) => ({
+              name,
+              label: t(`stock.${name}`),
+            }))}
+            onAccessibilityAction={runAccessibilityAction}
+            // A tap on a swiped row only closes it.
+            onPress={isSwiped ? undefined : () => onPress(beer)}
+            style={styles.content}
+          >
+            <View style={status === 'empty' && styles.faded}>
+              <BeerImage beer={beer} {...THUMBNAIL} />
+            </View>
+            <View style={styles.lines}>
+              <AppText variant="beerName" numberOfLines={2} style={styles.name}>
+                {beerName}
+              </AppText>
+              <View
+                style={[
+                  styles.details,
+                  isLargeText
+                    ? styles.aboveControls
+                    : { marginRight: CONTROLS_WIDTH[button] },
+                ]}
+              >
+                <Badge
+                  tone={status === 'on_tap' ? 'tertiary' : 'neutral'}
+                  label={t(`stock.status.${status}`)}
+                />
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {date}
                 </AppText>
-                <View
-                  style={[
-                    styles.details,
-                    isLargeText
-                      ? styles.aboveControls
-                      : { marginRight: CONTROLS_WIDTH[button] },
-                  ]}
-                >
-                  <Badge
-                    tone={status === 'on_tap' ? 'tertiary' : 'neutral'}
-                    label={t(`stock.status.${status}`)}
-                  />
-                  <AppText variant="caption" color="onSurfaceVariant">
-                    {date}
+                {isDelisted && (
+                  <AppText variant="caption" color="error">
+                    {t('beer.delisted')}
                   </AppText>
-                  {isDelisted && (
-                    <AppText variant="caption" color="error">
-                      {t('beer.delisted')}
-                    </AppText>
-                  )}
-                </View>
+                )}
               </View>
-            </Touchable>
-            <StockRowControls
-              entry={entry}
-              button={button}
-              onAction={runAction}
-            />
-            <StockRowMenu entry={entry} onAction={runAction} />
-          </Card>
-        )}
-      </SwipeActions>
-    </CollapsibleRow>
+            </View>
+          </Touchable>
+          <StockRowControls
+            entry={entry}
+            button={button}
+            onAction={runAction}
+          />
+          <StockRowMenu entry={entry} onAction={runAction} />
+        </Card>
+      )}
+    </SwipeActions>
   );
 });
 

@@ -1,13 +1,21 @@
 import { type ReactElement, type ReactNode, useCallback } from 'react';
-import { FlatList, type ListRenderItem, StyleSheet, View } from 'react-native';
+import {
+  type FlatList,
+  type ListRenderItem,
+  StyleSheet,
+  View,
+} from 'react-native';
+import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import type { StockEntry, StockStatus } from '../../domain/userData/stock';
-import { type ListRow, useExitingRows } from '../../hooks/ui/useExitingRows';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import type { StockRowAction } from '../../hooks/userData/useStockList';
-import { TOUCH_TARGET } from '../../theme/tokens';
+import { DURATION_MS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { StockRow } from './StockRow';
+
+const ROW_EXIT = FadeOut.duration(DURATION_MS.short);
+const ROW_TRANSITION = LinearTransition.duration(DURATION_MS.medium);
 
 type Props = {
   entries: StockEntry[];
@@ -25,44 +33,44 @@ export function StockRowList({
   onAction,
 }: Props): ReactNode {
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<ListRow>>();
-  const rows = useExitingRows(entries);
-  const renderRow: ListRenderItem<ListRow> = useCallback(
+    useScrollingContent<FlatList<StockEntry>>();
+  const renderRow: ListRenderItem<StockEntry> = useCallback(
     ({ item }) => (
-      <StockRow
-        entry={item.entry}
-        isExiting={item.isExiting}
-        filter={filter}
-        onPress={onBeerPress}
-        onAction={onAction}
-      />
+      <Animated.View exiting={ROW_EXIT} style={styles.row}>
+        <StockRow
+          entry={item}
+          filter={filter}
+          onPress={onBeerPress}
+          onAction={onAction}
+        />
+      </Animated.View>
     ),
     [filter, onAction, onBeerPress],
   );
   return (
-    <FlatList
+    <Animated.FlatList
       testID="stock-list"
-      data={rows}
+      data={entries}
       keyExtractor={getRowKey}
       renderItem={renderRow}
       ListEmptyComponent={emptyState}
-      initialNumToRender={6}
-      maxToRenderPerBatch={2}
-      windowSize={3}
+      itemLayoutAnimation={ROW_TRANSITION}
+      skipEnteringExitingAnimations
       ref={ref}
       contentContainerStyle={contentContainerStyle}
-      // Room to scroll the last row clear of the toast.
+      // Lets the last row scroll above the toast.
       ListFooterComponent={
-        rows.length > 0 ? <View style={styles.footer} /> : null
+        entries.length > 0 ? <View style={styles.footer} /> : null
       }
     />
   );
 }
 
-function getRowKey({ entry }: ListRow): string {
+function getRowKey(entry: StockEntry): string {
   return entry.beerId;
 }
 
 const styles = StyleSheet.create({
+  row: { paddingBottom: SPACING.sm },
   footer: { height: TOUCH_TARGET },
 });

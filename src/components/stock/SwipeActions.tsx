@@ -39,6 +39,7 @@ export function SwipeActions({ entry, onAction, children }: Props): ReactNode {
           actions.map(({ name, icon, tone }) => (
             <Touchable
               key={name}
+              isSingleAction
               onPress={() => {
                 swipeable.close();
                 onAction(name);

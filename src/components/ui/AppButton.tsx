@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Button } from 'react-native-paper';
 
+import { usePressGuard } from '../../hooks/ui/usePressGuard';
 import type { ColorRole } from '../../theme/colors';
 import { useColors } from '../../theme/themeContext';
 import {
@@ -46,7 +47,7 @@ export function AppButton({
       textColor={colors[color]}
       icon={icon && (() => <Icon icon={icon} color={color} size="medium" />)}
       disabled={isDisabled}
-      onPress={() => onPress()}
+      onPress={usePressGuard(onPress, { isSingleAction: true })}
       maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       style={[styles.button, style]}
       contentStyle={styles.content}

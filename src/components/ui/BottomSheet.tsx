@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
@@ -15,16 +15,18 @@ import { AppText } from './AppText';
 import { ButtonPair } from './ButtonPair';
 import { Overlay } from './Overlay';
 import { KEYBOARD_SCROLL_PROPS } from './Screen';
+import { Scrim } from './Scrim';
 
 type Props = {
   title: string;
-  /** Runs its action, then closes the sheet. */
-  confirmButton: AppButtonProps;
+  /** Runs its action, then closes the sheet. Without it there is no footer. */
+  confirmButton?: AppButtonProps;
   /** Leaves the sheet open. The default is a Cancel button. */
   secondaryButton?: AppButtonProps;
   /** Called once the sheet has slid out; unmount it then. */
   onClosed: () => void;
-  children: ReactNode;
+  /** A function receives `closeSheet`, for options that close the sheet. */
+  children: ReactNode | ((closeSheet: () => void) => ReactNode);
 };
 
 export function BottomSheet({
@@ -37,32 +39,27 @@ export function BottomSheet({
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { close, isClosing, dragGesture, scrimStyle, sheetStyle } =
+  const { closeSheet, isClosing, dragGesture, scrimStyle, sheetStyle } =
     useSheetMotion(onClosed);
 
-  function confirm(): void {
+  function confirmAndClose(): void {
     if (isClosing) return;
-    confirmButton.onPress();
-    close();
+    confirmButton?.onPress();
+    closeSheet();
   }
 
   return (
-    <Overlay label={title} onBack={close}>
+    <Overlay label={title} onBack={closeSheet}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { paddingTop: insets.top + SPACING.lg }]}
       >
-        <Animated.View style={[styles.scrim, scrimStyle]}>
-          <Pressable
-            role="button"
-            aria-label={t('common.close')}
-            onPress={close}
-            style={StyleSheet.absoluteFill}
-          />
+        <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
+          <Scrim onPress={closeSheet} />
         </Animated.View>
         <Animated.View
-          onAccessibilityEscape={close}
+          onAccessibilityEscape={closeSheet}
           style={[styles.sheet, { paddingBottom: insets.bottom }, sheetStyle]}
         >
           <GestureDetector gesture={dragGesture}>
@@ -77,16 +74,21 @@ export function BottomSheet({
             {...KEYBOARD_SCROLL_PROPS}
             contentContainerStyle={styles.content}
           >
-            {children}
+            {typeof children === 'function' ? children(closeSheet) : children}
           </ScrollView>
-          <View style={styles.footer}>
-            <ButtonPair
-              secondary={
-                secondaryButton ?? { label: t('common.cancel'), onPress: close }
-              }
-              primary={{ ...confirmButton, onPress: confirm }}
-            />
-          </View>
+          {confirmButton && (
+            <View style={styles.footer}>
+              <ButtonPair
+                secondary={
+                  secondaryButton ?? {
+                    label: t('common.cancel'),
+                    onPress: closeSheet,
+                  }
+                }
+                primary={{ ...confirmButton, onPress: confirmAndClose }}
+              />
+            </View>
+          )}
         </Animated.View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -94,7 +96,6 @@ export function BottomSheet({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  scrim: { ...StyleSheet.absoluteFill, backgroundColor: colors.scrim },
   container: { flex: 1, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
@@ -121,6 +122,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.outline,
     opacity: OPACITY.faded,
   },
-  content: { paddingHorizontal: SPACING.gutter },
-  footer: { padding: SPACING.gutter, paddingTop: SPACING.lg },
+  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
+  footer: { padding: SPACING.gutter, paddingTop: 0 },
 }));

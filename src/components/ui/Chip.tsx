@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { createThemedStyles } from '../../theme/themeContext';
@@ -10,11 +10,11 @@ import {
   TOUCH_TARGET,
 } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
 const CHIP_HEIGHT = 36;
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
+type Props = Omit<TouchableProps, 'style' | 'children'> & {
   label: string;
   count?: number;
   isFilled?: boolean;

@@ -1,13 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppButton } from './AppButton';
 import { AppText } from './AppText';
 import { Overlay } from './Overlay';
+import { Scrim } from './Scrim';
 
 const MAX_DIALOG_WIDTH = 400;
 
@@ -17,11 +18,11 @@ type Props = {
   confirmLabel: string;
   cancelLabel?: string;
   onConfirm: () => void;
-  /** Called on every way out, including Confirm; unmount the dialog then. */
+  /** Called on every dismissal, including Confirm; unmount the dialog then. */
   onClose: () => void;
 };
 
-/** Asks before a destructive action. */
+/** Requests confirmation of a destructive action. */
 export function ConfirmDialog({
   title,
   message,
@@ -32,51 +33,58 @@ export function ConfirmDialog({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
 
-  function confirm(): void {
+  function confirmAndClose(): void {
     onClose();
     onConfirm();
   }
 
   return (
     <Overlay label={title} onBack={onClose}>
-      {/* Paper's Dialog is this Modal with a backdrop label fixed in English. */}
-      <Modal
-        visible
-        onDismiss={onClose}
-        overlayAccessibilityLabel={t('common.close')}
-        style={styles.container}
-        contentContainerStyle={styles.dialog}
+      <Scrim onPress={onClose} />
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.container, { marginTop: top, marginBottom: bottom }]}
       >
-        <ScrollView contentContainerStyle={styles.content}>
-          <AppText role="heading" variant="sectionTitle" numberOfLines={4}>
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant">{message}</AppText>
-          <View style={styles.actions}>
-            <AppButton
-              variant="text"
-              label={cancelLabel ?? t('common.cancel')}
-              onPress={onClose}
-            />
-            <AppButton
-              variant="destructive"
-              label={confirmLabel}
-              onPress={confirm}
-            />
-          </View>
-        </ScrollView>
-      </Modal>
+        {/* Not Paper's Dialog, whose outer view ignores `maxWidth` on iOS. */}
+        <View style={styles.dialog}>
+          <ScrollView contentContainerStyle={styles.content}>
+            <AppText role="heading" variant="sectionTitle" numberOfLines={4}>
+              {title}
+            </AppText>
+            <AppText color="onSurfaceVariant">{message}</AppText>
+            <View style={styles.actions}>
+              <AppButton
+                variant="text"
+                label={cancelLabel ?? t('common.cancel')}
+                onPress={onClose}
+              />
+              <AppButton
+                variant="destructive"
+                label={confirmLabel}
+                onPress={confirmAndClose}
+              />
+            </View>
+          </ScrollView>
+        </View>
+      </View>
     </Overlay>
   );
 }
 
 const useStyles = createThemedStyles(colors => ({
-  container: { alignItems: 'center', padding: SPACING.gutter },
+  container: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    padding: SPACING.gutter,
+    pointerEvents: 'box-none',
+  },
   dialog: {
     width: '100%',
     maxWidth: MAX_DIALOG_WIDTH,
-    maxHeight: '100%',
+    flexShrink: 1,
     borderRadius: RADIUS.sheet,
     backgroundColor: colors.raisedSurface,
   },

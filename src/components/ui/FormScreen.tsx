@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import {
   KeyboardAwareScrollView,
   KeyboardStickyView,
@@ -18,9 +18,10 @@ import { AppButton } from './AppButton';
 import { ConfirmDialog } from './ConfirmDialog';
 import { KEYBOARD_SCROLL_PROPS, Screen } from './Screen';
 import { TitleBar } from './TitleBar';
+import { ToastExclusionZone } from './ToastExclusionZone';
 
-/** Room above the keyboard for the button, and for an error or suggestions. */
-const FIELD_CLEARANCE = 140;
+/** Space above the keyboard for the button and an error or suggestions. */
+const FIELD_BOTTOM_OFFSET = 140;
 
 type Props = {
   title: string;
@@ -32,7 +33,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A form whose button stays above the keyboard, and that asks before a loss. */
+/** Keeps its button above the keyboard, and confirms discarding changes. */
 export function FormScreen({
   title,
   saveLabel,
@@ -53,8 +54,8 @@ export function FormScreen({
     else setExitAction(data.action);
   });
 
-  async function save(): Promise<void> {
-    // A double tap must not store the form twice.
+  async function saveForm(): Promise<void> {
+    // A write can outlast the press guard's interval.
     if (saveStatus.current !== 'idle') return;
     saveStatus.current = 'saving';
     // The keyboard would hide the toast that reports a failure.
@@ -67,16 +68,18 @@ export function FormScreen({
   return (
     <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>
       <KeyboardAwareScrollView
-        bottomOffset={FIELD_CLEARANCE}
+        bottomOffset={FIELD_BOTTOM_OFFSET}
         {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.fields}
       >
         {children}
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
-        <View style={[styles.footer, { marginBottom: insets.bottom }]}>
-          <AppButton label={saveLabel} onPress={save} />
-        </View>
+        <ToastExclusionZone
+          style={[styles.footer, { marginBottom: insets.bottom }]}
+        >
+          <AppButton label={saveLabel} onPress={saveForm} />
+        </ToastExclusionZone>
       </KeyboardStickyView>
       {exitAction && (
         <ConfirmDialog

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
-import { type PressableProps, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { useColors } from '../../theme/themeContext';
 import { RADIUS } from '../../theme/tokens';
 import { type Tone, TONES } from '../../theme/tones';
 import { Icon, type IconComponent } from './Icon';
-import { Touchable } from './Touchable';
+import { Touchable, type TouchableProps } from './Touchable';
 
-type Props = Omit<PressableProps, 'style' | 'children'> & {
+type Props = Omit<TouchableProps, 'style' | 'children'> & {
   icon: IconComponent;
   label: string;
   /** `plain` has no background. */

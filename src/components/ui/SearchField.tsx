@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { MAX_SEARCH_LENGTH } from '../../constants/catalog';
 import {
   createThemedStyles,
   useColors,
@@ -13,6 +12,8 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { Icon } from './Icon';
 import { SearchIcon, XIcon } from './icons';
 import { RoundButton } from './RoundButton';
+
+const MAX_SEARCH_LENGTH = 60;
 
 type Props = {
   label: string;

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { AppText } from './AppText';
-import { BeerCount } from '../beer/BeerCount';
 import { ArrowLeftIcon } from './icons';
 import { RoundButton } from './RoundButton';
 
@@ -13,8 +12,8 @@ type Props = {
   title: string;
   /** Adds a Back button, and makes the title smaller. */
   onBack?: () => void;
-  /** Left out where the title needs the room. */
-  beerCount?: number | null;
+  /** Follows the title, except on a very narrow screen. */
+  caption?: ReactNode;
   /** Shown at the end of the bar. */
   children?: ReactNode;
 };
@@ -22,7 +21,7 @@ type Props = {
 export function TitleBar({
   title,
   onBack,
-  beerCount = null,
+  caption,
   children,
 }: Props): ReactNode {
   const { t } = useTranslation();
@@ -33,7 +32,8 @@ export function TitleBar({
         <RoundButton
           icon={ArrowLeftIcon}
           label={t('common.back')}
-          onPress={() => onBack()}
+          isSingleAction
+          onPress={onBack}
         />
       )}
       <AppText
@@ -44,7 +44,7 @@ export function TitleBar({
       >
         {title}
       </AppText>
-      {!isVeryNarrow && <BeerCount count={beerCount} />}
+      {!isVeryNarrow && caption}
       {children}
     </View>
   );

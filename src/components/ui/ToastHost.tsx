@@ -1,84 +1,115 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { View } from 'react-native';
+import Animated, { FadeIn } from 'react-native-reanimated';
 import { useStore } from 'zustand';
 
 import { MAX_CONTENT_WIDTH } from '../../constants/layout';
 import { useStores } from '../../context/appContext';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
-import { useIsDoubleTapWindow } from '../../hooks/ui/useIsDoubleTapWindow';
-import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import { useToastOffset } from '../../hooks/ui/useToastOffset';
 import type { Toast } from '../../stores/toastStore';
-import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { createThemedStyles } from '../../theme/themeContext';
+import {
+  DURATION_MS,
+  RADIUS,
+  SHADOW,
+  SPACING,
+  TOUCH_TARGET,
+} from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
+import { AppText } from './AppText';
+import { Touchable } from './Touchable';
 
 const TOAST_DURATION_MS = { plain: 4000, withUndo: 7000 };
+const FADE_IN = FadeIn.duration(DURATION_MS.short);
 
-type Props = { isAboveBar: boolean };
-
-export function ToastHost({ isAboveBar }: Props): ReactNode {
+export function ToastHost(): ReactNode {
   const { toastStore } = useStores();
-  // Deferred, so that the change it reports reaches the screen first.
-  const toast = useDeferredValue(useStore(toastStore, state => state.toast));
-  // The key restarts the timer and the announcement for each toast.
+  const toast = useStore(toastStore, state => state.toast);
+  // The key resets the timer, the position and the announcement.
   return (
     toast && (
-      <ToastBar
-        key={toast.id}
-        toast={toast}
-        isAboveBar={isAboveBar}
-        onHide={toastStore.hideToast}
-      />
+      <ToastBar key={toast.id} toast={toast} onHide={toastStore.hideToast} />
     )
   );
 }
 
-type ToastBarProps = Props & { toast: Toast; onHide: () => void };
+type ToastBarProps = { toast: Toast; onHide: () => void };
 
-function ToastBar({ toast, isAboveBar, onHide }: ToastBarProps): ReactNode {
+// Paper's Snackbar closes on every press of its action, even an ignored one.
+function ToastBar({ toast, onHide }: ToastBarProps): ReactNode {
   const { t } = useTranslation();
-  const { tabBarInset, tabBarOffset } = useScreenLayout();
-  const paddingBottom = isAboveBar ? tabBarInset : tabBarOffset;
+  const styles = useStyles();
+  const [height, setHeight] = useState(TOUCH_TARGET);
+  const bottom = useToastOffset(height);
   const { message, onUndo } = toast;
+  const durationMs = TOAST_DURATION_MS[onUndo ? 'withUndo' : 'plain'];
   useAnnouncement(message);
 
-  // Undo can appear over the button that was just tapped. The second tap of a
-  // double tap must still reach that button.
-  const isDoubleTapWindow = useIsDoubleTapWindow();
+  useEffect(() => {
+    const timer = setTimeout(onHide, durationMs);
+    return () => clearTimeout(timer);
+  }, [durationMs, onHide]);
 
   return (
-    <Snackbar
-      visible
-      role="alert"
-      pointerEvents={isDoubleTapWindow ? 'none' : 'auto'}
-      // useAnnouncement covers both platforms; a live region would repeat it.
-      accessibilityLiveRegion="none"
-      duration={TOAST_DURATION_MS[onUndo ? 'withUndo' : 'plain']}
-      onDismiss={onHide}
-      action={
-        onUndo && {
-          label: t('common.undo'),
-          onPress: onUndo,
-          contentStyle: styles.action,
-          maxFontSizeMultiplier: MAX_FONT_SCALE.control,
-        }
-      }
-      maxFontSizeMultiplier={MAX_FONT_SCALE.control}
-      wrapperStyle={[styles.wrapper, { paddingBottom }]}
-      style={styles.bar}
-    >
-      {message}
-    </Snackbar>
+    <View style={[styles.container, { bottom }]}>
+      <Animated.View
+        role="alert"
+        entering={FADE_IN}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        style={styles.bar}
+      >
+        <AppText
+          variant="message"
+          color="inverseOnSurface"
+          maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {onUndo && (
+          <Touchable
+            isSingleAction
+            movesToast={false}
+            onPress={onUndo}
+            style={styles.action}
+          >
+            <AppText
+              variant="button"
+              color="inversePrimary"
+              maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+            >
+              {t('common.undo')}
+            </AppText>
+          </Touchable>
+        )}
+      </Animated.View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  wrapper: { alignSelf: 'center', maxWidth: MAX_CONTENT_WIDTH },
-  bar: {
-    marginHorizontal: SPACING.gutter,
-    marginBottom: SPACING.md,
-    borderRadius: RADIUS.tile,
+const useStyles = createThemedStyles(colors => ({
+  container: {
+    position: 'absolute',
+    alignSelf: 'center',
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
+    paddingHorizontal: SPACING.gutter,
+    pointerEvents: 'box-none',
   },
-  action: { minHeight: TOUCH_TARGET },
-});
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: TOUCH_TARGET,
+    borderRadius: RADIUS.tile,
+    backgroundColor: colors.inverseSurface,
+    boxShadow: SHADOW.high,
+  },
+  message: {
+    flex: 1,
+    marginHorizontal: SPACING.lg,
+    marginVertical: SPACING.md,
+  },
+  action: { justifyContent: 'center', paddingRight: SPACING.gutter },
+}));

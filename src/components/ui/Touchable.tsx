@@ -7,15 +7,27 @@ import {
   type ViewStyle,
 } from 'react-native';
 
+import {
+  type PressGuardOptions,
+  usePressGuard,
+} from '../../hooks/ui/usePressGuard';
 import { OPACITY, TOUCH_TARGET } from '../../theme/tokens';
 
-type Props = Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> };
+export type TouchableProps = Omit<PressableProps, 'style' | 'onPress'> &
+  PressGuardOptions & { onPress?: () => void; style?: StyleProp<ViewStyle> };
 
 /** A control of at least 48 dp that dims while it is pressed. */
-export function Touchable({ style, ...pressableProps }: Props): ReactNode {
+export function Touchable({
+  onPress,
+  isSingleAction,
+  movesToast,
+  style,
+  ...pressableProps
+}: TouchableProps): ReactNode {
   return (
     <Pressable
       role="button"
+      onPress={usePressGuard(onPress, { isSingleAction, movesToast })}
       style={({ pressed }) => [
         styles.target,
         style,

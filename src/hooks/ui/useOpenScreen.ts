@@ -18,16 +18,18 @@ type ScreenOpeners = {
 export function useOpenScreen(): ScreenOpeners {
   const navigation = useNavigation<RootNavigation>();
   return useMemo(() => {
-    // The first tap takes the focus away, so a double tap opens one screen.
-    const push: RootNavigation['push'] = (...route) => {
+    // The press guard accepts a repeat on one control. The first push removes
+    // the focus, so the repeat opens no second screen.
+    const pushScreen: RootNavigation['push'] = (...route) => {
       if (navigation.isFocused()) navigation.push(...route);
     };
     return {
-      openBeer: beer => push('BeerDetail', { beer }),
-      openFilteredList: filter => push('FilteredList', filter),
-      openCustomBeerForm: (options = {}) => push('CustomBeerForm', options),
-      openNoteForm: beer => push('NoteForm', { beer }),
-      openMyBeers: () => push('MyBeers'),
+      openBeer: beer => pushScreen('BeerDetail', { beer }),
+      openFilteredList: filter => pushScreen('FilteredList', filter),
+      openCustomBeerForm: (options = {}) =>
+        pushScreen('CustomBeerForm', options),
+      openNoteForm: beer => pushScreen('NoteForm', { beer }),
+      openMyBeers: () => pushScreen('MyBeers'),
     };
   }, [navigation]);
 }

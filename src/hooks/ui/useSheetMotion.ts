@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useWindowDimensions, type ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
 import {
@@ -8,6 +8,7 @@ import {
   withTiming,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import useLatestCallback from 'use-latest-callback';
 
 import { DURATION_MS } from '../../theme/tokens';
 
@@ -16,33 +17,34 @@ const CLOSE_DISTANCE = 96;
 const CLOSE_VELOCITY = 800;
 
 type SheetMotion = {
-  close: () => void;
+  closeSheet: () => void;
   isClosing: boolean;
   dragGesture: PanGesture;
   scrimStyle: AnimatedStyle<ViewStyle>;
   sheetStyle: AnimatedStyle<ViewStyle>;
 };
 
-/** Slides a sheet in on mount, follows a drag, and slides it out on `close`. */
+/** Slides a sheet in on mount, follows a drag, and slides it out again. */
 export function useSheetMotion(onClosed: () => void): SheetMotion {
   const { height } = useWindowDimensions();
   const offset = useSharedValue(height);
   const [isClosing, setIsClosing] = useState(false);
-  const close = () => setIsClosing(true);
-  const notifyClosed = useEffectEvent(onClosed);
+  const closeSheet = () => setIsClosing(true);
+  const notifyClosed = useLatestCallback(onClosed);
 
   useEffect(() => {
-    offset.set(withTiming(isClosing ? height : 0, TIMING));
-    if (!isClosing) return undefined;
-    const timer = setTimeout(() => notifyClosed(), TIMING.duration);
-    return () => clearTimeout(timer);
-  }, [height, isClosing, offset]);
+    offset.set(
+      isClosing
+        ? withTiming(height, TIMING, () => scheduleOnRN(notifyClosed))
+        : withTiming(0, TIMING),
+    );
+  }, [height, isClosing, notifyClosed, offset]);
 
   const dragGesture = Gesture.Pan()
     .onUpdate(event => offset.set(Math.max(0, event.translationY)))
     .onEnd(({ translationY, velocityY }) => {
       if (translationY > CLOSE_DISTANCE || velocityY > CLOSE_VELOCITY) {
-        scheduleOnRN(close);
+        scheduleOnRN(closeSheet);
       } else {
         offset.set(withTiming(0, TIMING));
       }
@@ -54,5 +56,5 @@ export function useSheetMotion(onClosed: () => void): SheetMotion {
   const sheetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
-  return { close, isClosing, dragGesture, scrimStyle, sheetStyle };
+  return { closeSheet, isClosing, dragGesture, scrimStyle, sheetStyle };
 }
