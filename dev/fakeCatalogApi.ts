@@ -1,12 +1,16 @@
 import type { BeerPage, CatalogApi } from '../src/api/CatalogApi';
 import { CatalogError } from '../src/api/CatalogError';
-import { createListMethods } from '../src/api/listMethods';
+import { createListMethods, type PageRequest } from '../src/api/listMethods';
+import { runWithTimeout } from '../src/api/runWithTimeout';
 import { REQUEST_TIMEOUT_MS } from '../src/constants/catalog';
 import { type Beer, beerSchema } from '../src/domain/catalog/beer';
-import { sortBeers } from '../src/domain/catalog/beerFilters';
 import {
-  type CatalogQuery,
-  createQueryPredicate,
+  countActiveFilters,
+  sortBeers,
+} from '../src/domain/catalog/beerFilters';
+import {
+  createProviderPredicate,
+  type ProviderQuery,
 } from '../src/domain/catalog/catalogQuery';
 import { brewerySchema, styleSchema } from '../src/domain/catalog/category';
 import { parseValidItems } from '../src/domain/schemas';
@@ -29,8 +33,26 @@ export type FakeCatalogState = {
   fault?: (typeof FAULTS)[number];
 };
 
-function wait(delayMs: number): Promise<void> {
-  return new Promise(resolve => setTimeout(resolve, delayMs));
+/** Rejects when `signal` is aborted, as a request does. */
+function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
+  return new Promise((resolve, reject) => {
+    const timer = setTimeout(resolve, delayMs);
+    signal.addEventListener('abort', () => {
+      clearTimeout(timer);
+      reject(new CatalogError('unavailable', 'The request was aborted'));
+    });
+  });
+}
+
+/** As at the provider, the unfiltered list includes the malformed records. */
+function findMatches(
+  records: FakeRecord[],
+  query: ProviderQuery,
+): FakeRecord[] {
+  const { type, filters } = query;
+  if (type === 'all' && countActiveFilters(filters) === 0) return records;
+  const beers = parseValidItems(beerSchema, records);
+  return sortBeers(beers.filter(createProviderPredicate(query)), filters.sort);
 }
 
 /** In each run of five, one record loses its name and one gets a bad ABV. */
@@ -56,15 +78,12 @@ function groupRecords(
 export function createFakeCatalogApi(
   getState: () => FakeCatalogState,
 ): CatalogApi {
-  async function fetchRecords(): Promise<FakeRecord[]> {
+  async function fetchRecords(signal: AbortSignal): Promise<FakeRecord[]> {
     const { records, delayMs = 0, fault } = getState();
     if (fault === 'offline') throw new CatalogError('unavailable', 'Offline');
-    if (fault === 'timeout' || delayMs >= REQUEST_TIMEOUT_MS) {
-      await wait(REQUEST_TIMEOUT_MS);
-      throw new CatalogError('unavailable', 'The request timed out');
-    }
-    if (delayMs > 0) await wait(delayMs);
-    if (fault === 'serverError') throw new CatalogError('unavailable', '500');
+    const latencyMs = fault === 'timeout' ? 2 * REQUEST_TIMEOUT_MS : delayMs;
+    if (latencyMs > 0) await waitForDelay(latencyMs, signal);
+    if (fault === 'serverError') throw new CatalogError('serverError', '500');
     if (fault === 'rateLimit') throw new CatalogError('rateLimited', '429');
     const cachedAt = getCurrentTimestamp();
     const datedRecords = records.map(record => ({ ...record, cachedAt }));
@@ -74,27 +93,25 @@ export function createFakeCatalogApi(
   }
 
   async function fetchPage(
-    query: CatalogQuery,
-    page: number,
-    perPage: number,
+    { query, page, perPage }: PageRequest,
+    signal: AbortSignal,
   ): Promise<BeerPage> {
-    const beers = parseValidItems(beerSchema, await fetchRecords());
-    const matches = sortBeers(
-      beers.filter(createQueryPredicate(query)),
-      query.filters.sort,
-    );
+    const matches = findMatches(await fetchRecords(signal), query);
+    const pageRecords = matches.slice((page - 1) * perPage, page * perPage);
     return {
-      beers: matches.slice((page - 1) * perPage, page * perPage),
+      beers: parseValidItems(beerSchema, pageRecords),
+      recordCount: pageRecords.length,
       hasMore: page * perPage < matches.length,
       totalCount: matches.length,
     };
   }
 
-  async function getBeer(id: string): Promise<Beer> {
-    const record = (await fetchRecords()).find(item => item.id === id);
+  async function getBeer(id: string, signal?: AbortSignal): Promise<Beer> {
+    const records = await runWithTimeout(fetchRecords, signal);
+    const record = records.find(item => item.id === id);
     if (!record) throw new CatalogError('notFound', `No beer has id ${id}`);
     const [beer] = parseValidItems(beerSchema, [record]);
-    if (!beer) throw new CatalogError('unavailable', `Beer ${id} is malformed`);
+    if (!beer) throw new CatalogError('serverError', `Beer ${id} is malformed`);
     return beer;
   }
 
@@ -104,19 +121,23 @@ export function createFakeCatalogApi(
     listStyles: async () =>
       parseValidItems(
         styleSchema,
-        groupRecords(await fetchRecords(), 'style').map(group => ({
-          ...group,
-          name: group.style,
-        })),
+        groupRecords(await runWithTimeout(fetchRecords), 'style').map(
+          group => ({
+            ...group,
+            name: group.style,
+          }),
+        ),
       ),
     listBreweries: async () =>
       parseValidItems(
         brewerySchema,
-        groupRecords(await fetchRecords(), 'breweryId').map(group => ({
-          ...group,
-          id: group.breweryId,
-          name: group.breweryName,
-        })),
+        groupRecords(await runWithTimeout(fetchRecords), 'breweryId').map(
+          group => ({
+            ...group,
+            id: group.breweryId,
+            name: group.breweryName,
+          }),
+        ),
       ),
   };
 }

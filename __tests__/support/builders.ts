@@ -55,7 +55,13 @@ export function buildFilters(fields = {}) {
 }
 
 export function buildBeerPage(beers, fields = {}) {
-  return { beers, hasMore: false, totalCount: null, ...fields };
+  return {
+    beers,
+    recordCount: beers.length,
+    hasMore: false,
+    totalCount: null,
+    ...fields,
+  };
 }
 
 export function getIds(beers) {

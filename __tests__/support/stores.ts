@@ -54,7 +54,8 @@ export async function cachePage(app, query = ALL_BEERS_QUERY, page = 1) {
 
 export async function openList(app, query = ALL_BEERS_QUERY) {
   const list = createBeerListStore(app, query);
-  list.open();
+  list.connectList();
+  list.openList();
   await flushPromises();
   return list;
 }
@@ -68,11 +69,12 @@ export async function scrollToEnd(list) {
 export function createManualCatalog() {
   const requests = [];
   const catalogApi = createListMethods(
-    (query, page) =>
+    ({ query, page }, signal) =>
       new Promise((resolve, reject) => {
         requests.push({
           query,
           page,
+          signal,
           respond: (beers, hasMore = true) => {
             resolve(buildBeerPage(beers, { hasMore }));
             return flushPromises();

@@ -1,5 +1,9 @@
-/** `unavailable` covers a timeout, no network, a 5xx and an invalid body. */
-export type CatalogErrorKind = 'unavailable' | 'rateLimited' | 'notFound';
+/**
+ * `unavailable` means that no response arrived. `serverError` covers an
+ * unexpected status and an invalid body.
+ */
+export type CatalogErrorKind =
+  'unavailable' | 'timeout' | 'serverError' | 'rateLimited' | 'notFound';
 
 export class CatalogError extends Error {
   readonly kind: CatalogErrorKind;

@@ -1,106 +1,134 @@
-import { type AxiosResponse, create, isAxiosError } from 'axios';
+import { type AxiosResponse, create } from 'axios';
 
-import { REQUEST_TIMEOUT_MS } from '../constants/catalog';
 import type { Beer } from '../domain/catalog/beer';
-import {
-  type CatalogQuery,
-  createQueryPredicate,
-} from '../domain/catalog/catalogQuery';
+import { createProviderPredicate } from '../domain/catalog/catalogQuery';
 import {
   getQueryParameters,
   type RequestParameters,
 } from './brewBuddyParameters';
 import {
+  findStyleIds,
   parseBeerRecords,
   parseBreweryRecords,
   parseStyleRecords,
 } from './brewBuddyRecords';
 import type { BeerPage, CatalogApi } from './CatalogApi';
-import { CatalogError, type CatalogErrorKind } from './CatalogError';
-import { createListMethods } from './listMethods';
+import { CatalogError } from './CatalogError';
+import { createListMethods, type PageRequest } from './listMethods';
+import { runWithTimeout } from './runWithTimeout';
 
 export const BREW_BUDDY_URL = 'https://brewbuddy.dev';
 
-type ErrorKindsByStatus = Partial<Record<number, CatalogErrorKind>>;
 type RecordList = { records: unknown[]; totalCount: number | null };
 
-const LIST_ERROR_KINDS: ErrorKindsByStatus = { 429: 'rateLimited' };
-const BEER_ERROR_KINDS: ErrorKindsByStatus = {
-  ...LIST_ERROR_KINDS,
-  404: 'notFound',
-};
+/** A captive portal or a parked domain also answers 404, but with HTML. */
+function isJsonNotFound({ status, data }: AxiosResponse<unknown>): boolean {
+  return status === 404 && typeof data === 'object' && data !== null;
+}
+
+function checkStatus({ status }: AxiosResponse<unknown>, path: string): void {
+  if (status === 200) return;
+  const kind = status === 429 ? 'rateLimited' : 'serverError';
+  throw new CatalogError(kind, `GET ${path} returned status ${status}`);
+}
 
 export function createBrewBuddyApi(baseUrl: string): CatalogApi {
   const client = create({
     baseURL: baseUrl,
-    timeout: REQUEST_TIMEOUT_MS,
     // React Native sends cookies unless told not to.
     withCredentials: false,
+    validateStatus: null,
+    // An array repeats its parameter, without brackets.
+    paramsSerializer: { indexes: null },
   });
+  let styleRecords: unknown[] = [];
 
   async function sendRequest(
     path: string,
-    errorKinds: ErrorKindsByStatus,
+    signal: AbortSignal,
     params?: RequestParameters,
   ): Promise<AxiosResponse<unknown>> {
     try {
-      return await client.get<unknown>(path, { params });
+      return await client.get<unknown>(path, { params, signal });
     } catch (error) {
-      const response = isAxiosError(error) ? error.response : undefined;
-      throw new CatalogError(
-        (response && errorKinds[response.status]) ?? 'unavailable',
-        `GET ${path} failed: ${String(error)}`,
-      );
+      const message = `GET ${path} failed: ${String(error)}`;
+      throw new CatalogError('unavailable', message);
     }
   }
 
   async function fetchRecords(
     path: string,
+    signal: AbortSignal,
     params?: RequestParameters,
   ): Promise<RecordList> {
-    const { data, headers } = await sendRequest(path, LIST_ERROR_KINDS, params);
-    if (!Array.isArray(data)) {
-      throw new CatalogError('unavailable', `GET ${path} returned no array`);
+    const response = await sendRequest(path, signal, params);
+    checkStatus(response, path);
+    if (!Array.isArray(response.data)) {
+      throw new CatalogError('serverError', `GET ${path} returned no array`);
     }
-    const totalHeader = String(headers['x-total-count']);
+    const totalHeader = String(response.headers['x-total-count']);
     const totalCount = /^\d{1,9}$/.test(totalHeader)
       ? Number(totalHeader)
       : null;
-    return { records: data, totalCount };
+    return { records: response.data, totalCount };
+  }
+
+  async function fetchStyleRecords(signal: AbortSignal): Promise<unknown[]> {
+    styleRecords = (await fetchRecords('/typologies', signal)).records;
+    return styleRecords;
+  }
+
+  async function resolveStyleIds(
+    name: string,
+    signal: AbortSignal,
+  ): Promise<string[]> {
+    const knownIds = findStyleIds(styleRecords, name);
+    return knownIds.length > 0
+      ? knownIds
+      : findStyleIds(await fetchStyleRecords(signal), name);
   }
 
   async function fetchPage(
-    query: CatalogQuery,
-    page: number,
-    perPage: number,
+    { query, page, perPage }: PageRequest,
+    signal: AbortSignal,
   ): Promise<BeerPage> {
-    const { records, totalCount } = await fetchRecords('/beers', {
+    const isStyle = query.type === 'style';
+    const styleIds = isStyle ? await resolveStyleIds(query.value, signal) : [];
+    if (isStyle && styleIds.length === 0) {
+      return { beers: [], recordCount: 0, hasMore: false, totalCount: 0 };
+    }
+    const { records, totalCount } = await fetchRecords('/beers', signal, {
       _page: page,
       _limit: perPage,
-      ...getQueryParameters(query),
+      ...getQueryParameters(query, styleIds),
     });
     const validBeers = parseBeerRecords(records);
     // The provider ignores a filter that it does not know. Its total then
     // counts beers that do not match.
-    const beers = validBeers.filter(createQueryPredicate(query));
+    const beers = validBeers.filter(createProviderPredicate(query));
     const hasMore =
       totalCount === null
         ? records.length >= perPage
         : records.length > 0 && page * perPage < totalCount;
     return {
       beers,
+      recordCount: records.length,
       hasMore,
       totalCount: beers.length === validBeers.length ? totalCount : null,
     };
   }
 
-  async function getBeer(id: string): Promise<Beer> {
+  async function fetchBeer(id: string, signal: AbortSignal): Promise<Beer> {
     const path = `/beers/${encodeURIComponent(id)}`;
-    const { data } = await sendRequest(path, BEER_ERROR_KINDS);
-    const [beer] = parseBeerRecords([data]);
+    const response = await sendRequest(path, signal);
+    if (isJsonNotFound(response)) {
+      throw new CatalogError('notFound', `No beer has id ${id}`);
+    }
+    checkStatus(response, path);
+    const [beer] = parseBeerRecords([response.data]);
     if (beer?.id !== id) {
       throw new CatalogError(
-        'unavailable',
+        'serverError',
         `GET ${path} returned no valid record with id ${id}`,
       );
     }
@@ -109,10 +137,15 @@ export function createBrewBuddyApi(baseUrl: string): CatalogApi {
 
   return {
     ...createListMethods(fetchPage),
-    getBeer,
+    getBeer: (id, callerSignal) =>
+      runWithTimeout(signal => fetchBeer(id, signal), callerSignal),
     listStyles: async () =>
-      parseStyleRecords((await fetchRecords('/typologies')).records),
-    listBreweries: async () =>
-      parseBreweryRecords((await fetchRecords('/breweries')).records),
+      parseStyleRecords(await runWithTimeout(fetchStyleRecords)),
+    listBreweries: async () => {
+      const { records } = await runWithTimeout(signal =>
+        fetchRecords('/breweries', signal),
+      );
+      return parseBreweryRecords(records);
+    },
   };
 }

@@ -1,9 +1,9 @@
 import escapeStringRegexp from 'escape-string-regexp';
 
 import { type BeerSort, getActiveRanges } from '../domain/catalog/beerFilters';
-import type { CatalogQuery } from '../domain/catalog/catalogQuery';
+import type { ProviderQuery } from '../domain/catalog/catalogQuery';
 
-export type RequestParameters = Record<string, string | number>;
+export type RequestParameters = Record<string, string | number | string[]>;
 
 const SORT_PARAMETERS: Record<BeerSort, RequestParameters> = {
   default: {},
@@ -13,7 +13,10 @@ const SORT_PARAMETERS: Record<BeerSort, RequestParameters> = {
   releaseYearDescending: { _sort: 'released_year', _order: 'desc' },
 };
 
-function getTypeParameters({ type, value }: CatalogQuery): RequestParameters {
+function getTypeParameters(
+  { type, value }: ProviderQuery,
+  styleIds: string[],
+): RequestParameters {
   switch (type) {
     case 'all':
       return {};
@@ -21,15 +24,19 @@ function getTypeParameters({ type, value }: CatalogQuery): RequestParameters {
       // The provider reads `name_like` as a regular expression.
       return { name_like: escapeStringRegexp(value) };
     case 'style':
-      return { 'typology.name': value };
+      return { 'typology.id': styleIds };
     case 'brewery':
       return { 'brewery.id': value };
   }
 }
 
-export function getQueryParameters(query: CatalogQuery): RequestParameters {
+/** `styleIds` are the provider's ids for the name in a style query. */
+export function getQueryParameters(
+  query: ProviderQuery,
+  styleIds: string[],
+): RequestParameters {
   const parameters = {
-    ...getTypeParameters(query),
+    ...getTypeParameters(query, styleIds),
     ...SORT_PARAMETERS[query.filters.sort],
   };
   for (const { field, min, max } of getActiveRanges(query.filters)) {

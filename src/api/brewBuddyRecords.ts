@@ -10,7 +10,9 @@ import {
 import { classifyIngredient } from '../domain/catalog/ingredientKind';
 import {
   createListSchema,
+  idSchema,
   parseValidItems,
+  shortTextSchema,
   withNullFallback,
 } from '../domain/schemas';
 import { getCurrentTimestamp } from '../domain/timestamp';
@@ -42,6 +44,8 @@ const namedRecordSchema = z.object({
   id: rawValueSchema,
   name: rawValueSchema,
 });
+
+const styleIdSchema = z.object({ id: idSchema, name: shortTextSchema });
 
 const breweryRecordSchema = namedRecordSchema.extend({
   country: withNullFallback(translatedNameSchema),
@@ -107,6 +111,16 @@ export function parseStyleRecords(records: readonly unknown[]): Style[] {
     styleSchema,
     styles.map(style => ({ ...style, cachedAt })),
   );
+}
+
+/** Names are trimmed, so several records can have the same one. */
+export function findStyleIds(
+  records: readonly unknown[],
+  name: string,
+): string[] {
+  return parseValidItems(styleIdSchema, records)
+    .filter(style => style.name === name)
+    .map(style => style.id);
 }
 
 export function parseBreweryRecords(records: readonly unknown[]): Brewery[] {

@@ -7,6 +7,10 @@ export const NEXT_PAGE_THRESHOLD = 5;
 /** Pages requested automatically after a page with no new valid beer. */
 export const MAX_AUTOMATIC_PAGE_COUNT = 3;
 
+export const PASS_PAGE_SIZE = 100;
+/** Enough for 500 beers from a provider that caps a page at 20. */
+export const MAX_PASS_PAGE_COUNT = 26;
+
 export const MAX_CACHED_BEER_COUNT = 500;
 export const CACHE_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 

@@ -17,8 +17,12 @@ export type RootRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   /** The list's own record, which the cache may already have evicted. */
   BeerDetail: { beer: BeerSummary };
-  /** `value` is the style name or the brewery id. */
-  FilteredList: { type: 'style' | 'brewery'; value: string; name: string };
+  /** `value` is the style name, brewery id or ingredient name. */
+  FilteredList: {
+    type: 'style' | 'brewery' | 'ingredient';
+    value: string;
+    name: string;
+  };
   MyBeers: undefined;
   /** Edits `beer`, or without one adds a beer that starts with `name`. */
   CustomBeerForm: { beer?: BeerSummary; name?: string };

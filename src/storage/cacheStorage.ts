@@ -7,6 +7,7 @@ import {
   catalogPageSchema,
   EMPTY_CACHE,
   getPageId,
+  lastPassSchema,
 } from '../domain/catalog/catalogCache';
 import { brewerySchema, styleSchema } from '../domain/catalog/category';
 import { parseValidItems, type Schema } from '../domain/schemas';
@@ -24,6 +25,8 @@ const SINGLE_KEY_FIELDS = [
   'breweries',
   'beerCounts',
   'delistedBeerIds',
+  'missingBeerIds',
+  'lastPass',
 ] as const;
 
 /** The cache as storage holds it: one record per key. */
@@ -60,9 +63,17 @@ export async function readCache(
     return record ?? EMPTY_CACHE[field];
   }
 
-  // Storage returns keys in no defined order; this restores arrival order.
-  const beers = parseRecords(BEER_KEY_PREFIX, beerSchema).sort((left, right) =>
-    compareTimestamps(left.cachedAt, right.cachedAt),
+  // Storage returns keys in no defined order. This restores the order of the
+  // last pass, followed by the other beers in order of arrival.
+  const lastPass = parseField('lastPass', lastPassSchema);
+  const passIndexes = new Map(
+    lastPass?.beerIds?.map((id, index) => [id, index]),
+  );
+  const getIndex = (id: string) => passIndexes.get(id) ?? passIndexes.size;
+  const beers = parseRecords(BEER_KEY_PREFIX, beerSchema).sort(
+    (left, right) =>
+      getIndex(left.id) - getIndex(right.id) ||
+      compareTimestamps(left.cachedAt, right.cachedAt),
   );
   const pages = parseRecords(PAGE_KEY_PREFIX, catalogPageSchema);
   return {
@@ -74,6 +85,8 @@ export async function readCache(
     breweries: parseField('breweries', z.array(brewerySchema)),
     beerCounts: parseField('beerCounts', beerCountsSchema),
     delistedBeerIds: parseField('delistedBeerIds', z.array(z.string())),
+    missingBeerIds: parseField('missingBeerIds', z.array(z.string())),
+    lastPass,
   };
 }
 

@@ -3,6 +3,10 @@ import { createStore, type StoreApi } from 'zustand';
 import type { CatalogApi } from '../api/CatalogApi';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 import { type CacheStore, createCacheStore } from './catalog/cacheStore';
+import {
+  type CatalogPassStore,
+  createCatalogPassStore,
+} from './catalog/catalogPassStore';
 import { type CatalogSync, createCatalogSync } from './catalog/catalogSync';
 import { createNoteStore, type NoteStore } from './userData/noteStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -15,6 +19,7 @@ export type AppStores = {
   noteStore: NoteStore;
   cacheStore: CacheStore;
   catalogSync: CatalogSync;
+  catalogPassStore: CatalogPassStore;
   networkStore: StoreApi<{ isOffline: boolean }>;
   toastStore: ToastStore;
 };
@@ -29,15 +34,20 @@ export function createAppStores({
   const noteStore = createNoteStore(storage);
   const stockStore = createStockStore(storage, noteStore);
   const cacheStore = createCacheStore(storage, stockStore);
+  const networkStore = createStore(() => ({ isOffline: false }));
   return {
     settingsStore: createSettingsStore(storage),
     stockStore,
     noteStore,
     cacheStore,
     catalogSync: createCatalogSync(catalogApi, cacheStore),
-    networkStore: createStore<{ isOffline: boolean }>(() => ({
-      isOffline: false,
-    })),
+    catalogPassStore: createCatalogPassStore({
+      catalogApi,
+      cacheStore,
+      stockStore,
+      networkStore,
+    }),
+    networkStore,
     toastStore: createToastStore(),
   };
 }

@@ -6,14 +6,14 @@ import { CatalogErrorNotice } from './CatalogErrorViews';
 import { WifiOffIcon } from '../ui/icons';
 import { Notice } from '../ui/Notice';
 
-/** Says why the list above which it stands may be incomplete. */
+/** The offline or error banner above a list that may be incomplete. */
 export function BeerListNotice({ list }: { list: BeerList }): ReactNode {
   const { t } = useTranslation();
   if (list.listError) {
     // Without cards, the list itself shows the error.
     return (
       list.beers.length > 0 && (
-        <CatalogErrorNotice kind={list.listError} onRetry={list.retry} />
+        <CatalogErrorNotice kind={list.listError} onRetry={list.retryRequest} />
       )
     );
   }

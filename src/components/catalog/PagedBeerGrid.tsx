@@ -34,18 +34,18 @@ export function PagedBeerGrid({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { beers, isLoading, listError, nextPageError, retry } = list;
+  const { beers, isLoading, listError, nextPageError, retryRequest } = list;
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <BeerGridSkeleton />;
     if (listError)
-      return <CatalogErrorState kind={listError} onRetry={retry} />;
+      return <CatalogErrorState kind={listError} onRetry={retryRequest} />;
     return noMatchState;
   }
 
   function renderFooter(): ReactElement | null {
     if (nextPageError) {
-      return <CatalogErrorNotice kind={nextPageError} onRetry={retry} />;
+      return <CatalogErrorNotice kind={nextPageError} onRetry={retryRequest} />;
     }
     if (!isLoading || beers.length === 0) return null;
     return (
@@ -74,7 +74,7 @@ export function PagedBeerGrid({
       refreshControl={
         <RefreshControl
           refreshing={list.isRefreshing}
-          onRefresh={list.refresh}
+          onRefresh={list.refreshList}
           tintColor={colors.primary}
           colors={[colors.primary]}
           progressBackgroundColor={colors.raisedSurface}

@@ -13,6 +13,12 @@ export const catalogPageSchema = z.object({
   fetchedAt: timestampSchema,
 });
 
+export const lastPassSchema = z.object({
+  /** In catalog order; null if the catalog is too large for the cache. */
+  beerIds: z.array(z.string()).nullable(),
+  fetchedAt: timestampSchema,
+});
+
 export const beerCountsSchema = z.record(countSchema);
 
 export type CatalogPage = z.infer<typeof catalogPageSchema>;
@@ -23,8 +29,11 @@ export type CatalogCache = CategoryLists & {
   pages: ReadonlyMap<string, CatalogPage>;
   /** The total of each list that has been opened, by query key. */
   beerCounts: z.infer<typeof beerCountsSchema>;
-  /** Beers for which `getBeer` returned 404. */
+  /** Beers that a full pass lacked, or for which `getBeer` returned 404. */
   delistedBeerIds: readonly string[];
+  /** Beers that a complete search response lacked: removed, or renamed. */
+  missingBeerIds: readonly string[];
+  lastPass: z.infer<typeof lastPassSchema> | null;
 };
 
 export const EMPTY_CACHE: CatalogCache = {
@@ -34,6 +43,8 @@ export const EMPTY_CACHE: CatalogCache = {
   breweries: null,
   beerCounts: {},
   delistedBeerIds: [],
+  missingBeerIds: [],
+  lastPass: null,
 };
 
 export function getPageId(queryKey: string, page: number): string {
@@ -43,6 +54,15 @@ export function getPageId(queryKey: string, page: number): string {
 export function isStale(timestamp: string): boolean {
   // A timestamp far in the future comes from a clock that has been corrected.
   return Math.abs(Date.now() - Date.parse(timestamp)) > CACHE_MAX_AGE_MS;
+}
+
+/** Returns `ids` itself if nothing is removed, so that it is not rewritten. */
+function removeIds(
+  ids: readonly string[],
+  beers: readonly Beer[],
+): readonly string[] {
+  const remainingIds = ids.filter(id => !beers.some(beer => beer.id === id));
+  return remainingIds.length < ids.length ? remainingIds : ids;
 }
 
 /** Stores provider records, keeping each beer's `lastViewedAt`. */
@@ -55,11 +75,12 @@ export function upsertBeers(
     const lastViewedAt = beers.get(beer.id)?.lastViewedAt ?? null;
     beers.set(beer.id, { ...beer, lastViewedAt });
   }
-  const isRelisted = (id: string) => fetchedBeers.some(beer => beer.id === id);
-  const delistedBeerIds = cache.delistedBeerIds.some(isRelisted)
-    ? cache.delistedBeerIds.filter(id => !isRelisted(id))
-    : cache.delistedBeerIds;
-  return { ...cache, beers, delistedBeerIds };
+  return {
+    ...cache,
+    beers,
+    delistedBeerIds: removeIds(cache.delistedBeerIds, fetchedBeers),
+    missingBeerIds: removeIds(cache.missingBeerIds, fetchedBeers),
+  };
 }
 
 export function markBeerViewed(
@@ -126,9 +147,14 @@ export function getStoredPages(
   return storedPages;
 }
 
-/** The cached beers that are still in the catalog. */
-export function getListedBeers(cache: CatalogCache): Beer[] {
-  return [...cache.beers.values()].filter(
-    beer => !cache.delistedBeerIds.includes(beer.id),
-  );
+/** Those of `beers`, by default the cached ones, that are still in the catalog. */
+export function getListedBeers(
+  cache: CatalogCache,
+  beers: Iterable<Beer> = cache.beers.values(),
+): Beer[] {
+  const absentIds = new Set([
+    ...cache.delistedBeerIds,
+    ...cache.missingBeerIds,
+  ]);
+  return [...beers].filter(beer => !absentIds.has(beer.id));
 }

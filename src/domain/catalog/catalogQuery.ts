@@ -6,21 +6,32 @@ import {
   getActiveRanges,
   isInRange,
 } from './beerFilters';
-import { createNameMatcher } from '../textMatcher';
+import { createBeerMatcher } from './beerMatcher';
+import { hasIngredient } from './ingredients';
 
-export type CatalogQuery = {
-  type: 'all' | 'search' | 'style' | 'brewery';
-  /** The search text, style name or brewery id; empty for `all`. */
+type ProviderQueryType = 'all' | 'search' | 'style' | 'brewery';
+type QueryType = ProviderQueryType | 'ingredient';
+
+export type CatalogQuery<Type extends QueryType = QueryType> = {
+  type: Type;
+  /** The search text, style name, brewery id or ingredient name. */
   value: string;
   filters: BeerFilters;
 };
 
-export function createQuery(
-  type: CatalogQuery['type'],
+/** The provider has no filter by ingredient. */
+export type ProviderQuery = CatalogQuery<ProviderQueryType>;
+
+export function createQuery<Type extends QueryType>(
+  type: Type,
   value = '',
   filters = DEFAULT_FILTERS,
-): CatalogQuery {
+): CatalogQuery<Type> {
   return { type, value, filters };
+}
+
+export function isProviderQuery(query: CatalogQuery): query is ProviderQuery {
+  return query.type !== 'ingredient';
 }
 
 /** For example `style:IPA`, or `all[abvAscending,low,,]:` with filters. */
@@ -36,24 +47,42 @@ export function isStorableQuery({ type, filters }: CatalogQuery): boolean {
   return type !== 'search' && countActiveFilters(filters) === 0;
 }
 
+/** The provider's search: a substring, in any case but with exact accents. */
+export function containsText(text: string, searchText: string): boolean {
+  return text.toLowerCase().includes(searchText.toLowerCase());
+}
+
 type BeerPredicate = (beer: Beer) => boolean;
 
 function createTypePredicate({ type, value }: CatalogQuery): BeerPredicate {
   switch (type) {
     case 'all':
       return () => true;
-    case 'search':
-      return createNameMatcher(value);
+    case 'search': {
+      const matchesWords = createBeerMatcher(value);
+      return beer => matchesWords(beer) || containsText(beer.name, value);
+    }
     case 'style':
       return beer => beer.style === value;
     case 'brewery':
       return beer => beer.breweryId === value;
+    case 'ingredient':
+      return beer => hasIngredient(beer, value);
   }
 }
 
+/** Accepts the beers that a list shows for `query`. */
 export function createQueryPredicate(query: CatalogQuery): BeerPredicate {
   const matchesType = createTypePredicate(query);
   const ranges = getActiveRanges(query.filters);
   return beer =>
     matchesType(beer) && ranges.every(range => isInRange(beer, range));
+}
+
+/** Accepts the beers that the provider returns, which are fewer for a search. */
+export function createProviderPredicate(query: ProviderQuery): BeerPredicate {
+  const matchesQuery = createQueryPredicate(query);
+  return beer =>
+    (query.type !== 'search' || containsText(beer.name, query.value)) &&
+    matchesQuery(beer);
 }

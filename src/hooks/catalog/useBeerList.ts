@@ -1,21 +1,24 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useStore } from 'zustand';
 
 import type { CatalogErrorKind } from '../../api/CatalogError';
 import { SEARCH_DEBOUNCE_MS } from '../../constants/catalog';
 import { useStores } from '../../context/appContext';
 import type { Beer } from '../../domain/catalog/beer';
+import { selectBeers } from '../../domain/catalog/beerList';
+import { isPassDue } from '../../domain/catalog/catalogPass';
 import {
-  type CatalogQuery,
+  isProviderQuery,
   isStorableQuery,
 } from '../../domain/catalog/catalogQuery';
 import type { BeerListStore } from '../../stores/catalog/beerListStore';
+import { useCompleteCatalog } from './useCompleteCatalog';
 import { useIsOffline } from './useIsOffline';
 
 export type BeerList = Pick<
   BeerListStore,
-  'query' | 'refresh' | 'retry' | 'setLastVisibleIndex'
+  'query' | 'refreshList' | 'retryRequest' | 'setLastVisibleIndex'
 > & {
   beers: readonly Beer[];
   /** The number of matches in the whole catalog, once it is known. */
@@ -28,54 +31,87 @@ export type BeerList = Pick<
   nextPageError: CatalogErrorKind | null;
 };
 
-function getOpenDelay(query: CatalogQuery, isOffline: boolean): number {
-  return query.type === 'search' && !isOffline ? SEARCH_DEBOUNCE_MS : 0;
-}
-
-/** Opens `store` while its screen has the focus, and says what to show. */
-export function useBeerList(store: BeerListStore): BeerList {
-  const { query, refresh, retry, setLastVisibleIndex } = store;
-  const { beers, pages, request, failure } = useStore(store);
+/** Only the focused screen sends requests. */
+function useListRequests(store: BeerListStore, isSelected: boolean): void {
   const isOffline = useIsOffline();
-  const isCacheEmpty = useStore(
-    useStores().cacheStore,
-    cache => cache.beers.size === 0,
-  );
+  const { startPass } = useStores().catalogPassStore;
 
   useFocusEffect(
     useCallback(() => {
-      const delayMs = getOpenDelay(store.query, isOffline);
-      if (delayMs === 0) return store.open();
-      const timer = setTimeout(store.open, delayMs);
+      if (store.query.type !== 'search' || isOffline) return store.openList();
+      const timer = setTimeout(store.openList, SEARCH_DEBOUNCE_MS);
       return () => clearTimeout(timer);
     }, [store, isOffline]),
   );
 
+  // Independent of `store`, so that no keystroke repeats a failed pass.
+  useFocusEffect(
+    useCallback(() => {
+      if (isSelected && !isOffline) startPass();
+    }, [isSelected, isOffline, startPass]),
+  );
+}
+
+/** Opens `store` while its screen has the focus, and says what to show. */
+export function useBeerList(store: BeerListStore): BeerList {
+  const { query, refreshList, retryRequest, setLastVisibleIndex } = store;
+  const { kind, beers: loadedBeers, pages, request, failure } = useStore(store);
+  const { cacheStore, catalogPassStore } = useStores();
+  const cache = useStore(cacheStore);
+  const isPassRunning = useStore(catalogPassStore, pass => pass.isRunning);
+  const { isComplete } = useCompleteCatalog();
+  const isOffline = useIsOffline();
+  const isSelected = kind === 'selected';
+  useListRequests(store, isSelected);
+
+  const beers = useMemo(
+    () =>
+      isSelected
+        ? selectBeers(cache, query, loadedBeers)
+        : loadedBeers.map(beer => cache.beers.get(beer.id) ?? beer),
+    [cache, isSelected, loadedBeers, query],
+  );
+
+  const isEmpty = beers.length === 0;
   const hasPages = pages.pageCount > 0;
-  const isAwaitingFirstPage =
-    !hasPages && !failure && (!isOffline || request !== null);
+  const hasEveryMatch = isSelected && isComplete;
+  // An empty search result also waits for its response in a complete catalog.
+  const isSettled = hasEveryMatch && !(isEmpty && query.type === 'search');
+  const hasResponse = isProviderQuery(query) ? hasPages : !isPassDue(cache);
+  const isAwaitingResponse =
+    !hasResponse && !failure && (!isOffline || request !== null);
+  const isAwaitingPass = isSelected && isEmpty && isPassRunning;
   // Offline, only a search or filter over saved beers can prove "no match".
   const isUnavailableOffline =
     isOffline &&
+    isEmpty &&
     !hasPages &&
-    beers.length === 0 &&
-    (isCacheEmpty || isStorableQuery(query));
-  const failedRequestError = failure?.kind ?? null;
+    !isComplete &&
+    (cache.beers.size === 0 || isStorableQuery(query));
+  const errorKind = isUnavailableOffline
+    ? 'unavailable'
+    : (failure?.kind ?? null);
   const isNextPageFailure = failure?.request === 'nextPage';
-  const listError = isNextPageFailure ? null : failedRequestError;
-  const knownCount = pages.hasMore ? pages.totalCount : beers.length;
+
+  function getTotalCount(): number | null {
+    if (hasEveryMatch) return beers.length;
+    if (!hasPages || isOffline) return null;
+    return pages.hasMore ? pages.totalCount : beers.length;
+  }
 
   return {
     query,
-    refresh,
-    retry,
+    refreshList,
+    retryRequest,
     setLastVisibleIndex,
     beers,
-    totalCount: hasPages && !isOffline ? knownCount : null,
+    totalCount: getTotalCount(),
     isOffline,
-    isLoading: isAwaitingFirstPage || request === 'nextPage',
+    isLoading:
+      !isSettled &&
+      (isAwaitingResponse || isAwaitingPass || request === 'nextPage'),
     isRefreshing: request === 'refresh',
-    listError: isUnavailableOffline ? 'unavailable' : listError,
-    nextPageError: isNextPageFailure ? failedRequestError : null,
+    listError: isNextPageFailure ? null : errorKind,
+    nextPageError: isNextPageFailure ? errorKind : null,
   };
 }

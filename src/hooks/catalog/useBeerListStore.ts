@@ -7,34 +7,13 @@ import {
   createBeerListStore,
 } from '../../stores/catalog/beerListStore';
 
-/**
- * One store per query, so a response to an earlier query has nowhere to go.
- * `query` must be memoized. With `baseStore`, it narrows that store's list and
- * is that store itself while the two queries are the same.
- */
-export function useBeerListStore(
-  query: CatalogQuery,
-  baseStore?: BeerListStore,
-): BeerListStore {
+/** One store per query, which must be memoized. A new query aborts the last. */
+export function useBeerListStore(query: CatalogQuery): BeerListStore {
   const stores = useStores();
   const store = useMemo(
-    () =>
-      query === baseStore?.query
-        ? baseStore
-        : createBeerListStore(stores, query, baseStore?.getState().beers),
-    [stores, query, baseStore],
+    () => createBeerListStore(stores, query),
+    [stores, query],
   );
-
-  useEffect(() => {
-    if (store === baseStore) return undefined;
-    const unsubscribe = stores.cacheStore.subscribe((cache, previousCache) => {
-      if (cache.clearCount !== previousCache.clearCount) store.reset();
-    });
-    return () => {
-      unsubscribe();
-      store.cancelRequest();
-    };
-  }, [stores, store, baseStore]);
-
+  useEffect(() => store.connectList(), [store]);
   return store;
 }

@@ -8,6 +8,7 @@ import { createQuery } from '../../domain/catalog/catalogQuery';
 import { cleanSearchText } from '../../domain/text';
 import { type BeerList, useBeerList } from './useBeerList';
 import { useBeerListStore } from './useBeerListStore';
+import { useSearchStore } from './useSearchStore';
 
 type Catalog = {
   list: BeerList;
@@ -20,16 +21,11 @@ type Catalog = {
 export function useCatalog(): Catalog {
   const [searchText, setSearchText] = useState('');
   const [filters, setFilters] = useState(DEFAULT_FILTERS);
-  const cleanText = cleanSearchText(searchText);
-
-  const fullQuery = useMemo(() => createQuery('all', '', filters), [filters]);
-  const query = useMemo(
-    () => (cleanText ? createQuery('search', cleanText, filters) : fullQuery),
-    [cleanText, filters, fullQuery],
-  );
+  const query = useMemo(() => createQuery('all', '', filters), [filters]);
   // The full list outlives each search, so clearing the field requests nothing.
-  const fullStore = useBeerListStore(fullQuery);
-  const list = useBeerList(useBeerListStore(query, fullStore));
+  const fullStore = useBeerListStore(query);
+  const searchStore = useSearchStore(fullStore, cleanSearchText(searchText));
+  const list = useBeerList(searchStore ?? fullStore);
 
   return { list, searchText, setSearchText, filters, setFilters };
 }

@@ -6,9 +6,11 @@ type ErrorText = { title: string; message: string };
 
 export function useCatalogErrorText(kind: CatalogErrorKind): ErrorText {
   const { t } = useTranslation();
-  const reason = kind === 'rateLimited' ? kind : 'unavailable';
+  // "No longer in catalog" is a label and no error, so it has no text here.
+  const cause = kind === 'notFound' ? 'serverError' : kind;
+  const titleKey = cause === 'rateLimited' ? cause : 'unavailable';
   return {
-    title: t(`catalogError.${reason}.title`),
-    message: t(`catalogError.${reason}.message`),
+    title: t(`catalogError.${titleKey}.title`),
+    message: t(`catalogError.${cause}.message`),
   };
 }

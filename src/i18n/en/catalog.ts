@@ -19,6 +19,12 @@ export const catalog = {
       title: 'Couldn’t load beers',
       message: 'Check your connection and try again.',
     },
+    timeout: {
+      message: 'The catalog took too long to answer. Try again.',
+    },
+    serverError: {
+      message: 'The catalog is having a problem. Try again later.',
+    },
     rateLimited: {
       title: 'Too many requests, try again shortly',
       message: 'Wait about a minute.',

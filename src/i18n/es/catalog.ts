@@ -21,6 +21,12 @@ export const catalog: typeof english = {
       title: 'No se pudieron cargar las cervezas',
       message: 'Comprueba tu conexión e inténtalo de nuevo.',
     },
+    timeout: {
+      message: 'El catálogo tardó demasiado en responder. Inténtalo de nuevo.',
+    },
+    serverError: {
+      message: 'El catálogo tiene un problema. Inténtalo más tarde.',
+    },
     rateLimited: {
       title: 'Demasiadas solicitudes, inténtalo de nuevo en breve',
       message: 'Espera alrededor de un minuto.',

@@ -21,6 +21,12 @@ export const catalog: typeof english = {
       title: 'Impossible de charger les bières',
       message: 'Vérifiez votre connexion et réessayez.',
     },
+    timeout: {
+      message: 'Le catalogue met trop de temps à répondre. Réessayez.',
+    },
+    serverError: {
+      message: 'Le catalogue rencontre un problème. Réessayez plus tard.',
+    },
     rateLimited: {
       title: 'Trop de requêtes, réessayez dans un instant',
       message: 'Patientez environ une minute.',

@@ -1,20 +1,24 @@
 import type { BeerPage } from '../../api/CatalogApi';
 import type { CatalogErrorKind } from '../../api/CatalogError';
-import { type Beer, removeDuplicateBeers } from '../../domain/catalog/beer';
-import { sortBeers } from '../../domain/catalog/beerFilters';
+import type { Beer } from '../../domain/catalog/beer';
+import { countActiveFilters } from '../../domain/catalog/beerFilters';
+import { appendBeers } from '../../domain/catalog/beerList';
 import {
   type CatalogCache,
+  getListedBeers,
   getStoredPages,
+  isStale,
 } from '../../domain/catalog/catalogCache';
 import {
   type CatalogQuery,
+  containsText,
   getQueryKey,
 } from '../../domain/catalog/catalogQuery';
 import { getCurrentTimestamp } from '../../domain/timestamp';
 
 export type ListRequest = 'firstPage' | 'refresh' | 'nextPage';
 
-/** Pages 1 to `pageCount` of one query. */
+/** What the provider has returned for pages 1 to `pageCount` of one query. */
 export type LoadedPages = {
   beers: readonly Beer[];
   pageCount: number;
@@ -24,19 +28,39 @@ export type LoadedPages = {
   fetchedAt: string | null;
 };
 
-/** A list holds its own beers, so that eviction cannot remove a card. */
-export type BeerListContent = {
-  pages: LoadedPages;
-  /** Matches found on the device: for search, offline and after a failure. */
-  localBeers: readonly Beer[];
-  /** The cards to show: both sources, merged and sorted. */
+export type BeerListState = {
+  /** A paged list shows `beers`. A selected list is computed from the cache. */
+  kind: 'paged' | 'selected';
+  /** Held here, so that eviction cannot remove a card. */
   beers: readonly Beer[];
-};
-
-export type BeerListState = BeerListContent & {
+  pages: LoadedPages;
   request: ListRequest | null;
   failure: { request: ListRequest; kind: CatalogErrorKind } | null;
 };
+
+/** The responses since the search field was last empty, by search text. */
+export type SearchResponses = Map<string, LoadedPages>;
+
+export const NO_PAGES: LoadedPages = {
+  beers: [],
+  pageCount: 0,
+  hasMore: true,
+  totalCount: null,
+  fetchedAt: null,
+};
+
+/** Sort and filter use the cache when it is complete or the only source. */
+export function getListKind(
+  { type, filters }: CatalogQuery,
+  prefersCache: boolean,
+): BeerListState['kind'] {
+  if (type === 'search' || type === 'ingredient') return 'selected';
+  return prefersCache && countActiveFilters(filters) > 0 ? 'selected' : 'paged';
+}
+
+export function isExpired({ fetchedAt }: LoadedPages): boolean {
+  return fetchedAt === null || isStale(fetchedAt);
+}
 
 export function restorePages(
   cache: CatalogCache,
@@ -48,7 +72,7 @@ export function restorePages(
     .flatMap(page => page.beerIds)
     .flatMap(id => cache.beers.get(id) ?? []);
   return {
-    beers: removeDuplicateBeers(beers),
+    beers: appendBeers([], getListedBeers(cache, beers)),
     pageCount: storedPages.length,
     hasMore: storedPages.at(-1)?.hasMore ?? true,
     totalCount: cache.beerCounts[queryKey] ?? null,
@@ -56,35 +80,35 @@ export function restorePages(
   };
 }
 
-/** Page 1 replaces every page; a later page adds the beers that are new. */
-export function applyPage(
+/** Every match of "stout" is in a complete response to "sto". */
+export function findCoveringPages(
+  responses: SearchResponses,
+  searchText: string,
+): LoadedPages | undefined {
+  return [...responses].find(
+    ([text, pages]) =>
+      !isExpired(pages) &&
+      (pages.hasMore ? text === searchText : containsText(searchText, text)),
+  )?.[1];
+}
+
+export function addPage(
   pages: LoadedPages,
   page: number,
   { beers, hasMore, totalCount }: BeerPage,
 ): LoadedPages {
-  const earlierBeers = page === 1 ? [] : pages.beers;
-  return {
-    beers: removeDuplicateBeers([...earlierBeers, ...beers]),
+  const newPages = {
+    beers: appendBeers(pages.beers, beers),
     pageCount: page,
     hasMore,
     totalCount,
     fetchedAt: page === 1 ? getCurrentTimestamp() : pages.fetchedAt,
   };
-}
+  if (page >= pages.pageCount || !hasMore) return newPages;
 
-/** Whichever beers were on screen first stay first, unless a sort is set. */
-export function createListContent(
-  query: CatalogQuery,
-  pages: LoadedPages,
-  localBeers: readonly Beer[],
-): BeerListContent {
-  const mergedBeers =
-    query.type === 'search'
-      ? [...localBeers, ...pages.beers]
-      : [...pages.beers, ...localBeers];
-  const beers = sortBeers(
-    removeDuplicateBeers(mergedBeers),
-    query.filters.sort,
-  );
-  return { pages, localBeers, beers };
+  // Page 1 has been revalidated, and paging resumes where it was. Another total
+  // shifts the page boundaries, so the last page is then due again.
+  return totalCount === pages.totalCount
+    ? { ...newPages, pageCount: pages.pageCount, hasMore: pages.hasMore }
+    : { ...newPages, pageCount: pages.pageCount - 1 };
 }

@@ -5,174 +5,209 @@ import {
   MAX_AUTOMATIC_PAGE_COUNT,
   NEXT_PAGE_THRESHOLD,
 } from '../../constants/catalog';
-import { type Beer, removeDuplicateBeers } from '../../domain/catalog/beer';
-import { getListedBeers, isStale } from '../../domain/catalog/catalogCache';
+import type { Beer } from '../../domain/catalog/beer';
+import {
+  appendBeers,
+  deferMissingValues,
+  selectBeers,
+} from '../../domain/catalog/beerList';
+import { isCatalogComplete, isPassDue } from '../../domain/catalog/catalogPass';
 import {
   type CatalogQuery,
-  createQueryPredicate,
+  isProviderQuery,
+  isStorableQuery,
+  type ProviderQuery,
 } from '../../domain/catalog/catalogQuery';
 import type { AppStores } from '../appStores';
 import {
-  applyPage,
+  addPage,
   type BeerListState,
-  createListContent,
+  findCoveringPages,
+  getListKind,
+  isExpired,
   type ListRequest,
+  NO_PAGES,
   restorePages,
+  type SearchResponses,
 } from './beerListState';
 
 export type BeerListStore = StoreApi<BeerListState> & {
   query: CatalogQuery;
   /** Call when the list is shown and when connectivity changes. */
-  open: () => void;
-  /** Discards the request in flight. */
-  cancelRequest: () => void;
-  /** Starts again from what the cache holds now. */
-  reset: () => void;
-  refresh: () => void;
-  retry: () => void;
+  openList: () => void;
+  /** Follows the cache until the returned function aborts the list. */
+  connectList: () => () => void;
+  refreshList: () => void;
+  retryRequest: () => void;
   /** Requests the next page when `index` is near the end of the list. */
   setLastVisibleIndex: (index: number) => void;
 };
 
-/**
- * Pages one query, online and offline. A search also matches `loadedBeers`,
- * which the cache may already have evicted.
- */
+/** What a search takes over from the lists before it. */
+export type SearchContext = {
+  loadedBeers: readonly Beer[];
+  responses: SearchResponses;
+};
+
 export function createBeerListStore(
-  { cacheStore, catalogSync, networkStore }: AppStores,
+  { cacheStore, catalogPassStore, catalogSync, networkStore }: AppStores,
   query: CatalogQuery,
-  loadedBeers: readonly Beer[] = [],
+  search?: SearchContext,
 ): BeerListStore {
-  const isSearch = query.type === 'search';
+  const getCache = cacheStore.getState;
   const isOffline = () => networkStore.getState().isOffline;
-  const store = createStore(() => createInitialState(loadedBeers));
+  const isComplete = () => isCatalogComplete(getCache());
+  const store = createStore(() => createInitialState(search?.loadedBeers));
   let abortController = new AbortController();
   let lastVisibleIndex = 0;
 
-  function findLocalBeers(otherBeers: readonly Beer[]): Beer[] {
-    const beers = [...otherBeers, ...getListedBeers(cacheStore.getState())];
-    return removeDuplicateBeers(beers.filter(createQueryPredicate(query)));
+  function createInitialState(loadedBeers?: readonly Beer[]): BeerListState {
+    const pages =
+      (search && findCoveringPages(search.responses, query.value)) ??
+      restorePages(getCache(), query);
+    const kind = getListKind(query, isOffline() || isComplete());
+    const cachedBeers =
+      kind === 'paged' && isOffline() ? selectBeers(getCache(), query) : [];
+    const beers = appendBeers(loadedBeers ?? [], [
+      ...pages.beers,
+      ...cachedBeers,
+    ]);
+    return { kind, beers, pages, request: null, failure: null };
   }
 
-  function createInitialState(otherBeers: readonly Beer[]): BeerListState {
-    const pages = restorePages(cacheStore.getState(), query);
-    const localBeers =
-      isSearch || isOffline() ? findLocalBeers(otherBeers) : [];
-    const content = createListContent(query, pages, localBeers);
-    return { ...content, request: null, failure: null };
+  /** Null when the catalog pass fills the list instead of its own pages. */
+  function getPageQuery(): ProviderQuery | null {
+    const { kind } = store.getState();
+    const isCovered =
+      kind === 'selected' && query.type !== 'search' && isComplete();
+    return isProviderQuery(query) && !isCovered ? query : null;
   }
 
-  /**
-   * Local matches stand in for pages that cannot be requested. They stay after
-   * a reconnect, so that no card disappears, until the pages replace them all.
-   */
-  function updateLocalBeers(wasRefreshed = false): void {
-    const { pages, localBeers, failure } = store.getState();
-    const areNeeded =
-      isOffline() || (pages.pageCount === 0 && failure !== null);
-    // The cache may have gained matches since the list was last open.
-    const matches = areNeeded ? findLocalBeers(localBeers) : [];
-    if (matches.length > localBeers.length) {
-      store.setState(createListContent(query, pages, matches));
-    }
-    const areObsolete =
-      !isOffline() && !isSearch && (wasRefreshed || !pages.hasMore);
-    if (areObsolete && localBeers.length > 0) {
-      store.setState(createListContent(query, pages, []));
-    }
+  function showCachedBeers(): void {
+    const { kind, beers } = store.getState();
+    if (kind === 'selected') return;
+    // Appending to a sorted list would put a second ordering below the first.
+    store.setState(
+      isStorableQuery(query)
+        ? { beers: appendBeers(beers, selectBeers(getCache(), query)) }
+        : { kind: 'selected' },
+    );
   }
 
   /** Continues past pages that add no beer, up to a limit. */
-  async function fetchNewBeers(
-    startPage: number,
+  async function fetchPages(
+    pageQuery: ProviderQuery,
+    request: ListRequest,
     signal: AbortSignal,
   ): Promise<void> {
+    const isRefresh = request === 'refresh';
+    let pages = isRefresh ? NO_PAGES : store.getState().pages;
+    const startPage = request === 'nextPage' ? pages.pageCount + 1 : 1;
     const lastPage = startPage + MAX_AUTOMATIC_PAGE_COUNT;
-    let { pages } = store.getState();
-    const previousCount = startPage === 1 ? 0 : pages.beers.length;
+    const previousCount = request === 'nextPage' ? pages.beers.length : 0;
     for (let page = startPage; page <= lastPage; page += 1) {
-      const beerPage = await catalogSync.fetchPage(query, page, signal);
+      const beerPage = await catalogSync.fetchPage(pageQuery, page, signal);
       if (signal.aborted) return;
-      pages = applyPage(pages, page, beerPage);
+      pages = addPage(pages, page, beerPage);
       const isDone = pages.beers.length > previousCount || !pages.hasMore;
-      // A refresh that has found no beer yet leaves the old pages on screen.
-      if (isDone || startPage > 1) {
-        const { localBeers } = store.getState();
-        store.setState(createListContent(query, pages, localBeers));
+      // A refresh that has found no beer yet leaves the old cards on screen.
+      if (isDone || request === 'nextPage') {
+        const shownBeers = isRefresh ? [] : store.getState().beers;
+        const newBeers = deferMissingValues(pages, query.filters.sort);
+        store.setState({ pages, beers: appendBeers(shownBeers, newBeers) });
+        search?.responses.set(query.value, pages);
       }
       if (isDone) return;
     }
-    throw new CatalogError(
-      'unavailable',
-      `Pages ${startPage} to ${lastPage} have no new valid beer`,
-    );
+    const message = `Pages ${startPage} to ${lastPage} have no new valid beer`;
+    throw new CatalogError('serverError', message);
   }
 
   async function startRequest(request: ListRequest): Promise<void> {
     abortController.abort();
     abortController = new AbortController();
     const { signal } = abortController;
-    const { pageCount } = store.getState().pages;
     store.setState({ request, failure: null });
-    const startPage = request === 'nextPage' ? pageCount + 1 : 1;
-    const failure = await fetchNewBeers(startPage, signal).then(
+    const pageQuery = getPageQuery();
+    const response = pageQuery
+      ? fetchPages(pageQuery, request, signal)
+      : catalogPassStore.runPass();
+    const failure = await response.then(
       () => null,
       // Offline, the banner already explains why requests fail.
       error => (isOffline() ? null : { request, kind: getErrorKind(error) }),
     );
     if (signal.aborted) return;
     store.setState({ request: null, failure });
-    updateLocalBeers(request === 'refresh' && !failure);
     if (!failure) requestNextPageNearEnd();
+    else if (store.getState().pages.pageCount === 0) showCachedBeers();
   }
 
   function requestNextPageNearEnd(): void {
-    const { beers, pages, request, failure } = store.getState();
-    // A refresh can leave the list shorter than the last reported position.
-    lastVisibleIndex = Math.min(lastVisibleIndex, beers.length);
-    // Outside a search, local matches come after the end of the pages.
-    const endIndex = (isSearch ? beers : pages.beers).length - 1;
-    const remainingCount = endIndex - lastVisibleIndex;
+    const { kind, beers, pages, request, failure } = store.getState();
     const hasNextPage = pages.pageCount > 0 && pages.hasMore;
     const isBlocked =
       request !== null || failure?.request === 'nextPage' || isOffline();
-    if (hasNextPage && !isBlocked && remainingCount <= NEXT_PAGE_THRESHOLD) {
+    const isPaged = kind === 'paged';
+    if (!hasNextPage || isBlocked || (!isPaged && isComplete())) return;
+
+    const { length } = isPaged ? beers : selectBeers(getCache(), query, beers);
+    // A refresh can leave the list shorter than the last reported index.
+    lastVisibleIndex = Math.min(lastVisibleIndex, length);
+    if (length - 1 - lastVisibleIndex <= NEXT_PAGE_THRESHOLD) {
       void startRequest('nextPage');
     }
   }
 
-  function open(): void {
-    if (isOffline()) store.setState({ failure: null });
-    updateLocalBeers();
+  function openList(): void {
+    if (isOffline()) {
+      store.setState({ failure: null });
+      return showCachedBeers();
+    }
     const { pages, request, failure } = store.getState();
     // After a failure, only the user starts another request.
-    if (isOffline() || request || failure) return;
-    if (pages.fetchedAt === null || isStale(pages.fetchedAt)) {
-      void startRequest('firstPage');
-    } else {
-      requestNextPageNearEnd();
-    }
+    if (request || failure) return;
+    const isDue = getPageQuery() ? isExpired(pages) : isPassDue(getCache());
+    if (isDue) void startRequest('firstPage');
+    else requestNextPageNearEnd();
   }
 
-  function cancelRequest(): void {
+  function abortRequest(): void {
     abortController.abort();
     store.setState({ request: null });
+  }
+
+  function resetList(): void {
+    abortRequest();
+    search?.responses.clear();
+    lastVisibleIndex = 0;
+    store.setState(createInitialState());
+  }
+
+  function selectWhenComplete(): void {
+    const isPaged = store.getState().kind === 'paged';
+    if (isPaged && getListKind(query, isComplete()) === 'selected') {
+      abortRequest();
+      store.setState({ kind: 'selected', failure: null });
+    }
   }
 
   return {
     ...store,
     query,
-    open,
-    cancelRequest,
-    reset: () => {
-      cancelRequest();
-      lastVisibleIndex = 0;
-      store.setState(createInitialState([]));
+    openList,
+    connectList: () => {
+      const cleanups = [
+        cacheStore.subscribeToClear(resetList),
+        cacheStore.subscribe(selectWhenComplete),
+        abortRequest,
+      ];
+      return () => cleanups.forEach(cleanUp => cleanUp());
     },
-    refresh: () => {
+    refreshList: () => {
       if (store.getState().request !== 'refresh') void startRequest('refresh');
     },
-    retry: () => {
+    retryRequest: () => {
       const { request, failure } = store.getState();
       if (!request) void startRequest(failure?.request ?? 'firstPage');
     },

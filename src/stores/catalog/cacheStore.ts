@@ -32,6 +32,7 @@ export type CacheStore = StoreApi<CacheState> & {
   recordView: (beer: Beer) => void;
   /** Rejects while stock is not loaded, or if storage fails. */
   clearCache: () => Promise<void>;
+  subscribeToClear: (listener: () => void) => () => void;
 };
 
 export function createCacheStore(
@@ -88,5 +89,18 @@ export function createCacheStore(
     });
   }
 
-  return { ...store, loadCache, updateCache, recordView, clearCache };
+  function subscribeToClear(listener: () => void): () => void {
+    return store.subscribe((state, previousState) => {
+      if (state.clearCount !== previousState.clearCount) listener();
+    });
+  }
+
+  return {
+    ...store,
+    loadCache,
+    updateCache,
+    recordView,
+    clearCache,
+    subscribeToClear,
+  };
 }

@@ -2,17 +2,20 @@ import type { BeerPage, CatalogApi } from '../../api/CatalogApi';
 import { getErrorKind } from '../../api/CatalogError';
 import { requestPage } from '../../api/listMethods';
 import type { Beer } from '../../domain/catalog/beer';
+import { getActiveRanges } from '../../domain/catalog/beerFilters';
 import {
   type CatalogCache,
+  getListedBeers,
   markBeerDelisted,
   setBeerCount,
   upsertBeers,
   upsertPage,
 } from '../../domain/catalog/catalogCache';
 import {
-  type CatalogQuery,
+  containsText,
   getQueryKey,
   isStorableQuery,
+  type ProviderQuery,
 } from '../../domain/catalog/catalogQuery';
 import type { CategoryKind } from '../../domain/catalog/category';
 import { getCurrentTimestamp } from '../../domain/timestamp';
@@ -22,21 +25,45 @@ import type { CacheStore } from './cacheStore';
 export type CatalogSync = {
   /** The response is not stored if `signal` has been aborted. */
   fetchPage: (
-    query: CatalogQuery,
+    query: ProviderQuery,
     page: number,
     signal: AbortSignal,
   ) => Promise<BeerPage>;
-  fetchBeer: (beerId: string) => Promise<Beer>;
+  fetchBeer: (beerId: string, signal?: AbortSignal) => Promise<Beer>;
   fetchCategories: (kind: CategoryKind) => Promise<void>;
 };
 
+/** Hides the cached beers that the whole response to `searchText` lacks. */
+function markMissingBeers(
+  cache: CatalogCache,
+  searchText: string,
+  returnedBeers: readonly Beer[],
+): CatalogCache {
+  const returnedIds = new Set(returnedBeers.map(beer => beer.id));
+  const missingIds = getListedBeers(cache)
+    .filter(
+      beer => containsText(beer.name, searchText) && !returnedIds.has(beer.id),
+    )
+    .map(beer => beer.id);
+  if (missingIds.length === 0) return cache;
+  return { ...cache, missingBeerIds: [...cache.missingBeerIds, ...missingIds] };
+}
+
 function storePage(
   cache: CatalogCache,
-  query: CatalogQuery,
+  query: ProviderQuery,
   page: number,
-  { beers, hasMore, totalCount }: BeerPage,
+  { beers, hasMore, recordCount, totalCount }: BeerPage,
 ): CatalogCache {
   const cacheWithBeers = upsertBeers(cache, beers);
+  const isWholeResult =
+    page === 1 && beers.length === (totalCount ?? recordCount) && !hasMore;
+  // With a range, a beer can also be absent because its values have changed.
+  const hasRanges = getActiveRanges(query.filters).length > 0;
+  if (query.type === 'search' && isWholeResult && !hasRanges) {
+    return markMissingBeers(cacheWithBeers, query.value, beers);
+  }
+
   const isUnusable = beers.length === 0 && hasMore;
   if (!isStorableQuery(query) || isUnusable) return cacheWithBeers;
 
@@ -71,17 +98,17 @@ export function createCatalogSync(
   return {
     async fetchPage(query, page, signal) {
       const updateCache = createCacheUpdater();
-      const beerPage = await requestPage(catalogApi, query, page);
+      const beerPage = await requestPage(catalogApi, query, page, signal);
       if (!signal.aborted) {
         updateCache(cache => storePage(cache, query, page, beerPage));
       }
       return beerPage;
     },
 
-    async fetchBeer(beerId) {
+    async fetchBeer(beerId, signal) {
       const updateCache = createCacheUpdater();
       try {
-        const beer = await catalogApi.getBeer(beerId);
+        const beer = await catalogApi.getBeer(beerId, signal);
         updateCache(cache => upsertBeers(cache, [beer]));
         return beer;
       } catch (error) {
