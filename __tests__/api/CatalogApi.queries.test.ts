@@ -102,21 +102,21 @@ describe.each(CATALOG_IMPLEMENTATIONS)('queries of %s', (_name, start) => {
   });
 
   const BOUNDARY_VALUES = {
-    abv: [null, 0, 4.49, 4.5, 7, 7.01, 100, 100.1],
-    ibu: [null, 0, 24.9, 25, 50, 50.1, 1000, 1001],
-    srm: [null, 0, 8, 8.1, 19.9, 20, 80, 81],
+    abv: [null, 0, 4.44, 4.45, 7.04, 7.05, 100, 100.1],
+    ibu: [null, 0, 24.4, 24.5, 50.4, 50.5, 1000, 1001],
+    srm: [null, 0, 8.4, 8.5, 19.4, 19.5, 80, 81],
   };
 
   test.each([
-    ['abv', 'low', [0, 4.49]],
-    ['abv', 'medium', [4.5, 7]],
-    ['abv', 'high', [7.01, 100]],
-    ['ibu', 'low', [0, 24.9]],
-    ['ibu', 'medium', [25, 50]],
-    ['ibu', 'high', [50.1, 1000]],
-    ['srm', 'low', [0, 8]],
-    ['srm', 'medium', [8.1, 19.9]],
-    ['srm', 'high', [20, 80]],
+    ['abv', 'low', [0, 4.44]],
+    ['abv', 'medium', [4.45, 7.04]],
+    ['abv', 'high', [7.05, 100]],
+    ['ibu', 'low', [0, 24.4]],
+    ['ibu', 'medium', [24.5, 50.4]],
+    ['ibu', 'high', [50.5, 1000]],
+    ['srm', 'low', [0, 8.4]],
+    ['srm', 'medium', [8.5, 19.4]],
+    ['srm', 'high', [19.5, 80]],
   ])('limits %s to its %s range, %j', async (field, level, expectedValues) => {
     const { api } = await start(buildBeersWith(field, BOUNDARY_VALUES[field]));
 

@@ -94,6 +94,18 @@ describe('sort and filter', () => {
     expect(getCardNames()).toEqual(getNames(records));
   });
 
+  test('Reset in the sheet applies without Show beers', async () => {
+    await launchApp({ records });
+    await applyFilters(() => pressCheckbox('Over 7%'));
+    await pressButton(/^Sort and filter/);
+
+    await pressButton('Reset');
+    await pressButton('Close');
+    await finishTransitions();
+
+    expect(getCardNames()).toEqual(getNames(records));
+  });
+
   test('closing the sheet discards the choices', async () => {
     await launchApp({ records });
     await pressButton('Sort and filter');

@@ -33,12 +33,18 @@ export const FilterSheet = memo(function FilterSheet({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const [draft, setDraft] = useState(initialFilters);
+
+  function resetFilters(): void {
+    setDraft(DEFAULT_FILTERS);
+    onApply(DEFAULT_FILTERS);
+  }
+
   return (
     <BottomSheet
       title={t('filters.title')}
       secondaryButton={{
         label: t('filters.reset'),
-        onPress: () => setDraft(DEFAULT_FILTERS),
+        onPress: resetFilters,
       }}
       confirmButton={{
         label: t('filters.apply'),

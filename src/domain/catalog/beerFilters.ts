@@ -26,22 +26,24 @@ export type BeerFilters = { sort: BeerSort } & Record<
 type Bounds = { min: number; max: number };
 type ActiveRange = Bounds & { field: RangeField };
 
+function createBounds(
+  mediumMin: number,
+  highMin: number,
+  max: number,
+): Record<RangeLevel, Bounds> {
+  return {
+    low: { min: 0, max: mediumMin - BOUND_OFFSET },
+    medium: { min: mediumMin, max: highMin - BOUND_OFFSET },
+    high: { min: highMin, max },
+  };
+}
+
+// Each bound is where the displayed value rounds up: 7.04 shows as 7.0%, so it
+// is not "Over 7%". Medium shows as 4.5–7.0%, 25–50 IBU and 9–19 SRM.
 const RANGE_BOUNDS: Record<RangeField, Record<RangeLevel, Bounds>> = {
-  abv: {
-    low: { min: 0, max: 4.5 - BOUND_OFFSET },
-    medium: { min: 4.5, max: 7 },
-    high: { min: 7 + BOUND_OFFSET, max: MAX_ABV },
-  },
-  ibu: {
-    low: { min: 0, max: 25 - BOUND_OFFSET },
-    medium: { min: 25, max: 50 },
-    high: { min: 50 + BOUND_OFFSET, max: MAX_IBU },
-  },
-  srm: {
-    low: { min: 0, max: 8 },
-    medium: { min: 8 + BOUND_OFFSET, max: 20 - BOUND_OFFSET },
-    high: { min: 20, max: MAX_SRM },
-  },
+  abv: createBounds(4.45, 7.05, MAX_ABV),
+  ibu: createBounds(24.5, 50.5, MAX_IBU),
+  srm: createBounds(8.5, 19.5, MAX_SRM),
 };
 
 export const DEFAULT_FILTERS: BeerFilters = {
