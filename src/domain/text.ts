@@ -76,17 +76,6 @@ export function compareNames(left: string, right: string): number {
   return leftKey < rightKey ? -1 : 1;
 }
 
-/** Returns the first group that has a keyword in `text` as whole words. */
-export function findByKeyword<Group extends { keywords: readonly string[] }>(
-  groups: readonly Group[],
-  text: string,
-): Group | undefined {
-  const words = ` ${normalizeText(text).replace(/[^a-z0-9]+/g, ' ')} `;
-  return groups.find(group =>
-    group.keywords.some(keyword => words.includes(` ${keyword} `)),
-  );
-}
-
 export function truncateText(text: string, maxLength: number): string {
   if (text.length <= maxLength) return text;
   const prefix = text.slice(0, maxLength - 1);

@@ -1,4 +1,4 @@
-import { findByKeyword } from '../text';
+import { findByKeyword } from './keywords';
 
 const GLASS_GROUPS = [
   { shape: 'pint', keywords: ['pint', 'nonic', 'tumbler', 'shaker'] },
