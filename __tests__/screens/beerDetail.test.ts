@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { getSrmColor } from '../../src/theme/beerColors';
 import { buildBeer } from '../support/builders';
 import { launchApp, launchDetail, SAMPLE_RECORDS } from '../support/launchApp';
 import {
@@ -20,9 +21,9 @@ describe('Beer detail', () => {
     expect(getFieldNames()).toEqual([
       'ABV, 6.2%',
       'IBU, 45',
-      'SRM, 38',
+      'SRM, 38, 75\u00a0EBC',
       'Released, 2019',
-      'Temperature, 10\u00a0°C',
+      'Temperature, 10\u00a0°C, 50\u00a0°F',
       'Glassware, Pint',
       'Fermentation, Top-fermented (ale)',
       'Malt, Maris Otter 4.2 kg, Roasted barley 0.5 kg',
@@ -63,6 +64,21 @@ describe('Beer detail', () => {
     missingFields.forEach(field => expect(field).toHaveTextContent(/—/));
   });
 
+  test('captions SRM with EBC, and °C with °F', async () => {
+    await launchDetail({ srm: 6, servingTempC: 7 });
+
+    expect(screen.getByText('SRM · 12 EBC')).toBeOnTheScreen();
+    expect(screen.getByText('45 °F')).toBeOnTheScreen();
+  });
+
+  test('draws a missing SRM in the color of the style', async () => {
+    const app = await launchDetail({ srm: null, style: 'Porter' });
+
+    const [{ colors }] = app.LinearGradient.mock.lastCall;
+    expect(colors).toContain(getSrmColor(30));
+    expect(getFieldNames()).toContain('SRM, not available');
+  });
+
   test('shows 0 as a value', async () => {
     await launchDetail({ abv: 0, ibu: 0, srm: 0, servingTempC: 0 });
 
@@ -70,8 +86,8 @@ describe('Beer detail', () => {
       expect.arrayContaining([
         'ABV, 0.0%',
         'IBU, 0',
-        'SRM, 0',
-        'Temperature, 0\u00a0°C',
+        'SRM, 0, 0\u00a0EBC',
+        'Temperature, 0\u00a0°C, 32\u00a0°F',
       ]),
     );
   });
@@ -82,7 +98,7 @@ describe('Beer detail', () => {
     expect(getFieldNames().slice(0, 3)).toEqual([
       'ABV, 6.3%',
       'IBU, 45',
-      'SRM, 7',
+      'SRM, 7, 15\u00a0EBC',
     ]);
   });
 

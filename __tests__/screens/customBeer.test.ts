@@ -75,7 +75,11 @@ describe('Add your own beer', () => {
     await openTab('My stock');
     await openItem('Home Brew');
 
-    expect(getFieldNames()).toEqual(['ABV, 5.4%', 'IBU, 30', 'SRM, 26']);
+    expect(getFieldNames()).toEqual([
+      'ABV, 5.4%',
+      'IBU, 30',
+      'SRM, 26, 51\u00a0EBC',
+    ]);
     expect(screen.getByText('Garage · Stout')).toBeOnTheScreen();
     expect(screen.getByText('On tap · 24')).toBeOnTheScreen();
   });

@@ -46,6 +46,19 @@ describe('findSimilarBeers', () => {
     ]);
   });
 
+  test('returns none for a beer with no style and no values', () => {
+    expect(findSimilarIds(buildBeer({ id: 'opened' }), {}, {})).toEqual([]);
+  });
+
+  test('returns only its style for a beer with no values', () => {
+    const beer = buildBeer({ id: 'opened', style: 'Stout' });
+
+    expect(findSimilarIds(beer, {}, { style: 'IPA' }, {})).toEqual([
+      'b1',
+      'b3',
+    ]);
+  });
+
   test.each([
     [1, 0],
     [2, 2],

@@ -1,13 +1,17 @@
 import type { ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
-import { getStyleGlassShape } from '../../domain/catalog/styleGuide';
+import {
+  getDrawingSrm,
+  getStyleGlassShape,
+} from '../../domain/catalog/styleGuide';
 import { getSrmTint } from '../../theme/beerColors';
 import { useColors } from '../../theme/themeContext';
 import { BeerGlass } from './BeerGlass';
 
 type Props = {
   beerStyle: string | null;
+  /** Null draws the style's typical color. */
   srm: number | null;
   glassHeight: number;
   style: StyleProp<ViewStyle>;
@@ -21,13 +25,14 @@ export function GlassPanel({
   style,
 }: Props): ReactNode {
   const colors = useColors();
+  const drawingSrm = getDrawingSrm({ srm, style: beerStyle });
   const backgroundColor =
-    srm === null ? colors.surfaceContainerHigh : getSrmTint(srm);
+    drawingSrm === null ? colors.surfaceContainerHigh : getSrmTint(drawingSrm);
   return (
     <View style={[styles.panel, { backgroundColor }, style]}>
       <BeerGlass
         shape={getStyleGlassShape(beerStyle)}
-        srm={srm}
+        srm={drawingSrm}
         height={glassHeight}
       />
     </View>

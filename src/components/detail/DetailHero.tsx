@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { getDrawingSrm } from '../../domain/catalog/styleGuide';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
 import { useColors } from '../../theme/themeContext';
@@ -52,7 +53,8 @@ export function DetailHero({
     imageHeight * aspectRatio,
     width - 2 * BUTTON_CLEARANCE,
   );
-  const beerColor = beer.srm === null ? colors.outline : getSrmColor(beer.srm);
+  const srm = getDrawingSrm(beer);
+  const beerColor = srm === null ? colors.outline : getSrmColor(srm);
 
   return (
     <View style={[styles.hero, { height }]}>

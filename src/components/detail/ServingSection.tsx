@@ -4,7 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import type { Beer } from '../../domain/catalog/beer';
 import { findGlassShape } from '../../domain/catalog/glassShape';
-import { getStyleGlassShape } from '../../domain/catalog/styleGuide';
+import {
+  getDrawingSrm,
+  getStyleGlassShape,
+} from '../../domain/catalog/styleGuide';
+import { convertCelsiusToFahrenheit } from '../../domain/catalog/units';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { MISSING_VALUE } from '../../i18n/formatters';
@@ -26,10 +30,20 @@ export function ServingSection({ beer }: { beer: Beer }): ReactNode {
     servingTempC === null
       ? null
       : t('beer.temperatureValue', { value: formatInteger(servingTempC) });
+  const fahrenheit =
+    servingTempC === null
+      ? null
+      : t('detail.fahrenheitValue', {
+          value: formatInteger(convertCelsiusToFahrenheit(servingTempC)),
+        });
   return (
     <DetailSection title={t('detail.serving')}>
       <View style={styles.tiles}>
-        <ServingTile label={t('detail.temperature')} value={temperature}>
+        <ServingTile
+          label={t('detail.temperature')}
+          value={temperature}
+          convertedValue={fahrenheit}
+        >
           <Icon icon={ThermometerIcon} color="primary" size="large" />
         </ServingTile>
         <ServingTile label={t('detail.glassware')} value={glassware}>
@@ -37,7 +51,7 @@ export function ServingSection({ beer }: { beer: Beer }): ReactNode {
             shape={
               findGlassShape(glassware ?? '') ?? getStyleGlassShape(beer.style)
             }
-            srm={glassware === null ? null : beer.srm}
+            srm={glassware === null ? null : getDrawingSrm(beer)}
             height={GLASS_HEIGHT}
           />
         </ServingTile>
@@ -46,14 +60,37 @@ export function ServingSection({ beer }: { beer: Beer }): ReactNode {
   );
 }
 
-type TileProps = { label: string; value: string | null; children: ReactNode };
+type TileProps = {
+  label: string;
+  value: string | null;
+  convertedValue?: string | null;
+  children: ReactNode;
+};
 
-function ServingTile({ label, value, children }: TileProps): ReactNode {
+function ServingTile({
+  label,
+  value,
+  convertedValue,
+  children,
+}: TileProps): ReactNode {
+  const accessibleValue = convertedValue
+    ? `${value}, ${convertedValue}`
+    : value;
   return (
-    <InsetPanel {...useFieldAccessibility(label, value)} style={styles.tile}>
+    <InsetPanel
+      {...useFieldAccessibility(label, accessibleValue)}
+      style={styles.tile}
+    >
       {children}
       <View style={styles.lines}>
-        <AppText variant="beerName">{value ?? MISSING_VALUE}</AppText>
+        <View style={styles.values}>
+          <AppText variant="beerName">{value ?? MISSING_VALUE}</AppText>
+          {convertedValue && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {convertedValue}
+            </AppText>
+          )}
+        </View>
         <AppText variant="label" color="onSurfaceVariant">
           {label}
         </AppText>
@@ -73,4 +110,10 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   lines: { flexShrink: 1 },
+  values: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.xs,
+  },
 });

@@ -3,8 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { type BeerSummary, isFullBeer } from '../../domain/catalog/beer';
+import { convertSrmToEbc } from '../../domain/catalog/units';
 import { useBeerValues } from '../../hooks/catalog/useBeerValues';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
+import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
@@ -15,12 +17,19 @@ import { SrmSwatch } from '../beer/SrmSwatch';
 /** The release year is left out for a beer that has no catalog record. */
 export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();
+  const { formatInteger } = useFormatters();
   const values = useBeerValues(beer);
+  const ebc =
+    beer.srm === null
+      ? null
+      : t('detail.ebcValue', {
+          value: formatInteger(convertSrmToEbc(beer.srm)),
+        });
   return (
     <View style={styles.tiles}>
       <StatTile label={t('beer.abv')} value={values.abv} />
       <StatTile label={t('beer.ibu')} value={values.ibu} />
-      <StatTile label={t('beer.srm')} value={values.srm}>
+      <StatTile label={t('beer.srm')} value={values.srm} convertedValue={ebc}>
         {beer.srm !== null && <SrmSwatch srm={beer.srm} />}
       </StatTile>
       {isFullBeer(beer) && (
@@ -33,13 +42,26 @@ export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
   );
 }
 
-type TileProps = { label: string; value: string | null; children?: ReactNode };
+type TileProps = {
+  label: string;
+  value: string | null;
+  convertedValue?: string | null;
+  children?: ReactNode;
+};
 
-function StatTile({ label, value, children }: TileProps): ReactNode {
+function StatTile({
+  label,
+  value,
+  convertedValue,
+  children,
+}: TileProps): ReactNode {
   const { isNarrow } = useScreenLayout();
+  const accessibleValue = convertedValue
+    ? `${value}, ${convertedValue}`
+    : value;
   return (
     <InsetPanel
-      {...useFieldAccessibility(label, value)}
+      {...useFieldAccessibility(label, accessibleValue)}
       style={[styles.tile, isNarrow && styles.halfWidthTile]}
     >
       <View style={styles.value}>
@@ -47,7 +69,7 @@ function StatTile({ label, value, children }: TileProps): ReactNode {
         {children}
       </View>
       <AppText variant="label" color="onSurfaceVariant">
-        {label}
+        {convertedValue ? `${label} · ${convertedValue}` : label}
       </AppText>
     </InsetPanel>
   );

@@ -52,7 +52,7 @@ export const CategoryRow = memo(function CategoryRow({
       {type === 'style' ? (
         <GlassPanel
           beerStyle={name}
-          srm={family?.srm ?? null}
+          srm={null}
           glassHeight={AVATAR_SIZE - SPACING.sm}
           style={styles.glass}
         />

@@ -17,16 +17,32 @@ function getDistance(left: BeerSummary, right: BeerSummary): number {
   }, 0);
 }
 
-/** The same style first, then the nearest in ABV, IBU and SRM. */
+function hasSameStyle(left: BeerSummary, right: BeerSummary): boolean {
+  return left.style !== null && left.style === right.style;
+}
+
+function isComparable(left: BeerSummary, right: BeerSummary): boolean {
+  return (
+    hasSameStyle(left, right) ||
+    RANGE_FIELDS.some(field => left[field] !== null && right[field] !== null)
+  );
+}
+
+/**
+ * The same style first, then the nearest in ABV, IBU and SRM. A candidate with
+ * no style or value to compare is excluded.
+ */
 export function findSimilarBeers(
   beer: BeerSummary,
   candidates: readonly Beer[],
 ): Beer[] {
   const similarBeers = candidates
-    .filter(candidate => candidate.id !== beer.id)
+    .filter(
+      candidate => candidate.id !== beer.id && isComparable(beer, candidate),
+    )
     .map(candidate => ({
       candidate,
-      styleRank: beer.style !== null && candidate.style === beer.style ? 0 : 1,
+      styleRank: hasSameStyle(beer, candidate) ? 0 : 1,
       distance: getDistance(beer, candidate),
     }))
     .sort(

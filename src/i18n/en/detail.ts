@@ -9,6 +9,8 @@ export const detail = {
     typicalFoods: 'Usually goes well with',
     serving: 'Serving',
     temperature: 'Temperature',
+    fahrenheitValue: '{{value}}\u00a0°F',
+    ebcValue: '{{value}}\u00a0EBC',
     glassware: 'Glassware',
     brewing: 'Brewing',
     fermentation: 'Fermentation',

@@ -11,6 +11,8 @@ export const detail: typeof english = {
     typicalFoods: 'Suele combinar bien con',
     serving: 'Servicio',
     temperature: 'Temperatura',
+    fahrenheitValue: '{{value}}\u00a0°F',
+    ebcValue: '{{value}}\u00a0EBC',
     glassware: 'Vaso',
     brewing: 'Elaboración',
     fermentation: 'Fermentación',

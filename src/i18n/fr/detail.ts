@@ -11,6 +11,8 @@ export const detail: typeof english = {
     typicalFoods: 'S’accorde souvent avec',
     serving: 'Service',
     temperature: 'Température',
+    fahrenheitValue: '{{value}}\u00a0°F',
+    ebcValue: '{{value}}\u00a0EBC',
     glassware: 'Verre',
     brewing: 'Brassage',
     fermentation: 'Fermentation',
