@@ -1,3 +1,4 @@
+import { UNKNOWN_DETAILS } from '../src/domain/userData/beerCopy';
 import { createStockEntry } from '../src/domain/userData/stock';
 import { TIMESTAMP } from './support/beers';
 import { expect, test } from './support/fixtures';
@@ -99,7 +100,12 @@ test.describe('Back', () => {
 test('My stock mounts only the rows near the screen', async ({ app, page }) => {
   const entries = Array.from({ length: 200 }, (_, index) =>
     createStockEntry(
-      { id: `id${index}`, name: `Beer ${index}`, imageUrl: null },
+      {
+        ...UNKNOWN_DETAILS,
+        id: `id${index}`,
+        name: `Beer ${index}`,
+        imageUrl: null,
+      },
       TIMESTAMP,
     ),
   );

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { STOCK_KEY } from '../../src/storage/keys';
-import { encodeValue } from '../../src/storage/storedValue';
+import { encodeStock } from '../../src/storage/userDataCollections';
 import { DARK_COLORS } from '../../src/theme/colors';
 import { pullToRefresh } from '../support/beerGrid';
 import { buildStockEntry } from '../support/builders';
@@ -71,7 +71,7 @@ describe('acceptance: stock', () => {
     await openTab('My stock');
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
-    expect(app.storage.values.get(STOCK_KEY)).toBe(encodeValue(stock));
+    expect(app.storage.values.get(STOCK_KEY)).toBe(encodeStock(stock));
   });
 
   test('check 12: an empty stock offers a button to the Catalog', async () => {

@@ -1,4 +1,7 @@
 import { beerSchema } from '../../src/domain/catalog/beer';
+import { UNKNOWN_DETAILS } from '../../src/domain/userData/beerCopy';
+import { createBeerNote } from '../../src/domain/userData/beerNote';
+import { createCustomSummary } from '../../src/domain/userData/customBeer';
 
 export const TIMESTAMP = '2027-01-08T12:00:00.000Z';
 
@@ -25,17 +28,36 @@ export function buildBeers(count, getFields = _index => ({})) {
   );
 }
 
-export function buildStockEntry({ quantity = 1, ...fields } = {}) {
+/** `details` needs only the fields that are not null. */
+export function buildStockEntry({
+  quantity = 1,
+  details = {},
+  ...fields
+} = {}) {
   return {
     beerId: 'b1',
     beerName: 'Harbor Stout',
     imageUrl: null,
+    details: { ...UNKNOWN_DETAILS, ...details },
     status: quantity > 0 ? 'on_tap' : 'empty',
     quantity,
+    location: null,
+    drinkByDate: null,
+    lastConsumedDate: null,
     createdAt: TIMESTAMP,
     updatedAt: TIMESTAMP,
     ...fields,
   };
+}
+
+/** `beer` needs only the fields that differ from `buildBeer()`. */
+export function buildNote({ beer = {}, ...fields } = {}) {
+  return createBeerNote(buildBeer(beer), TIMESTAMP, fields);
+}
+
+/** The summary of a custom beer, as the stores take it. */
+export function buildCustomSummary({ id = 'custom:1', ...fields } = {}) {
+  return createCustomSummary(id, buildCustomBeer(fields));
 }
 
 export function buildCustomBeer(fields = {}) {
@@ -46,6 +68,7 @@ export function buildCustomBeer(fields = {}) {
     abv: null,
     ibu: null,
     srm: null,
+    vintage: null,
     ...fields,
   };
 }

@@ -12,6 +12,7 @@ import {
   type FakeRecord,
 } from '../../dev/fakeCatalogApi';
 import { createSampleRecords } from '../../dev/sampleRecords';
+import { encodeUserData } from '../../dev/sampleUserData';
 import type { DatePicker } from '../../src/platform/types';
 import { SETTINGS_KEY, STOCK_KEY } from '../../src/storage/keys';
 import { encodeValue } from '../../src/storage/storedValue';
@@ -64,7 +65,8 @@ type LaunchOptions = Partial<FakeCatalogState> & {
   /** The age notice counts as accepted unless this says otherwise. */
   settings?: object;
   stock?: object[];
-  /** Raw storage values, which override `settings` and `stock`. */
+  notes?: object[];
+  /** Raw storage values, which override `settings`, `stock` and `notes`. */
   storedValues?: Record<string, string>;
   systemLocales?: string[];
   display?: Display;
@@ -110,6 +112,7 @@ export function installApp({
   isOffline = false,
   settings,
   stock,
+  notes,
   storedValues,
   systemLocales = ['en-US'],
   display,
@@ -127,7 +130,7 @@ export function installApp({
     catalogApi,
     storage: createMemoryStorage({
       [SETTINGS_KEY]: encodeValue({ ageNoticeAccepted: true, ...settings }),
-      ...(stock && { [STOCK_KEY]: encodeValue(stock) }),
+      ...encodeUserData({ stock, notes }),
       ...storedValues,
     }),
     networkMonitor: network,

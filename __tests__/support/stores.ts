@@ -37,6 +37,8 @@ export async function launchStores({
 } = {}) {
   const stores = createAppStores({ catalogApi, storage });
   await loadAppStores(stores);
+  // Notes load in the background.
+  await flushPromises();
   return { ...stores, storage, catalog, catalogApi };
 }
 

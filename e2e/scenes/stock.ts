@@ -80,7 +80,7 @@ export const stockScenes: Scenes = {
   'stock-save-error': async app => {
     await injectStorageFault(app.page, 'setItem', STOCK_KEY);
     await decrementBeer(app);
-    return app.getText(app.t('userData.saveFailed'));
+    return app.getText(app.t('userData.failure.failed'));
   },
   'stock-delisted': async app => {
     await openDelistedBeer(app);

@@ -1,16 +1,18 @@
 import type { Page } from '@playwright/test';
 
 import {
+  createSampleCellar,
+  createSampleHistory,
+  encodeUserData,
+} from '../../dev/sampleUserData';
+import {
   type BeerNoteChanges,
-  changeBeerNote,
+  createBeerNote,
 } from '../../src/domain/userData/beerNote';
 import {
   createStockEntry,
-  setEntryQuantity,
   type StockEntry,
 } from '../../src/domain/userData/stock';
-import { NOTE_KEY_PREFIX, STOCK_KEY } from '../../src/storage/keys';
-import { encodeValue } from '../../src/storage/storedValue';
 import { getSampleBeer, TIMESTAMP } from './beers';
 
 /** Encoded values by storage key. */
@@ -21,17 +23,26 @@ export function buildStock(
   quantitiesByName: Record<string, number>,
   otherEntries: Partial<StockEntry>[] = [],
 ): StoredData {
-  const entries = Object.entries(quantitiesByName).map(([name, quantity]) => {
-    const entry = createStockEntry(getSampleBeer(name), TIMESTAMP);
-    return setEntryQuantity(entry, quantity, TIMESTAMP);
-  });
-  return { [STOCK_KEY]: encodeValue([...entries.reverse(), ...otherEntries]) };
+  const entries = Object.entries(quantitiesByName).map(([name, quantity]) =>
+    createStockEntry(getSampleBeer(name), TIMESTAMP, { quantity }),
+  );
+  const stock = [...entries.reverse(), ...(otherEntries as StockEntry[])];
+  return encodeUserData({ stock });
 }
 
 export function buildNote(name: string, changes: BeerNoteChanges): StoredData {
-  const beer = getSampleBeer(name);
-  const note = changeBeerNote(undefined, beer, changes, TIMESTAMP);
-  return { [NOTE_KEY_PREFIX + beer.id]: encodeValue([note]) };
+  const note = createBeerNote(getSampleBeer(name), TIMESTAMP, changes);
+  return encodeUserData({ notes: [note] });
+}
+
+/** A stock of `count` custom beers, some with a note. */
+export function buildCellar(count: number): StoredData {
+  return encodeUserData(createSampleCellar(count));
+}
+
+/** Notes on `count` tasted custom beers that are not in stock. */
+export function buildHistory(count: number): StoredData {
+  return encodeUserData({ notes: createSampleHistory(count) });
 }
 
 /** From the next launch, `method` throws for each key that has `keyPart`. */

@@ -2,8 +2,7 @@ import { z } from 'zod/v3';
 
 import { truncateText } from './text';
 
-// These bounds keep 1,000 stock entries below the 2 MB that Android can read
-// from one storage key, whatever the provider sends.
+// These bounds keep stored records small, whatever the provider sends.
 const MAX_ID_LENGTH = 100;
 const MAX_URL_LENGTH = 500;
 const MAX_SHORT_TEXT_LENGTH = 200;
@@ -23,7 +22,9 @@ export const idSchema = z
 export const urlSchema = z.string().min(1).max(MAX_URL_LENGTH);
 export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
 export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
-export const timestampSchema = z.string().datetime();
+// `.datetime()` would compile this pattern again for every value.
+export const timestampSchema = z.string().regex(z.datetimeRegex({}));
+export const calendarDateSchema = z.string().date();
 export const countSchema = z.number().int().min(0);
 
 export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;

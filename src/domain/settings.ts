@@ -5,12 +5,21 @@ const DEFAULT_LANGUAGE = 'en';
 
 export const THEME_SETTINGS = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_SETTINGS = ['system', ...LANGUAGES] as const;
+export const STOCK_SORTS = [
+  'recentlyAdded',
+  'drinkFirst',
+  'name',
+  'brewery',
+  'bestRated',
+  'strongest',
+] as const;
 
 /** An invalid field takes its default without affecting the others. */
 export const settingsSchema = z.object({
   theme: z.enum(THEME_SETTINGS).catch('system'),
   language: z.enum(LANGUAGE_SETTINGS).catch('system'),
   ageNoticeAccepted: z.boolean().catch(false),
+  stockSort: z.enum(STOCK_SORTS).catch('recentlyAdded'),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

@@ -56,7 +56,7 @@ export function MyBeersScreen({
           onPress={navigation.goBack}
         />
       </StateView>
-    ) : (
+    ) : status === 'loading' ? null : (
       <UserDataErrorState
         title={t('notes.loadFailed')}
         status={status}

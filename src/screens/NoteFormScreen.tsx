@@ -22,8 +22,9 @@ export function NoteFormScreen({
   const [initialText] = useState(note?.text ?? '');
   const [draft, setDraft] = useState(initialText);
   const text = draft.trim();
+  const length = Array.from(text).length;
   // Pasted text is never cut: the user decides what to shorten.
-  const isTooLong = text.length > MAX_NOTE_LENGTH;
+  const isTooLong = length > MAX_NOTE_LENGTH;
 
   return (
     <FormScreen
@@ -46,7 +47,7 @@ export function NoteFormScreen({
         contentStyle={styles.input}
       />
       <AppText variant="caption" color="onSurfaceVariant" style={styles.length}>
-        {t('notes.length', { length: text.length, limit: MAX_NOTE_LENGTH })}
+        {t('notes.length', { length, limit: MAX_NOTE_LENGTH })}
       </AppText>
     </FormScreen>
   );

@@ -1,91 +1,123 @@
-import { type BeerNote, beerNoteSchema } from '../domain/userData/beerNote';
-import { parseValidItems, type Schema } from '../domain/schemas';
-import { type StockEntry, stockEntrySchema } from '../domain/userData/stock';
-import { getCurrentTimestamp } from '../domain/timestamp';
-import { NOTE_KEY_PREFIX, RECOVERY_KEY_PREFIX, STOCK_KEY } from './keys';
-import { type KeyValueStorage, readItems } from './KeyValueStorage';
-import { decodeValue, encodeValue, NewerFormatError } from './storedValue';
+import { forEachChunk } from '../domain/chunks';
+import {
+  getFormatVersion,
+  parseRecord,
+} from '../domain/userData/recordFormats';
+import type { KeyValueStorage } from './KeyValueStorage';
+import { writeRecoveryCopy } from './recoveryStorage';
+import { decodeValue, NewerFormatError } from './storedValue';
+import type { Collection, EntryMap } from './userDataCollections';
 
 export type UserEntry = { beerId: string };
-export type EntryMap<Entry> = ReadonlyMap<string, Entry>;
-
-/** Each key holds an array of the entries that `getKey` assigns to it. */
-export type Collection<Entry> = {
-  keyPrefix: string;
-  getKey: (beerId: string) => string;
-  entrySchema: Schema<Entry>;
-};
-
-export const STOCK_COLLECTION: Collection<StockEntry> = {
-  keyPrefix: STOCK_KEY,
-  getKey: () => STOCK_KEY,
-  entrySchema: stockEntrySchema,
-};
-
-export const NOTE_COLLECTION: Collection<BeerNote> = {
-  keyPrefix: NOTE_KEY_PREFIX,
-  getKey: beerId => NOTE_KEY_PREFIX + beerId,
-  entrySchema: beerNoteSchema,
-};
 
 export type OpenCollection<Entry> = {
   entries: EntryMap<Entry>;
-  hasUnreadableData: boolean;
-  /** Writes the one key that holds `beerId`. Rejects an invalid entry. */
-  writeEntry: (entries: EntryMap<Entry>, beerId: string) => Promise<void>;
+  /** By key, the values that were not read in full and have no copy yet. */
+  unreadableValues: ReadonlyMap<string, string>;
+  /**
+   * Writes the keys that hold `beerIds`, in at most one call that sets and one
+   * that removes. An invalid entry rejects before anything is written.
+   */
+  writeEntries: (
+    entries: EntryMap<Entry>,
+    beerIds: readonly string[],
+  ) => Promise<void>;
 };
+
+/** Older versions are migrated in memory, so a read never writes. */
+async function readCollection<Entry extends UserEntry>(
+  storage: KeyValueStorage,
+  { format, listKeys, getKey }: Collection<Entry>,
+): Promise<[Map<string, Entry>, Map<string, string>]> {
+  const entries = new Map<string, Entry>();
+  const unreadableValues = new Map<string, string>();
+  const currentVersion = getFormatVersion(format);
+
+  function parseValue(key: string, value: string): void {
+    const { isNewerVersion, version, data } = decodeValue(
+      value,
+      currentVersion,
+    );
+    if (isNewerVersion) throw new NewerFormatError(key);
+    for (const record of Array.isArray(data) ? data : [data]) {
+      const entry = parseRecord(format, record, version);
+      if (entry && getKey(entry.beerId) === key && !entries.has(entry.beerId)) {
+        entries.set(entry.beerId, entry);
+      } else {
+        unreadableValues.set(key, value);
+      }
+    }
+  }
+
+  await forEachChunk(await listKeys(storage), async keys => {
+    for (const [key, value] of await storage.multiGet(keys)) {
+      if (typeof value === 'string') parseValue(key, value);
+    }
+  });
+  return [entries, unreadableValues];
+}
 
 /**
  * Rejects after a failed read or on a newer format. Only a successful read
- * returns `writeEntry`, so unread data cannot be overwritten.
+ * returns `writeEntries`, so unread data cannot be overwritten.
  */
 export async function openCollection<Entry extends UserEntry>(
   storage: KeyValueStorage,
-  { keyPrefix, getKey, entrySchema }: Collection<Entry>,
+  collection: Collection<Entry>,
 ): Promise<OpenCollection<Entry>> {
-  const storedEntries = new Map<string, Entry>();
-  const unreadableValues = new Map<string, string>();
+  const { format, getKey, encodeKey } = collection;
+  const [storedEntries, unreadableValues] = await readCollection(
+    storage,
+    collection,
+  );
 
-  for (const [key, value] of await readItems(storage, keyPrefix)) {
-    const { isNewerVersion, data } = decodeValue(value);
-    if (isNewerVersion) throw new NewerFormatError(key);
-    const records = Array.isArray(data) ? data : [data];
-    const previousSize = storedEntries.size;
-    for (const entry of parseValidItems(entrySchema, records)) {
-      storedEntries.set(entry.beerId, entry);
-    }
-    if (storedEntries.size - previousSize < records.length) {
-      unreadableValues.set(key, value);
+  async function copyUnreadableValues(keys: Set<string>): Promise<void> {
+    for (const [key, value] of unreadableValues) {
+      if (!keys.has(key)) continue;
+      await writeRecoveryCopy(storage, key, value);
+      unreadableValues.delete(key);
     }
   }
 
-  async function copyToRecoveryKey(key: string): Promise<void> {
-    const value = unreadableValues.get(key);
-    if (value === undefined) return;
-    const recoveryKey = `${RECOVERY_KEY_PREFIX}${getCurrentTimestamp()}:${key}`;
-    await storage.setItem(recoveryKey, value);
-    unreadableValues.delete(key);
-  }
-
-  async function writeEntry(
+  async function writeEntries(
     entries: EntryMap<Entry>,
-    beerId: string,
+    beerIds: readonly string[],
   ): Promise<void> {
-    // An invalid entry would be confirmed now and dropped by the next read.
-    if (entries.has(beerId)) entrySchema.parse(entries.get(beerId));
-    const key = getKey(beerId);
-    await copyToRecoveryKey(key);
-    const keyEntries = [...entries.values()].filter(
-      entry => getKey(entry.beerId) === key,
+    const keys = new Set<string>();
+    const values = new Map<string, string>();
+    await forEachChunk(beerIds, chunk => {
+      for (const beerId of chunk) {
+        // An invalid entry would be confirmed now and dropped by the next read.
+        if (entries.has(beerId)) format.schema.parse(entries.get(beerId));
+        const key = getKey(beerId);
+        const value = keys.has(key) ? null : encodeKey(key, entries);
+        if (value !== null) values.set(key, value);
+        keys.add(key);
+      }
+    });
+    await copyUnreadableValues(keys);
+    await setItems(storage, [...values]);
+    await removeItems(
+      storage,
+      [...keys].filter(key => !values.has(key)),
     );
-    await (keyEntries.length > 0
-      ? storage.setItem(key, encodeValue(keyEntries))
-      : storage.removeItem(key));
   }
 
-  return {
-    entries: storedEntries,
-    hasUnreadableData: unreadableValues.size > 0,
-    writeEntry,
-  };
+  return { entries: storedEntries, unreadableValues, writeEntries };
+}
+
+async function setItems(
+  storage: KeyValueStorage,
+  items: [key: string, value: string][],
+): Promise<void> {
+  if (items.length > 1) await storage.multiSet(items);
+  else if (items[0]) await storage.setItem(...items[0]);
+}
+
+async function removeItems(
+  storage: KeyValueStorage,
+  keys: string[],
+): Promise<void> {
+  if (keys.length > 1) await storage.multiRemove(keys);
+  else if (keys[0]) await storage.removeItem(keys[0]);
 }

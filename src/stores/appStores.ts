@@ -2,6 +2,10 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CatalogApi } from '../api/CatalogApi';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
+import {
+  readRecoveryCopies,
+  type RecoveryCopy,
+} from '../storage/recoveryStorage';
 import { type CacheStore, createCacheStore } from './catalog/cacheStore';
 import {
   type CatalogPassStore,
@@ -11,12 +15,23 @@ import { type CatalogSync, createCatalogSync } from './catalog/catalogSync';
 import { createNoteStore, type NoteStore } from './userData/noteStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createStockStore, type StockStore } from './userData/stockStore';
+import {
+  createUserBeerActions,
+  type UserBeerActions,
+} from './userData/userBeerActions';
+import {
+  createUserBeerSelectors,
+  type UserBeerSelectors,
+} from './userData/userBeerSelectors';
 import { createToastStore, type ToastStore } from './toastStore';
 
 export type AppStores = {
   settingsStore: SettingsStore;
   stockStore: StockStore;
   noteStore: NoteStore;
+  userBeerSelectors: UserBeerSelectors;
+  userBeerActions: UserBeerActions;
+  readRecoveryCopies: () => Promise<RecoveryCopy[]>;
   cacheStore: CacheStore;
   catalogSync: CatalogSync;
   catalogPassStore: CatalogPassStore;
@@ -31,14 +46,34 @@ export function createAppStores({
   catalogApi: CatalogApi;
   storage: KeyValueStorage;
 }): AppStores {
-  const noteStore = createNoteStore(storage);
-  const stockStore = createStockStore(storage, noteStore);
+  const userDataDependencies = {
+    storage,
+    freeSpace: (): Promise<void> => cacheStore.clearCache(),
+  };
+  const noteStore = createNoteStore(userDataDependencies);
+  const stockStore = createStockStore(userDataDependencies);
   const cacheStore = createCacheStore(storage, stockStore);
   const networkStore = createStore(() => ({ isOffline: false }));
+  const userBeerSelectors = createUserBeerSelectors(
+    stockStore,
+    noteStore,
+    cacheStore,
+  );
   return {
     settingsStore: createSettingsStore(storage),
     stockStore,
     noteStore,
+    userBeerSelectors,
+    userBeerActions: createUserBeerActions(
+      stockStore,
+      noteStore,
+      userBeerSelectors,
+    ),
+    readRecoveryCopies: () =>
+      readRecoveryCopies(
+        storage,
+        [stockStore, noteStore].map(store => store.getUnreadableValues()),
+      ),
     cacheStore,
     catalogSync: createCatalogSync(catalogApi, cacheStore),
     catalogPassStore: createCatalogPassStore({
@@ -58,6 +93,7 @@ export async function loadAppStores(stores: AppStores): Promise<void> {
   // together: one bad cache record would otherwise fail the stock read.
   await stores.settingsStore.loadSettings();
   await stores.stockStore.loadEntries();
-  await stores.noteStore.loadEntries();
   await stores.cacheStore.loadCache();
+  // The first screen does not wait for up to 10,000 notes.
+  void stores.noteStore.loadEntries();
 }

@@ -1,10 +1,20 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export type Toast = { id: number; message: string; onUndo?: () => void };
+export type Toast = {
+  id: number;
+  message: string;
+  onUndo?: () => void;
+  /** What `onUndo` does, for a later failure toast that takes it over. */
+  undoDescription?: string;
+};
 
 export type ToastStore = StoreApi<{ toast: Toast | null }> & {
   /** Replaces the toast on screen. */
-  showToast: (message: string, onUndo?: () => void) => void;
+  showToast: (
+    message: string,
+    onUndo?: () => void,
+    undoDescription?: string,
+  ) => void;
   hideToast: () => void;
 };
 
@@ -13,9 +23,11 @@ export function createToastStore(): ToastStore {
   let toastCount = 0;
   return {
     ...store,
-    showToast: (message, onUndo) => {
+    showToast: (message, onUndo, undoDescription) => {
       toastCount += 1;
-      store.setState({ toast: { id: toastCount, message, onUndo } });
+      store.setState({
+        toast: { id: toastCount, message, onUndo, undoDescription },
+      });
     },
     hideToast: () => store.setState({ toast: null }),
   };

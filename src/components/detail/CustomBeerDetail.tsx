@@ -1,12 +1,10 @@
-import { type ReactNode, useMemo } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useStore } from 'zustand';
 
-import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { getEntrySummary } from '../../domain/userData/stock';
 import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
+import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import { SPACING } from '../../theme/tokens';
 import { PencilIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
@@ -20,17 +18,11 @@ import { StyleSection } from './StyleSection';
 
 type Props = { routeBeer: BeerSummary; onBack: () => void };
 
-/** Reads only the stock entry: the provider never learns of a custom beer. */
+/** Reads only user data: the provider never learns of a custom beer. */
 export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { openCustomBeerForm } = useOpenScreen();
-  const entry = useStore(useStores().stockStore, state =>
-    state.entries.get(routeBeer.id),
-  );
-  const beer = useMemo(
-    () => (entry ? getEntrySummary(entry) : routeBeer),
-    [entry, routeBeer],
-  );
+  const beer = useUserBeer(routeBeer.id)?.beer ?? routeBeer;
   const subtitle = [beer.breweryName, beer.style].filter(Boolean).join(' · ');
 
   return (
@@ -49,7 +41,7 @@ export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
         />
       </View>
       <StatTiles beer={beer} />
-      <StockCard beer={beer} canAdd={false} />
+      <StockCard beer={beer} canAdd />
       <StyleSection beerStyle={beer.style} />
       <NotesSection beer={beer} />
       <SimilarBeersSection beer={beer} />

@@ -18,11 +18,11 @@ import { RatingStars } from './RatingStars';
 export function NotesSection({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();
   const { openNoteForm } = useOpenScreen();
-  const { note, isLoaded, reload, changeNote } = useBeerNote(beer);
+  const { note, status, reload, changeNote } = useBeerNote(beer);
   const text = note?.text ?? '';
   return (
     <DetailSection title={t('notes.title')}>
-      {isLoaded ? (
+      {status === 'ready' ? (
         <Card style={styles.card}>
           <RatingStars
             rating={note?.rating ?? null}
@@ -42,7 +42,9 @@ export function NotesSection({ beer }: { beer: BeerSummary }): ReactNode {
           </Touchable>
         </Card>
       ) : (
-        <UserDataErrorNotice title={t('notes.loadFailed')} onRetry={reload} />
+        status !== 'loading' && (
+          <UserDataErrorNotice title={t('notes.loadFailed')} onRetry={reload} />
+        )
       )}
     </DetailSection>
   );

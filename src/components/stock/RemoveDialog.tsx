@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { isCustomBeerId } from '../../domain/userData/customBeer';
 import type { StockEntry } from '../../domain/userData/stock';
+import { isDeletedByRemoval } from '../../domain/userData/userBeer';
+import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import { ConfirmDialog } from '../ui/ConfirmDialog';
 
@@ -11,12 +12,15 @@ type Props = { entry: StockEntry; onClose: () => void };
 export function RemoveDialog({ entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { remove } = useStockActions();
-  const isCustom = isCustomBeerId(entry.beerId);
+  const userBeer = useUserBeer(entry.beerId);
+  const isDeleted = userBeer && isDeletedByRemoval(userBeer);
   return (
     <ConfirmDialog
-      title={t('stock.removeTitle', { name: entry.beerName })}
+      title={t('stock.removeTitle', {
+        name: userBeer?.beer.name ?? entry.beerName,
+      })}
       message={t(
-        isCustom ? 'stock.removeCustomMessage' : 'stock.removeMessage',
+        isDeleted ? 'stock.removeCustomMessage' : 'stock.removeMessage',
       )}
       confirmLabel={t('stock.remove')}
       onConfirm={() => void remove(entry.beerId)}

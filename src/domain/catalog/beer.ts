@@ -22,20 +22,32 @@ const ingredientSchema = z.object({
 });
 
 /** The fields that a card and the detail's heading show. */
-export const beerSummarySchema = z.object({
+export type BeerSummary = {
+  id: string;
+  name: string;
+  imageUrl: string | null;
+  breweryId: string | null;
+  breweryName: string | null;
+  style: string | null;
+  abv: number | null;
+  ibu: number | null;
+  srm: number | null;
+  /** Only a custom beer has one. */
+  vintage: number | null;
+};
+
+/** A record is malformed only without a usable `id` or `name`. */
+export const beerSchema = z.object({
   id: idSchema,
   name: shortTextSchema,
-  breweryId: withNullFallback(idSchema),
+  breweryId: withNullFallback<string>(idSchema),
   breweryName: optionalTextSchema,
   style: optionalTextSchema,
   abv: withNullFallback(z.number().min(0).max(MAX_ABV)),
   ibu: withNullFallback(z.number().min(0).max(MAX_IBU)),
   srm: withNullFallback(z.number().min(0).max(MAX_SRM)),
   imageUrl: withNullFallback(urlSchema),
-});
-
-/** A record is malformed only without a usable `id` or `name`. */
-export const beerSchema = beerSummarySchema.extend({
+  vintage: z.unknown().transform(() => null),
   tagline: optionalTextSchema,
   description: withNullFallback(longTextSchema),
   releaseYear: withNullFallback(z.number().int().min(1).max(9999)),
@@ -50,15 +62,10 @@ export const beerSchema = beerSummarySchema.extend({
 
 export type Ingredient = z.infer<typeof ingredientSchema>;
 export type IngredientKind = Ingredient['kind'];
-export type BeerSummary = z.infer<typeof beerSummarySchema>;
 export type Beer = z.infer<typeof beerSchema>;
 
 export function isFullBeer(beer: BeerSummary): beer is Beer {
   return 'cachedAt' in beer;
-}
-
-export function getBeerSummary(beer: BeerSummary): BeerSummary {
-  return beerSummarySchema.parse(beer);
 }
 
 /** Keeps the first beer of each id, in order. */

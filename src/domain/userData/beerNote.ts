@@ -1,52 +1,96 @@
 import { z } from 'zod/v3';
 
 import { MAX_NOTE_LENGTH, MAX_RATING } from '../../constants/userData';
+import type { BeerSummary } from '../catalog/beer';
+import { calendarDateSchema, timestampSchema } from '../schemas';
 import {
-  type BeerSummary,
-  beerSummarySchema,
-  getBeerSummary,
-} from '../catalog/beer';
-import { timestampSchema } from '../schemas';
+  beerCopySchema,
+  copyBeerSummary,
+  isSameSummary,
+  storedTextSchema,
+} from './beerCopy';
+import { isCustomBeerId } from './customBeer';
+import { isWithinLength } from './fieldParsers';
+import type { StockEntry } from './stock';
 
-export const beerNoteSchema = z.object({
-  beerId: z.string().min(1),
-  /** A copy, so that the note outlives the cache and the catalog entry. */
-  beer: beerSummarySchema,
-  isFavorite: z.boolean(),
-  rating: z.number().int().min(1).max(MAX_RATING).nullable(),
-  text: z.string().max(MAX_NOTE_LENGTH),
-  createdAt: timestampSchema,
-  updatedAt: timestampSchema,
-});
+export const beerNoteSchema = z
+  .object({
+    beerId: storedTextSchema,
+    /** A copy, so that the note is whole without the cache and the entry. */
+    beer: beerCopySchema,
+    isFavorite: z.boolean(),
+    rating: z.number().positive().max(MAX_RATING).nullable(),
+    tastedDate: calendarDateSchema.nullable(),
+    text: z.string(),
+    createdAt: timestampSchema,
+    updatedAt: timestampSchema,
+  })
+  .refine(
+    ({ beerId, beer, text }) =>
+      beerId === beer.id && isWithinLength(text, MAX_NOTE_LENGTH),
+  );
 
 export type BeerNote = z.infer<typeof beerNoteSchema>;
+export type TastingFields = Pick<BeerNote, 'rating' | 'tastedDate'>;
 export type BeerNoteChanges = Partial<
-  Pick<BeerNote, 'isFavorite' | 'rating' | 'text'>
+  TastingFields & Pick<BeerNote, 'isFavorite' | 'text'>
 >;
 
-export function isTasted(note: BeerNote): boolean {
-  return note.rating !== null || note.text !== '';
+export function createBeerNote(
+  beer: BeerSummary,
+  timestamp: string,
+  fields: BeerNoteChanges = {},
+): BeerNote {
+  return {
+    beerId: beer.id,
+    beer: copyBeerSummary(beer),
+    isFavorite: false,
+    rating: null,
+    tastedDate: null,
+    text: '',
+    createdAt: timestamp,
+    updatedAt: timestamp,
+    ...fields,
+  };
 }
 
-/** Returns undefined when no heart, rating or text is left to store. */
+export function isBlankNote(note: BeerNote): boolean {
+  return (
+    !note.isFavorite &&
+    note.rating === null &&
+    note.tastedDate === null &&
+    note.text === ''
+  );
+}
+
+/**
+ * Returns undefined for a catalog beer's blank note. A custom beer's is kept,
+ * because it may be the only record of that beer.
+ */
 export function changeBeerNote(
   note: BeerNote | undefined,
   beer: BeerSummary,
   changes: BeerNoteChanges,
   updatedAt: string,
 ): BeerNote | undefined {
-  const changedNote: BeerNote = {
-    beerId: beer.id,
-    isFavorite: false,
-    rating: null,
-    text: '',
-    createdAt: updatedAt,
-    ...note,
-    ...changes,
-    beer: getBeerSummary(beer),
-    updatedAt,
-  };
-  return changedNote.isFavorite || isTasted(changedNote)
-    ? changedNote
-    : undefined;
+  const changedNote = note
+    ? { ...note, ...changes, beer: copyBeerSummary(beer), updatedAt }
+    : createBeerNote(beer, updatedAt, changes);
+  const holdsCustomBeer = note !== undefined && isCustomBeerId(beer.id);
+  return isBlankNote(changedNote) && !holdsCustomBeer ? undefined : changedNote;
+}
+
+/** The note that remains of `beer` once `entry` is removed, if any. */
+export function getNoteAfterRemoval(
+  note: BeerNote | undefined,
+  entry: StockEntry,
+  beer: BeerSummary,
+  updatedAt: string,
+): BeerNote | undefined {
+  const tastedDate = note?.tastedDate ?? entry.lastConsumedDate;
+  const changedNote = changeBeerNote(note, beer, { tastedDate }, updatedAt);
+  if (!changedNote || isBlankNote(changedNote)) return undefined;
+  const isCurrent =
+    note?.tastedDate === tastedDate && isSameSummary(note.beer, beer);
+  return isCurrent ? note : changedNote;
 }

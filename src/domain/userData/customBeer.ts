@@ -1,15 +1,11 @@
 import { nanoid } from 'nanoid/non-secure';
 
-import {
-  createStockEntry,
-  type CustomDetails,
-  refillEntry,
-  type StockEntry,
-} from './stock';
+import type { BeerSummary } from '../catalog/beer';
 
 const CUSTOM_ID_PREFIX = 'custom:';
 
-export type CustomBeer = CustomDetails & { name: string };
+/** The fields of a beer that the user enters. */
+export type CustomBeer = Omit<BeerSummary, 'id' | 'imageUrl' | 'breweryId'>;
 
 export function createCustomBeerId(): string {
   return CUSTOM_ID_PREFIX + nanoid();
@@ -19,24 +15,6 @@ export function isCustomBeerId(beerId: string): boolean {
   return beerId.startsWith(CUSTOM_ID_PREFIX);
 }
 
-export function editCustomEntry(
-  entry: StockEntry,
-  { name, ...customDetails }: CustomBeer,
-  updatedAt: string,
-): StockEntry {
-  return { ...entry, beerName: name, customDetails, updatedAt };
-}
-
-export function createCustomEntry(
-  id: string,
-  beer: CustomBeer,
-  quantity: number,
-  timestamp: string,
-): StockEntry {
-  const entry = createStockEntry(
-    { id, name: beer.name, imageUrl: null },
-    timestamp,
-  );
-  const filledEntry = refillEntry(entry, quantity, timestamp);
-  return editCustomEntry(filledEntry, beer, timestamp);
+export function createCustomSummary(id: string, beer: CustomBeer): BeerSummary {
+  return { ...beer, id, imageUrl: null, breweryId: null };
 }

@@ -1,56 +1,67 @@
 import { z } from 'zod/v3';
 
 import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
-import { type BeerSummary, beerSummarySchema } from '../catalog/beer';
-import { timestampSchema } from '../schemas';
-
-const customDetailsSchema = beerSummarySchema.pick({
-  breweryName: true,
-  style: true,
-  abv: true,
-  ibu: true,
-  srm: true,
-});
+import type { CalendarDate } from '../calendarDate';
+import type { BeerSummary } from '../catalog/beer';
+import { calendarDateSchema, timestampSchema, urlSchema } from '../schemas';
+import {
+  beerDetailsSchema,
+  copyBeerDetails,
+  storedTextSchema,
+} from './beerCopy';
 
 export const stockEntrySchema = z
   .object({
-    beerId: z.string().min(1),
-    beerName: z.string().min(1),
-    imageUrl: z.string().nullable(),
+    beerId: storedTextSchema,
+    beerName: storedTextSchema,
+    imageUrl: urlSchema.nullable(),
+    /** A copy, so that the entry is whole without the cache and the note. */
+    details: beerDetailsSchema,
     status: z.enum(['on_tap', 'empty']),
     quantity: z.number().int().min(0).max(MAX_QUANTITY),
+    location: storedTextSchema.nullable(),
+    drinkByDate: calendarDateSchema.nullable(),
+    lastConsumedDate: calendarDateSchema.nullable(),
     createdAt: timestampSchema,
     updatedAt: timestampSchema,
-    /** Present only for a custom beer, which exists nowhere else. */
-    customDetails: customDetailsSchema.optional(),
   })
   .refine(entry => entry.status === getStockStatus(entry.quantity));
 
 export type StockEntry = z.infer<typeof stockEntrySchema>;
 export type StockStatus = 'on_tap' | 'empty';
-export type CustomDetails = z.infer<typeof customDetailsSchema>;
+export type CellarFields = Pick<StockEntry, 'location' | 'drinkByDate'>;
+export type StockFields = CellarFields & Pick<StockEntry, 'quantity'>;
 
 function getStockStatus(quantity: number): StockStatus {
   return quantity > 0 ? 'on_tap' : 'empty';
 }
 
 export function createStockEntry(
-  beer: Pick<BeerSummary, 'id' | 'name' | 'imageUrl'>,
+  beer: BeerSummary,
   timestamp: string,
+  {
+    quantity = 1,
+    location = null,
+    drinkByDate = null,
+  }: Partial<StockFields> = {},
 ): StockEntry {
   return {
     beerId: beer.id,
     beerName: beer.name,
     imageUrl: beer.imageUrl,
-    status: 'on_tap',
-    quantity: 1,
+    details: copyBeerDetails(beer),
+    status: getStockStatus(quantity),
+    quantity,
+    location,
+    drinkByDate,
+    lastConsumedDate: null,
     createdAt: timestamp,
     updatedAt: timestamp,
   };
 }
 
-/** The only place that changes `quantity`, so `status` always agrees. */
-export function setEntryQuantity(
+/** The only transition that changes `quantity`, so `status` always agrees. */
+function setEntryQuantity(
   entry: StockEntry,
   quantity: number,
   updatedAt: string,
@@ -65,13 +76,23 @@ export function markEntryEmpty(
   return entry.quantity === 0 ? entry : setEntryQuantity(entry, 0, updatedAt);
 }
 
-export function decrementEntry(
+export function incrementEntry(
   entry: StockEntry,
   updatedAt: string,
 ): StockEntry {
-  return entry.quantity === 0
+  return entry.quantity === MAX_QUANTITY
     ? entry
-    : setEntryQuantity(entry, entry.quantity - 1, updatedAt);
+    : setEntryQuantity(entry, entry.quantity + 1, updatedAt);
+}
+
+export function decrementEntry(
+  entry: StockEntry,
+  lastConsumedDate: CalendarDate,
+  updatedAt: string,
+): StockEntry {
+  if (entry.quantity === 0) return entry;
+  const consumedEntry = { ...entry, lastConsumedDate };
+  return setEntryQuantity(consumedEntry, entry.quantity - 1, updatedAt);
 }
 
 function isRefillQuantity(quantity: number): boolean {
@@ -95,24 +116,42 @@ export function refillEntry(
   return setEntryQuantity(entry, quantity, updatedAt);
 }
 
+/** Undoes a quantity change. Other fields keep their current values. */
+export function restoreEntryQuantity(
+  entry: StockEntry,
+  { quantity, lastConsumedDate }: StockEntry,
+  updatedAt: string,
+): StockEntry {
+  return setEntryQuantity({ ...entry, lastConsumedDate }, quantity, updatedAt);
+}
+
+export function setEntryCellarFields(
+  entry: StockEntry,
+  { location, drinkByDate }: CellarFields,
+  updatedAt: string,
+): StockEntry {
+  return location === entry.location && drinkByDate === entry.drinkByDate
+    ? entry
+    : { ...entry, location, drinkByDate, updatedAt };
+}
+
+export function setEntryBeer(
+  entry: StockEntry,
+  beer: BeerSummary,
+  updatedAt: string,
+): StockEntry {
+  const details = copyBeerDetails(beer);
+  return { ...entry, beerName: beer.name, details, updatedAt };
+}
+
 /** Returns null unless `text` is a whole number from 1 to 99. */
 export function parseQuantity(text: string): number | null {
   const quantity = /^\d+$/.test(text.trim()) ? Number(text) : NaN;
   return isRefillQuantity(quantity) ? quantity : null;
 }
 
-/** What the entry alone says about its beer. */
+/** The entry's own copy of its beer, which the catalog may have superseded. */
 export function getEntrySummary(entry: StockEntry): BeerSummary {
-  return {
-    id: entry.beerId,
-    name: entry.beerName,
-    imageUrl: entry.imageUrl,
-    breweryId: null,
-    breweryName: null,
-    style: null,
-    abv: null,
-    ibu: null,
-    srm: null,
-    ...entry.customDetails,
-  };
+  const { beerId, beerName, imageUrl, details } = entry;
+  return { id: beerId, name: beerName, imageUrl, ...details };
 }

@@ -1,32 +1,36 @@
-import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 
 import { useDependencies, useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import type { BeerNote, BeerNoteChanges } from '../../domain/userData/beerNote';
+import { isFailure } from '../../stores/userData/entryChanges';
+import type { LoadStatus } from '../../stores/userData/userDataStore';
+import { useChangeFeedback } from './useChangeFeedback';
 
 type BeerNoteEditor = {
   note: BeerNote | undefined;
-  isLoaded: boolean;
+  /** Notes load after the first screen, so `loading` is not an error. */
+  status: LoadStatus;
   reload: () => void;
   /** Resolves to false, after a toast, if the change was not saved. */
   changeNote: (changes: BeerNoteChanges) => Promise<boolean>;
 };
 
 export function useBeerNote(beer: BeerSummary): BeerNoteEditor {
-  const { t } = useTranslation();
   const { haptics } = useDependencies();
-  const { noteStore, toastStore } = useStores();
+  const { noteStore, userBeerSelectors } = useStores();
+  const { reportFailure } = useChangeFeedback();
   const note = useStore(noteStore, state => state.entries.get(beer.id));
-  const isLoaded = useStore(noteStore, state => state.status === 'ready');
+  const status = useStore(noteStore, state => state.status);
 
   async function changeNote(changes: BeerNoteChanges): Promise<boolean> {
-    const { outcome } = await noteStore.changeNote(beer, changes);
-    const isSaved = outcome !== 'failed';
-    haptics.playEffect(isSaved ? 'selection' : 'error');
-    if (!isSaved) toastStore.showToast(t('userData.saveFailed'));
-    return isSaved;
+    // `beer` may be a route parameter from before an edit or a rename.
+    const currentBeer = userBeerSelectors.getUserBeer(beer.id)?.beer ?? beer;
+    const result = await noteStore.changeNote(currentBeer, changes);
+    if (isFailure(result)) reportFailure(result);
+    else haptics.playEffect('selection');
+    return !isFailure(result);
   }
 
-  return { note, isLoaded, reload: noteStore.loadEntries, changeNote };
+  return { note, status, reload: noteStore.loadEntries, changeNote };
 }

@@ -8,7 +8,7 @@ import {
   customBeerFormSchema,
 } from '../../domain/userData/customBeerForm';
 import { useFormatters } from '../ui/useFormatters';
-import { useStockActions } from './useStockActions';
+import { useCustomBeerActions } from './useCustomBeerActions';
 
 export type CustomBeerControl = Control<
   CustomBeerFormInput,
@@ -41,7 +41,7 @@ export function useCustomBeerForm(
   beer: BeerSummary | undefined,
   initialName = '',
 ): CustomBeerForm {
-  const { addCustomBeer, editCustomBeer } = useStockActions();
+  const { addStockedBeer, editBeer } = useCustomBeerActions();
   const { formatEditableNumber } = useFormatters();
   const formatField = (value: number | null = null) =>
     value === null ? '' : formatEditableNumber(value);
@@ -61,10 +61,12 @@ export function useCustomBeerForm(
 
   async function save(): Promise<boolean> {
     let isSaved = false;
-    await handleSubmit(async ({ quantity, ...customBeer }) => {
-      isSaved = await (beer
-        ? editCustomBeer(beer.id, customBeer)
-        : addCustomBeer(customBeer, quantity));
+    await handleSubmit(async ({ quantity, ...fields }) => {
+      const customBeer = { ...fields, vintage: beer?.vintage ?? null };
+      const stockFields = { quantity, location: null, drinkByDate: null };
+      isSaved = beer
+        ? await editBeer(beer.id, customBeer)
+        : (await addStockedBeer(customBeer, stockFields)) !== null;
     })();
     return isSaved;
   }

@@ -3,11 +3,9 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { type BeerNote, isTasted } from '../../domain/userData/beerNote';
-import { isCustomBeerId } from '../../domain/userData/customBeer';
-import { getEntrySummary } from '../../domain/userData/stock';
 import { sortNewestFirst } from '../../domain/timestamp';
 import type { LoadStatus } from '../../stores/userData/userDataStore';
+import { useUserBeers } from './useUserBeers';
 
 export type MyBeersSegment = 'favorites' | 'tasted';
 
@@ -19,23 +17,19 @@ type MyBeers = {
 };
 
 export function useMyBeers(): MyBeers {
-  const { noteStore, stockStore } = useStores();
-  const { entries: notes, status, hasUnreadableData } = useStore(noteStore);
-  const stockEntries = useStore(stockStore, state => state.entries);
+  const { noteStore } = useStores();
+  const { status, hasUnreadableData } = useStore(noteStore);
+  const userBeers = useUserBeers();
 
   const beersBySegment = useMemo(() => {
-    // A custom beer's details are in its stock entry, where they are edited.
-    function findBeer(note: BeerNote): BeerSummary | [] {
-      if (!isCustomBeerId(note.beerId)) return note.beer;
-      const entry = stockEntries.get(note.beerId);
-      return entry ? getEntrySummary(entry) : [];
-    }
-    const sortedNotes = sortNewestFirst(notes.values());
+    const items = sortNewestFirst(userBeers);
     return {
-      favorites: sortedNotes.filter(note => note.isFavorite).flatMap(findBeer),
-      tasted: sortedNotes.filter(isTasted).flatMap(findBeer),
+      favorites: items
+        .filter(item => item.note?.isFavorite)
+        .map(item => item.beer),
+      tasted: items.filter(item => item.isTasted).map(item => item.beer),
     };
-  }, [notes, stockEntries]);
+  }, [userBeers]);
 
   return {
     beersBySegment,

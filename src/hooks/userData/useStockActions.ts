@@ -1,89 +1,113 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { MAX_STOCK_ENTRY_COUNT } from '../../constants/userData';
 import { useDependencies, useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import type { CustomBeer } from '../../domain/userData/customBeer';
+import type { CellarFields, StockEntry } from '../../domain/userData/stock';
+import { isFailure } from '../../stores/userData/entryChanges';
 import type { StockResult } from '../../stores/userData/stockStore';
+import { type UndoOffer, useChangeFeedback } from './useChangeFeedback';
 
-type ChangeKind =
-  | 'added'
-  | 'edited'
-  | 'emptied'
-  | 'refilled'
-  | 'decremented'
-  | 'restored'
-  | 'removed';
+type QuantityChangeKind =
+  'emptied' | 'refilled' | 'incremented' | 'decremented';
 
-/** Each resolves to true once its change has been written. */
+/** Each resolves to false, after a toast, if its change was not saved. */
 export type StockActions = {
   addBeer: (beer: BeerSummary) => Promise<boolean>;
-  addCustomBeer: (beer: CustomBeer, quantity: number) => Promise<boolean>;
-  editCustomBeer: (beerId: string, beer: CustomBeer) => Promise<boolean>;
+  increment: (beerId: string) => Promise<boolean>;
+  decrement: (beerId: string) => Promise<boolean>;
   markEmpty: (beerId: string) => Promise<boolean>;
   refill: (beerId: string, quantity: number) => Promise<boolean>;
-  decrement: (beerId: string) => Promise<boolean>;
+  setCellarFields: (beerId: string, fields: CellarFields) => Promise<boolean>;
   remove: (beerId: string) => Promise<boolean>;
 };
 
-/** The stock store's actions, with haptics and a toast after each write. */
+/** The stock's actions, with haptics, a toast and Undo after each write. */
 export function useStockActions(): StockActions {
   const { t } = useTranslation();
   const { haptics } = useDependencies();
-  const { stockStore, toastStore } = useStores();
+  const { stockStore, toastStore, userBeerActions, userBeerSelectors } =
+    useStores();
+  const { reportResult, reportFailure } = useChangeFeedback();
 
   return useMemo(() => {
-    function undo(): void {
-      void reportChange('restored', stockStore.undo());
+    const getName = (beerId: string) =>
+      userBeerSelectors.getUserBeer(beerId)?.beer.name;
+
+    function createUndoOffer(previousEntry: StockEntry): UndoOffer {
+      const { beerId, quantity } = previousEntry;
+      const values = { name: getName(beerId), count: quantity };
+      const offer = {
+        description: t('stock.toast.undoDescription', values),
+        onUndo: () => {
+          toastStore.hideToast();
+          const message = t('stock.toast.restored', values);
+          const result = stockStore.restoreQuantity(previousEntry);
+          void reportResult(result, message, offer);
+        },
+      };
+      return offer;
     }
 
-    async function reportChange(
-      kind: ChangeKind,
-      pendingResult: Promise<StockResult>,
+    async function reportQuantityChange(
+      kind: QuantityChangeKind,
+      pendingResult: StockResult,
     ): Promise<boolean> {
-      const isUndoOffered = toastStore.getState().toast?.onUndo !== undefined;
-      if (isUndoOffered && !stockStore.canUndo()) toastStore.hideToast();
-
       const result = await pendingResult;
-      if (result.outcome === 'unchanged') return false;
-      if (result.outcome !== 'saved') {
-        haptics.playEffect('error');
-        toastStore.showToast(
-          result.outcome === 'limitReached'
-            ? t('stock.limitReached', { limit: MAX_STOCK_ENTRY_COUNT })
-            : t('userData.saveFailed'),
-        );
+      if (isFailure(result)) {
+        reportFailure(result);
         return false;
       }
+      const [change] = result.outcome === 'saved' ? result.changes : [];
+      if (!change?.entry || !change.previousEntry) return true;
 
-      const entry = result.entry ?? result.previousEntry;
-      const count = entry?.quantity ?? 0;
-      const hasReachedZero = kind === 'decremented' && count === 0;
-      haptics.playEffect(kind === 'decremented' ? 'selection' : 'success');
+      const count = change.entry.quantity;
+      const isStep = kind === 'incremented' || kind === 'decremented';
+      const { onUndo, description } = createUndoOffer(change.previousEntry);
+      haptics.playEffect(isStep ? 'selection' : 'success');
       toastStore.showToast(
-        t(`stock.toast.${hasReachedZero ? 'emptied' : kind}`, {
-          name: entry?.beerName,
+        t(`stock.toast.${count === 0 ? 'emptied' : kind}`, {
+          name: getName(change.beerId),
           count,
         }),
-        stockStore.canUndo() ? undo : undefined,
+        onUndo,
+        description,
       );
       return true;
     }
 
     return {
-      addBeer: beer => reportChange('added', stockStore.addBeer(beer)),
-      addCustomBeer: (beer, quantity) =>
-        reportChange('added', stockStore.addCustomBeer(beer, quantity)),
-      editCustomBeer: (beerId, beer) =>
-        reportChange('edited', stockStore.editCustomBeer(beerId, beer)),
-      markEmpty: beerId =>
-        reportChange('emptied', stockStore.markEmpty(beerId)),
-      refill: (beerId, quantity) =>
-        reportChange('refilled', stockStore.refill(beerId, quantity)),
+      addBeer: beer =>
+        reportResult(
+          stockStore.addBeer(beer),
+          t('stock.toast.added', { name: beer.name }),
+        ),
+      increment: beerId =>
+        reportQuantityChange('incremented', stockStore.increment(beerId)),
       decrement: beerId =>
-        reportChange('decremented', stockStore.decrement(beerId)),
-      remove: beerId => reportChange('removed', stockStore.remove(beerId)),
+        reportQuantityChange('decremented', stockStore.decrement(beerId)),
+      markEmpty: beerId =>
+        reportQuantityChange('emptied', stockStore.markEmpty(beerId)),
+      refill: (beerId, quantity) =>
+        reportQuantityChange('refilled', stockStore.refill(beerId, quantity)),
+      setCellarFields: (beerId, fields) =>
+        reportResult(
+          stockStore.setCellarFields(beerId, fields),
+          t('stock.toast.edited', { name: getName(beerId) }),
+        ),
+      remove: beerId => {
+        const message = t('stock.toast.removed', { name: getName(beerId) });
+        return reportResult(userBeerActions.removeFromStock(beerId), message);
+      },
     };
-  }, [haptics, stockStore, t, toastStore]);
+  }, [
+    haptics,
+    reportFailure,
+    reportResult,
+    stockStore,
+    t,
+    toastStore,
+    userBeerActions,
+    userBeerSelectors,
+  ]);
 }

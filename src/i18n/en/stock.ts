@@ -37,9 +37,7 @@ export const stock = {
     removeTitle: 'Remove {{name}}?',
     removeMessage: 'It leaves your stock. Your rating and notes stay.',
     removeCustomMessage:
-      'You added this beer yourself, so its details and notes go too.',
-    limitReached:
-      'Your stock is full at {{limit, number}} beers. Remove one to add another.',
+      'You added this beer yourself and haven’t tasted or noted it, so it will be deleted.',
     toast: {
       added: '{{name}} added to your stock',
       edited: '{{name}} saved',
@@ -49,6 +47,10 @@ export const stock = {
       decremented_other: '{{name}}: {{count}} left',
       restored: '{{name}} is back to {{count}}',
       removed: '{{name}} removed',
+      tasted: '{{name}} added to My beers',
+      incremented: '{{name}}: {{count}} on tap',
+      deleted: '{{name}} deleted',
+      undoDescription: 'Undo sets {{name}} back to {{count}}.',
     },
   },
   refill: {

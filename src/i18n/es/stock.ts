@@ -40,9 +40,7 @@ export const stock: typeof english = {
     removeMessage:
       'Saldrá de tu reserva. Tu valoración y tus notas se conservan.',
     removeCustomMessage:
-      'Creaste esta cerveza, así que también se eliminarán sus datos y tus notas.',
-    limitReached:
-      'Tu reserva ha llegado al límite de {{limit, number}} cervezas. Quita una para añadir otra.',
+      'Creaste esta cerveza y no la has probado ni anotado, así que se eliminará.',
     toast: {
       added: '{{name}} añadida a tu reserva',
       edited: '{{name}} guardada',
@@ -51,7 +49,11 @@ export const stock: typeof english = {
       decremented_one: '{{name}}: queda {{count}}',
       decremented_other: '{{name}}: quedan {{count}}',
       restored: '{{name}} vuelve a {{count}}',
-      removed: '{{name}} eliminada',
+      removed: '{{name}} quitada de tu reserva',
+      tasted: '{{name}} añadida a Mis cervezas',
+      incremented: '{{name}}: {{count}} en reserva',
+      deleted: '{{name}} eliminada',
+      undoDescription: 'Deshacer devuelve {{name}} a {{count}}.',
     },
   },
   refill: {

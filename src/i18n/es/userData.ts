@@ -2,7 +2,21 @@ import type { userData as english } from '../en/userData';
 
 export const userData: typeof english = {
   userData: {
-    saveFailed: 'No se pudo guardar. No se ha cambiado nada.',
+    failure: {
+      failed: 'No se pudo guardar. No se ha cambiado nada.',
+      notLoaded:
+        'No se pudieron cargar tu reserva o tus notas. No se ha cambiado nada.',
+      storageFull:
+        'El almacenamiento del teléfono está lleno y no se ha guardado nada. Libera espacio y vuelve a intentarlo.',
+      stockLimitReached:
+        'Tu reserva ha llegado al límite de {{stockLimit, number}} cervezas. Quita una para añadir otra.',
+      stockTooLarge:
+        'En tu reserva no cabe más texto. Quita una cerveza o acorta sus datos.',
+      noteLimitReached:
+        'Has llegado al límite de {{noteLimit, number}} cervezas valoradas, anotadas o favoritas. Borra una para añadir otra.',
+      partlySaved:
+        'Solo se guardó una parte del cambio. Vuelve a intentarlo para completarlo.',
+    },
     readFailed: 'No se ha cambiado ni perdido nada.',
     newerFormat:
       'Estos datos son de una versión más reciente de Hopshelf. Actualiza la app para abrirlos.',

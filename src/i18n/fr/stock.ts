@@ -41,9 +41,7 @@ export const stock: typeof english = {
     removeMessage:
       'Elle quitte votre stock. Votre évaluation et vos notes sont conservées.',
     removeCustomMessage:
-      'Vous avez créé cette bière\u00a0: sa fiche et vos notes seront aussi supprimées.',
-    limitReached:
-      'Votre stock a atteint la limite de {{limit, number}} bières. Retirez-en une pour en ajouter une autre.',
+      'Vous avez créé cette bière sans la goûter ni l’annoter\u00a0: elle sera supprimée.',
     toast: {
       added: '{{name}} ajoutée à votre stock',
       edited: '{{name}} enregistrée',
@@ -53,6 +51,10 @@ export const stock: typeof english = {
       decremented_other: '{{name}}\u00a0: il en reste {{count}}',
       restored: '{{name}} repasse à {{count}}',
       removed: '{{name}} retirée',
+      tasted: '{{name}} ajoutée à Mes bières',
+      incremented: '{{name}}\u00a0: {{count}} en stock',
+      deleted: '{{name}} supprimée',
+      undoDescription: 'Annuler remet {{name}} à {{count}}.',
     },
   },
   refill: {

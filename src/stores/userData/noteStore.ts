@@ -1,35 +1,37 @@
+import { MAX_NOTE_COUNT } from '../../constants/userData';
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { getCurrentTimestamp } from '../../domain/timestamp';
 import {
   type BeerNote,
   type BeerNoteChanges,
   changeBeerNote,
 } from '../../domain/userData/beerNote';
-import { getCurrentTimestamp } from '../../domain/timestamp';
-import type { KeyValueStorage } from '../../storage/KeyValueStorage';
-import { NOTE_COLLECTION } from '../../storage/userDataStorage';
+import { NOTE_COLLECTION } from '../../storage/userDataCollections';
+import type { ChangeResult } from './entryChanges';
 import {
-  type ChangeResult,
   createUserDataStore,
+  type UserDataDependencies,
   type UserDataStore,
 } from './userDataStore';
 
-type NoteResult = Promise<ChangeResult<BeerNote>>;
-
 export type NoteStore = UserDataStore<BeerNote> & {
-  changeNote: (beer: BeerSummary, changes: BeerNoteChanges) => NoteResult;
-  removeNote: (beerId: string) => NoteResult;
+  changeNote: (
+    beer: BeerSummary,
+    changes: BeerNoteChanges,
+  ) => Promise<ChangeResult<BeerNote>>;
 };
 
-export function createNoteStore(storage: KeyValueStorage): NoteStore {
-  const store = createUserDataStore(storage, NOTE_COLLECTION);
+export function createNoteStore(dependencies: UserDataDependencies): NoteStore {
+  const store = createUserDataStore({
+    ...dependencies,
+    collection: NOTE_COLLECTION,
+    limit: { entryCount: MAX_NOTE_COUNT, outcome: 'noteLimitReached' },
+  });
   return {
     ...store,
-    changeNote: (beer, changes) => {
-      const updatedAt = getCurrentTimestamp();
-      return store.changeEntry(beer.id, note =>
-        changeBeerNote(note, beer, changes, updatedAt),
-      );
-    },
-    removeNote: beerId => store.changeEntry(beerId, () => undefined),
+    changeNote: (beer, changes) =>
+      store.changeEntry(beer.id, note =>
+        changeBeerNote(note, beer, changes, getCurrentTimestamp()),
+      ),
   };
 }

@@ -1,143 +1,85 @@
 import { MAX_STOCK_ENTRY_COUNT } from '../../constants/userData';
+import { getCurrentCalendarDate } from '../../domain/calendarDate';
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { getCurrentTimestamp } from '../../domain/timestamp';
 import {
-  createCustomBeerId,
-  createCustomEntry,
-  type CustomBeer,
-  editCustomEntry,
-  isCustomBeerId,
-} from '../../domain/userData/customBeer';
-import {
+  type CellarFields,
   createStockEntry,
   decrementEntry,
+  incrementEntry,
   markEntryEmpty,
   refillEntry,
-  setEntryQuantity,
+  restoreEntryQuantity,
+  setEntryCellarFields,
   type StockEntry,
+  type StockFields,
 } from '../../domain/userData/stock';
-import { getCurrentTimestamp } from '../../domain/timestamp';
-import type { KeyValueStorage } from '../../storage/KeyValueStorage';
-import { STOCK_COLLECTION } from '../../storage/userDataStorage';
-import type { NoteStore } from './noteStore';
+import { STOCK_COLLECTION } from '../../storage/userDataCollections';
+import type { ChangeResult } from './entryChanges';
 import {
-  type ChangeResult,
   createUserDataStore,
-  type Transition,
+  type UserDataDependencies,
   type UserDataStore,
 } from './userDataStore';
 
-export type StockResult =
-  ChangeResult<StockEntry> | { outcome: 'limitReached' };
+export type StockResult = Promise<ChangeResult<StockEntry>>;
 
+/** The actions that write only the stock. Each is one write. */
 export type StockStore = UserDataStore<StockEntry> & {
-  addBeer: (beer: BeerSummary) => Promise<StockResult>;
-  addCustomBeer: (beer: CustomBeer, quantity: number) => Promise<StockResult>;
-  editCustomBeer: (beerId: string, beer: CustomBeer) => Promise<StockResult>;
-  markEmpty: (beerId: string) => Promise<StockResult>;
-  refill: (beerId: string, quantity: number) => Promise<StockResult>;
-  decrement: (beerId: string) => Promise<StockResult>;
-  remove: (beerId: string) => Promise<StockResult>;
-  /** True from a quantity change's write until the next action starts. */
-  canUndo: () => boolean;
-  undo: () => Promise<StockResult>;
+  /** Keeps the entry of a beer that is already in stock. */
+  addBeer: (beer: BeerSummary, fields?: StockFields) => StockResult;
+  increment: (beerId: string) => StockResult;
+  decrement: (beerId: string) => StockResult;
+  markEmpty: (beerId: string) => StockResult;
+  refill: (beerId: string, quantity: number) => StockResult;
+  /** Undoes a quantity change, given the entry from before it. */
+  restoreQuantity: (previousEntry: StockEntry) => StockResult;
+  setCellarFields: (beerId: string, fields: CellarFields) => StockResult;
 };
 
-type EntryUpdate = (entry: StockEntry, updatedAt: string) => StockEntry;
-
 export function createStockStore(
-  storage: KeyValueStorage,
-  noteStore: NoteStore,
+  dependencies: UserDataDependencies,
 ): StockStore {
-  const store = createUserDataStore(storage, STOCK_COLLECTION);
-  let actionCount = 0;
-  let entryBeforeLastChange: StockEntry | undefined;
-
-  function startAction(
-    beerId: string,
-    transition: Transition<StockEntry>,
-  ): Promise<ChangeResult<StockEntry>> {
-    // A repeated tap that changes nothing is no action, and keeps the Undo.
-    const entry = store.getState().entries.get(beerId);
-    if (transition(entry) !== entry) {
-      actionCount += 1;
-      entryBeforeLastChange = undefined;
-    }
-    return store.changeEntry(beerId, transition);
-  }
-
-  async function addEntry(newEntry: StockEntry): Promise<StockResult> {
-    const { entries } = store.getState();
-    if (
-      entries.size >= MAX_STOCK_ENTRY_COUNT &&
-      !entries.has(newEntry.beerId)
-    ) {
-      return { outcome: 'limitReached' };
-    }
-    return startAction(newEntry.beerId, entry => entry ?? newEntry);
-  }
+  const store = createUserDataStore({
+    ...dependencies,
+    collection: STOCK_COLLECTION,
+    limit: { entryCount: MAX_STOCK_ENTRY_COUNT, outcome: 'stockLimitReached' },
+  });
 
   function updateEntry(
     beerId: string,
-    update: EntryUpdate,
-  ): Promise<StockResult> {
-    const updatedAt = getCurrentTimestamp();
-    return startAction(beerId, entry => entry && update(entry, updatedAt));
-  }
-
-  async function updateQuantity(
-    beerId: string,
-    update: EntryUpdate,
-  ): Promise<StockResult> {
-    const pendingResult = updateEntry(beerId, update);
-    const actionNumber = actionCount;
-    const result = await pendingResult;
-    if (result.outcome === 'saved' && actionNumber === actionCount) {
-      entryBeforeLastChange = result.previousEntry;
-    }
-    return result;
-  }
-
-  async function undo(): Promise<StockResult> {
-    if (!entryBeforeLastChange) return { outcome: 'unchanged' };
-    const { beerId, quantity } = entryBeforeLastChange;
-    return updateEntry(beerId, (entry, updatedAt) =>
-      setEntryQuantity(entry, quantity, updatedAt),
+    update: (entry: StockEntry, updatedAt: string) => StockEntry,
+  ): StockResult {
+    return store.changeEntry(
+      beerId,
+      entry => entry && update(entry, getCurrentTimestamp()),
     );
-  }
-
-  async function remove(beerId: string): Promise<StockResult> {
-    const result = await startAction(beerId, () => undefined);
-    // The note goes second, so that a failed removal loses nothing.
-    if (result.outcome === 'saved' && isCustomBeerId(beerId)) {
-      await noteStore.removeNote(beerId);
-    }
-    return result;
   }
 
   return {
     ...store,
-    addBeer: beer => addEntry(createStockEntry(beer, getCurrentTimestamp())),
-    addCustomBeer: (beer, quantity) =>
-      addEntry(
-        createCustomEntry(
-          createCustomBeerId(),
-          beer,
-          quantity,
-          getCurrentTimestamp(),
-        ),
+    addBeer: (beer, fields) =>
+      store.changeEntry(
+        beer.id,
+        entry => entry ?? createStockEntry(beer, getCurrentTimestamp(), fields),
       ),
-    editCustomBeer: (beerId, beer) =>
+    increment: beerId => updateEntry(beerId, incrementEntry),
+    decrement: beerId =>
       updateEntry(beerId, (entry, updatedAt) =>
-        editCustomEntry(entry, beer, updatedAt),
+        decrementEntry(entry, getCurrentCalendarDate(), updatedAt),
       ),
-    markEmpty: beerId => updateQuantity(beerId, markEntryEmpty),
+    markEmpty: beerId => updateEntry(beerId, markEntryEmpty),
     refill: (beerId, quantity) =>
-      updateQuantity(beerId, (entry, updatedAt) =>
+      updateEntry(beerId, (entry, updatedAt) =>
         refillEntry(entry, quantity, updatedAt),
       ),
-    decrement: beerId => updateQuantity(beerId, decrementEntry),
-    remove,
-    canUndo: () => entryBeforeLastChange !== undefined,
-    undo,
+    restoreQuantity: previousEntry =>
+      updateEntry(previousEntry.beerId, (entry, updatedAt) =>
+        restoreEntryQuantity(entry, previousEntry, updatedAt),
+      ),
+    setCellarFields: (beerId, fields) =>
+      updateEntry(beerId, (entry, updatedAt) =>
+        setEntryCellarFields(entry, fields, updatedAt),
+      ),
   };
 }

@@ -3,22 +3,30 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { KeyValueStorage } from '../../storage/KeyValueStorage';
 import { NewerFormatError } from '../../storage/storedValue';
+import type { Collection, EntryMap } from '../../storage/userDataCollections';
 import {
-  type Collection,
-  type EntryMap,
   type OpenCollection,
   openCollection,
   type UserEntry,
 } from '../../storage/userDataStorage';
+import {
+  isStorageFullError,
+  ValueTooLargeError,
+} from '../../storage/writeErrors';
+import {
+  type AppliedChange,
+  applyChanges,
+  canApplyChanges,
+  type Change,
+  type ChangeResult,
+  changesEntry,
+  type FailureOutcome,
+  isFailure,
+  runTransitions,
+  type Transition,
+} from './entryChanges';
 
 export type LoadStatus = 'loading' | 'ready' | 'readFailed' | 'newerFormat';
-
-/** Returns the new entry, undefined to delete it, or its argument to keep it. */
-export type Transition<Entry> = (entry: Entry | undefined) => Entry | undefined;
-
-export type ChangeResult<Entry> =
-  | { outcome: 'saved'; previousEntry?: Entry; entry?: Entry }
-  | { outcome: 'unchanged' | 'failed' };
 
 type UserDataState<Entry> = {
   status: LoadStatus;
@@ -28,98 +36,185 @@ type UserDataState<Entry> = {
 };
 
 export type UserDataStore<Entry> = StoreApi<UserDataState<Entry>> & {
+  /** Reads unless already loaded. Resolves after the writes queued so far. */
   loadEntries: () => Promise<void>;
-  /** Shows the change at once and resolves after its write. Never rejects. */
+  /**
+   * Shows the changes at once, and resolves after writing them together. While
+   * the status is `loading`, it waits for the read first.
+   */
+  changeEntries: (
+    changes: readonly Change<Entry>[],
+  ) => Promise<ChangeResult<Entry>>;
   changeEntry: (
     beerId: string,
     transition: Transition<Entry>,
   ) => Promise<ChangeResult<Entry>>;
   /** Also true while a removal is pending, because it may be rolled back. */
   hasEntry: (beerId: string) => boolean;
+  /** By key, the unreadable values that have no recovery copy yet. */
+  getUnreadableValues: () => ReadonlyMap<string, string>;
 };
 
-type Change<Entry> = { beerId: string; transition: Transition<Entry> };
+export type UserDataDependencies = {
+  storage: KeyValueStorage;
+  /** Called when storage is full, before the write is repeated once. */
+  freeSpace: () => Promise<void>;
+};
 
-function applyChange<Entry>(
-  entries: EntryMap<Entry>,
-  { beerId, transition }: Change<Entry>,
-): EntryMap<Entry> {
-  const entry = transition(entries.get(beerId));
-  if (entry === entries.get(beerId)) return entries;
-  const changedEntries = new Map(entries);
-  if (entry) changedEntries.set(beerId, entry);
-  else changedEntries.delete(beerId);
-  return changedEntries;
+type Options<Entry> = UserDataDependencies & {
+  collection: Collection<Entry>;
+  limit: { entryCount: number; outcome: FailureOutcome };
+};
+
+/** The changes of one call, and the shown entries before and after them. */
+type PendingWrite<Entry> = {
+  changes: AppliedChange<Entry>[];
+  previousEntries: EntryMap<Entry>;
+  entries: EntryMap<Entry>;
+};
+
+function getFailureOutcome(error: unknown): FailureOutcome {
+  if (error instanceof ValueTooLargeError) return 'stockTooLarge';
+  return isStorageFullError(error) ? 'storageFull' : 'failed';
 }
 
 /** The read and write guarantees that stock and notes share. */
-export function createUserDataStore<Entry extends UserEntry>(
-  storage: KeyValueStorage,
-  collection: Collection<Entry>,
-): UserDataStore<Entry> {
+export function createUserDataStore<Entry extends UserEntry>({
+  storage,
+  freeSpace,
+  collection,
+  limit,
+}: Options<Entry>): UserDataStore<Entry> {
   const store = createStore<UserDataState<Entry>>(() => ({
     status: 'loading',
     entries: new Map(),
     hasUnreadableData: false,
   }));
   const enqueueTask = pLimit(1);
-  const pendingChanges = new Set<Change<Entry>>();
+  const pendingWrites = new Set<PendingWrite<Entry>>();
   let persistedEntries: EntryMap<Entry> = new Map();
-  let writeEntry: OpenCollection<Entry>['writeEntry'] | undefined;
+  let opened: OpenCollection<Entry> | undefined;
 
-  async function readEntriesOnce(): Promise<void> {
-    if (writeEntry) return;
-    try {
-      const opened = await openCollection(storage, collection);
-      const { entries, hasUnreadableData } = opened;
-      persistedEntries = entries;
-      writeEntry = opened.writeEntry;
-      store.setState({ status: 'ready', entries, hasUnreadableData });
-    } catch (error) {
-      const isNewerFormat = error instanceof NewerFormatError;
-      store.setState({ status: isNewerFormat ? 'newerFormat' : 'readFailed' });
-    }
+  function applyPendingWrites(): EntryMap<Entry> {
+    return [...pendingWrites].reduce(
+      (entries, { changes }) =>
+        canApplyChanges(entries, changes)
+          ? applyChanges(entries, changes)
+          : entries,
+      persistedEntries,
+    );
   }
 
-  async function persistChange(
-    change: Change<Entry>,
-    write: OpenCollection<Entry>['writeEntry'],
-  ): Promise<ChangeResult<Entry>> {
-    const { beerId } = change;
-    const entries = applyChange(persistedEntries, change);
+  async function readEntries(): Promise<void> {
     try {
-      if (entries === persistedEntries) return { outcome: 'unchanged' };
-      await write(entries, beerId);
-      const previousEntry = persistedEntries.get(beerId);
-      persistedEntries = entries;
-      return { outcome: 'saved', previousEntry, entry: entries.get(beerId) };
-    } catch {
-      const laterChanges = [...pendingChanges].filter(item => item !== change);
+      opened = await openCollection(storage, collection);
+      persistedEntries = opened.entries;
       store.setState({
-        entries: laterChanges.reduce(applyChange<Entry>, persistedEntries),
+        status: 'ready',
+        entries: applyPendingWrites(),
+        hasUnreadableData: opened.unreadableValues.size > 0,
       });
-      return { outcome: 'failed' };
-    } finally {
-      pendingChanges.delete(change);
+    } catch (error) {
+      opened = undefined;
+      store.setState({
+        status:
+          error instanceof NewerFormatError ? 'newerFormat' : 'readFailed',
+        entries: persistedEntries,
+      });
     }
   }
 
-  async function changeEntry(
-    beerId: string,
-    transition: Transition<Entry>,
+  function loadEntries(): Promise<void> {
+    return enqueueTask(() => (opened ? undefined : readEntries()));
+  }
+
+  async function writeWithRetry(write: () => Promise<void>): Promise<void> {
+    try {
+      await write();
+    } catch (error) {
+      if (!isStorageFullError(error)) throw error;
+      await freeSpace().catch(() => undefined);
+      await write();
+    }
+  }
+
+  /** Never rejects. Updates `persistedEntries` only if the write succeeds. */
+  async function persistChanges(
+    pendingWrite: PendingWrite<Entry>,
   ): Promise<ChangeResult<Entry>> {
-    if (!writeEntry) return { outcome: 'failed' };
-    const change = { beerId, transition };
-    store.setState(state => ({ entries: applyChange(state.entries, change) }));
-    pendingChanges.add(change);
-    return enqueueTask(persistChange, change, writeEntry);
+    if (!opened) return { outcome: 'notLoaded' };
+    const { writeEntries } = opened;
+    // A change that was computed from a rolled-back entry fails with it.
+    if (!canApplyChanges(persistedEntries, pendingWrite.changes)) {
+      return { outcome: 'failed' };
+    }
+    const changes = pendingWrite.changes.filter(changesEntry);
+    if (changes.length === 0) return { outcome: 'unchanged' };
+    const entries =
+      persistedEntries === pendingWrite.previousEntries
+        ? pendingWrite.entries
+        : applyChanges(persistedEntries, changes);
+    if (exceedsLimit(entries, persistedEntries)) {
+      return { outcome: limit.outcome };
+    }
+    try {
+      const beerIds = changes.map(change => change.beerId);
+      await writeWithRetry(() => writeEntries(entries, beerIds));
+      persistedEntries = entries;
+      return { outcome: 'saved', changes };
+    } catch (error) {
+      return { outcome: getFailureOutcome(error) };
+    }
+  }
+
+  function exceedsLimit(
+    entries: EntryMap<Entry>,
+    previousEntries: EntryMap<Entry>,
+  ): boolean {
+    return entries.size > Math.max(limit.entryCount, previousEntries.size);
+  }
+
+  async function runPendingWrite(
+    pendingWrite: PendingWrite<Entry>,
+  ): Promise<ChangeResult<Entry>> {
+    const result = await persistChanges(pendingWrite);
+    pendingWrites.delete(pendingWrite);
+    if (!isFailure(result)) return result;
+    // A write of several keys is not atomic, so storage may hold part of it.
+    const keys = pendingWrite.changes.map(({ beerId }) =>
+      collection.getKey(beerId),
+    );
+    if (new Set(keys).size > 1) await readEntries();
+    else store.setState({ entries: applyPendingWrites() });
+    return result;
+  }
+
+  async function changeEntries(
+    requestedChanges: readonly Change<Entry>[],
+  ): Promise<ChangeResult<Entry>> {
+    if (store.getState().status === 'loading') await loadEntries();
+    if (!opened) return { outcome: 'notLoaded' };
+    const previousEntries = store.getState().entries;
+    const changes = runTransitions(previousEntries, requestedChanges);
+    const entries = applyChanges(previousEntries, changes);
+    if (exceedsLimit(entries, previousEntries)) {
+      return { outcome: limit.outcome };
+    }
+    const pendingWrite = { changes, previousEntries, entries };
+    pendingWrites.add(pendingWrite);
+    const pendingResult = enqueueTask(runPendingWrite, pendingWrite);
+    store.setState({ entries });
+    return pendingResult;
   }
 
   return {
     ...store,
-    loadEntries: () => enqueueTask(readEntriesOnce),
-    changeEntry,
+    loadEntries,
+    changeEntries,
+    changeEntry: (beerId, transition) =>
+      changeEntries([{ beerId, transition }]),
     hasEntry: beerId =>
       store.getState().entries.has(beerId) || persistedEntries.has(beerId),
+    getUnreadableValues: () => opened?.unreadableValues ?? new Map(),
   };
 }
