@@ -72,7 +72,7 @@ describe('favorite, rating and note', () => {
 
   test('a failed write rolls the heart back and says so', async () => {
     const app = await launchDetail();
-    app.storage.setItem.mockRejectedValue(new Error('Disk full'));
+    app.storage.setItem.mockRejectedValue(new Error('Write failed'));
 
     await addFavorite();
 
@@ -82,7 +82,7 @@ describe('favorite, rating and note', () => {
 
   test('the detail offers Retry after a failed read of the notes', async () => {
     const app = installApp();
-    // Stock is read first, and then the notes.
+    // The cache's keys are listed first, and then the notes.
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockRejectedValueOnce(new Error('Read failed'));
@@ -97,12 +97,12 @@ describe('favorite, rating and note', () => {
 });
 
 describe('note form', () => {
-  test('saves 1,000 characters', async () => {
+  test.each(['x', '🍺'])('saves 1,000 times "%s"', async character => {
     await launchDetail();
 
-    await addNote('x'.repeat(1000));
+    await addNote(character.repeat(1000));
 
-    expect(getButton(/^Edit note/)).toHaveTextContent('x'.repeat(1000));
+    expect(getButton(/^Edit note/)).toHaveTextContent(character.repeat(1000));
   });
 
   test('keeps 1,001 characters in the field, with a message', async () => {
@@ -118,7 +118,7 @@ describe('note form', () => {
 
   test('keeps the text after a failed write', async () => {
     const app = await launchDetail();
-    app.storage.setItem.mockRejectedValue(new Error('Disk full'));
+    app.storage.setItem.mockRejectedValue(new Error('Write failed'));
 
     await addNote('Smooth');
 
@@ -151,7 +151,6 @@ describe('My beers', () => {
   test.each([
     { name: 'heart', add: addFavorite, segment: 'Favorites', other: 'Tasted' },
     { name: 'rating', add: addRating, segment: 'Tasted', other: 'Favorites' },
-    { name: 'note', add: addNote, segment: 'Tasted', other: 'Favorites' },
   ])(
     'a $name lists the beer only under $segment',
     async ({ add, segment, other }) => {
@@ -168,8 +167,19 @@ describe('My beers', () => {
     },
   );
 
+  test('text alone does not list the beer under Tasted', async () => {
+    await launchDetail();
+    await addNote();
+    await pressButton('Back');
+
+    await openMyBeers('Tasted');
+
+    expect(getHeading('Nothing tasted yet')).toBeOnTheScreen();
+  });
+
   test('keeps the card and the note offline after Clear cache', async () => {
     const app = await launchDetail();
+    await addRating();
     await addNote();
     await pressButton('Back');
     await clearCache();
@@ -177,7 +187,7 @@ describe('My beers', () => {
     await app.relaunch();
 
     await openMyBeers('Tasted');
-    await pressButton('Harbor Stout, North Quay, 6.2% ABV, 45 IBU');
+    await pressButton(/^Harbor Stout, North Quay, 6.2% ABV, 45 IBU/);
 
     expect(getHeading('Couldn’t load beers')).toBeOnTheScreen();
     expect(screen.getByText('Great with oysters')).toBeOnTheScreen();

@@ -41,7 +41,7 @@ describe('stock card', () => {
 
   test('rolls a failed Add to stock back', async () => {
     const app = await launchDetail();
-    app.storage.setItem.mockRejectedValue(new Error('Disk full'));
+    app.storage.setItem.mockRejectedValue(new Error('Write failed'));
 
     await pressButton('Add to stock');
 

@@ -58,8 +58,8 @@ describe('a stock change', () => {
     '$name rolls back after a failed write',
     async ({ run }) => {
       const app = await launchStock();
-      app.storage.setItem.mockRejectedValue(new Error('Disk full'));
-      app.storage.removeItem.mockRejectedValue(new Error('Disk full'));
+      app.storage.setItem.mockRejectedValue(new Error('Write failed'));
+      app.storage.removeItem.mockRejectedValue(new Error('Write failed'));
 
       await run();
 
@@ -83,6 +83,27 @@ describe('a stock change', () => {
     expect(screen.getByText(/5 left/)).toBeOnTheScreen();
   });
 
+  test('says so when storage stays full', async () => {
+    const app = await launchStock();
+    app.storage.setItem.mockRejectedValue(
+      new Error('database or disk is full'),
+    );
+
+    await decrement();
+
+    expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+  });
+
+  test('names a renamed catalog beer as the catalog does', async () => {
+    await launchStock({
+      stock: [buildStockEntry({ beerName: 'Old name', quantity: 6 })],
+    });
+
+    await pressButton(/^Decrease/);
+
+    expect(screen.getByText('Harbor Stout: 5 left')).toBeOnTheScreen();
+  });
+
   test('two fast decrements from 6 give 4', async () => {
     await launchStock();
 
@@ -102,6 +123,9 @@ describe('a stock change', () => {
 });
 
 describe('Undo', () => {
+  const FAILURE_WITH_UNDO =
+    'Couldn’t save. Nothing was changed. Undo sets Harbor Stout back to 6.';
+
   async function undo() {
     await finishTransitions();
     await pressButton('Undo');
@@ -127,14 +151,31 @@ describe('Undo', () => {
     expect(queryButton('Undo')).not.toBeOnTheScreen();
   });
 
-  test('is withdrawn as soon as a later action starts', async () => {
+  test('stays after it fails, and names the old quantity', async () => {
     const app = await launchStock();
-    await decrement();
-    app.storage.setItem.mockImplementationOnce(resolveAfter(1000));
+    await markEmpty();
+    app.storage.setItem.mockRejectedValueOnce(new Error('Write failed'));
 
-    await decrement();
+    await undo();
+    expect(screen.getByText(FAILURE_WITH_UNDO)).toBeOnTheScreen();
+    await undo();
 
-    expect(queryButton('Undo')).not.toBeOnTheScreen();
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
+  });
+
+  test('stays after a failed change to another beer', async () => {
+    const otherEntry = buildStockEntry({ beerId: 'x', beerName: 'Fog Signal' });
+    const app = await launchStock({
+      stock: [buildStockEntry({ quantity: 6 }), otherEntry],
+    });
+    await markEmpty();
+    app.storage.setItem.mockRejectedValueOnce(new Error('Write failed'));
+
+    await pressButton('Decrease Fog Signal by 1');
+    expect(screen.getByText(FAILURE_WITH_UNDO)).toBeOnTheScreen();
+    await undo();
+
+    expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
   });
 
   test('survives a second tap on a row at 0', async () => {
