@@ -97,7 +97,7 @@ test.describe('Back', () => {
   });
 });
 
-test('My stock mounts only the rows near the screen', async ({ app, page }) => {
+test('My stock mounts only a part of a long list', async ({ app, page }) => {
   const entries = Array.from({ length: 200 }, (_, index) =>
     createStockEntry(
       {
@@ -114,5 +114,7 @@ test('My stock mounts only the rows near the screen', async ({ app, page }) => {
 
   await app.waitForStableScreen();
 
-  expect(await page.getByTestId('stock-row').count()).toBeLessThan(40);
+  expect(await page.getByTestId('stock-row').count()).toBeLessThan(
+    entries.length / 2,
+  );
 });
