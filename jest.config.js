@@ -14,7 +14,8 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 // Tests under these directories render the app; the rest need only Node.
-const UI_DIRECTORIES = '(acceptance|components|navigation|platform|screens)';
+const UI_DIRECTORIES =
+  '(acceptance|components|hooks|navigation|platform|screens)';
 
 const sharedConfig = {
   transformIgnorePatterns: [

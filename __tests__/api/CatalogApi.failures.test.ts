@@ -20,7 +20,7 @@ afterEach(() => {
 
 describe.each(CATALOG_IMPLEMENTATIONS)('failures of %s', (_name, start) => {
   describe.each([
-    ['serverError', 'unavailable'],
+    ['serverError', 'serverError'],
     ['offline', 'unavailable'],
     ['rateLimit', 'rateLimited'],
   ])('with the fault %s', (fault, kind) => {
@@ -51,7 +51,18 @@ describe.each(CATALOG_IMPLEMENTATIONS)('failures of %s', (_name, start) => {
     await jest.advanceTimersByTimeAsync(1);
     await request;
 
-    expect(onError.mock.calls).toMatchObject([[{ kind: 'unavailable' }]]);
+    expect(onError.mock.calls).toMatchObject([[{ kind: 'timeout' }]]);
+  }, 5000);
+
+  test('rejects at once when its signal is aborted', async () => {
+    const { api, countRequests } = await start([buildBeer()], 'timeout');
+    const controller = new AbortController();
+    const request = api.searchByName('stout', 1, undefined, controller.signal);
+    while (countRequests() === 0) await flushPromises();
+
+    controller.abort();
+
+    await expect(request).rejects.toMatchObject({ kind: 'unavailable' });
   }, 5000);
 
   test('rejects an unknown id as notFound', async () => {
@@ -60,11 +71,11 @@ describe.each(CATALOG_IMPLEMENTATIONS)('failures of %s', (_name, start) => {
     await expect(api.getBeer('b2')).rejects.toMatchObject({ kind: 'notFound' });
   });
 
-  test('rejects a malformed beer as unavailable, not notFound', async () => {
+  test('rejects a malformed beer as serverError, not notFound', async () => {
     const { api } = await start([buildBeer({ name: null })]);
 
     await expect(api.getBeer('b1')).rejects.toMatchObject({
-      kind: 'unavailable',
+      kind: 'serverError',
     });
   });
 

@@ -29,6 +29,7 @@ describe.each(CATALOG_IMPLEMENTATIONS)('queries of %s', (_name, start) => {
 
       expect({ ...result, beers: getIds(result.beers) }).toEqual({
         beers: getIds(beers.slice(firstIndex, endIndex)),
+        recordCount: endIndex - firstIndex,
         hasMore,
         totalCount: beerCount,
       });
@@ -61,6 +62,26 @@ describe.each(CATALOG_IMPLEMENTATIONS)('queries of %s', (_name, start) => {
     const { api } = await start(buildBeersWith('style', ['Pale Ale', 'Ale']));
 
     expect(getIds((await api.listByStyle('Ale', 1)).beers)).toEqual(['b2']);
+  });
+
+  test('lists a style whose name has a trailing space', async () => {
+    const { api } = await start(
+      buildBeersWith('style', ['Ale ', 'Bock', 'Ale']),
+    );
+
+    expect(getIds((await api.listByStyle('Ale', 1)).beers)).toEqual([
+      'b1',
+      'b3',
+    ]);
+  });
+
+  test('lists no beer for an unknown style', async () => {
+    const { api } = await start(buildBeersWith('style', ['Ale']));
+
+    expect(await api.listByStyle('Bock', 1)).toMatchObject({
+      beers: [],
+      hasMore: false,
+    });
   });
 
   test('searches only the name', async () => {

@@ -2,12 +2,18 @@ import { screen } from '@testing-library/react-native';
 
 import { buildBeer } from '../support/builders';
 import {
+  DEFAULT_NAMES,
   launchApp,
   launchDetail,
   launchStock,
   SAMPLE_RECORDS,
 } from '../support/launchApp';
-import { getHeading, queryButton, querySpinner } from '../support/queries';
+import {
+  getFieldNames,
+  getHeading,
+  queryButton,
+  querySpinner,
+} from '../support/queries';
 import {
   advanceTime,
   ONE_DAY_MS,
@@ -50,6 +56,51 @@ describe('Beer detail refresh', () => {
 
     expect(screen.getByText(DESCRIPTION)).toBeOnTheScreen();
     expect(queryButton('Retry')).not.toBeOnTheScreen();
+  });
+
+  test('a failure while online labels the beer as a saved copy', async () => {
+    const app = await launchDetail();
+    app.catalog.fault = 'serverError';
+    jest.setSystemTime(Date.now() + 46 * ONE_DAY_MS);
+    await app.relaunch();
+
+    await openItem('Harbor Stout');
+
+    expect(screen.getByText('Saved copy · Jan 10, 2027')).toBeOnTheScreen();
+  });
+
+  test('only the focused detail of a stack refreshes on a reconnect', async () => {
+    const app = await launchApp();
+    app.catalog.fault = 'serverError';
+    for (const name of DEFAULT_NAMES.slice(0, 3)) await openItem(name);
+    const getBeer = jest.mocked(app.catalogApi.getBeer).mockClear();
+
+    await app.setOffline(true);
+    await app.setOffline(false);
+
+    expect(getBeer.mock.calls.map(([id]) => id)).toEqual([
+      SAMPLE_RECORDS[2].id,
+    ]);
+  });
+
+  test('a refreshed detail sends no request for 20 reconnects', async () => {
+    const app = await launchDetail();
+
+    for (let count = 0; count < 20; count += 1) {
+      await app.setOffline(true);
+      await app.setOffline(false);
+    }
+
+    expect(app.catalogApi.getBeer).toHaveBeenCalledTimes(1);
+  });
+
+  test('an uncached beer names a server error as its cause', async () => {
+    await launchUncachedDetail({ fault: 'serverError' });
+
+    expect(
+      screen.getByText(/^The catalog is having a problem/),
+    ).toBeOnTheScreen();
+    expect(screen.queryByText(/isn’t saved/)).not.toBeOnTheScreen();
   });
 
   test('an uncached beer shows a skeleton while it loads', async () => {
@@ -105,6 +156,14 @@ describe('Beer detail offline', () => {
 
     expect(getHeading(LOAD_ERROR)).toBeOnTheScreen();
     expect(app.catalogApi.getBeer).not.toHaveBeenCalled();
+  });
+
+  test('the error state shows the known ABV and IBU', async () => {
+    await launchNeverOpenedDetail();
+
+    expect(getFieldNames()).toEqual(
+      expect.arrayContaining(['ABV, 6.2%', 'IBU, 45']),
+    );
   });
 
   test('Retry while still offline shows the error again', async () => {

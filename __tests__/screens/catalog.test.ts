@@ -66,6 +66,18 @@ describe('Catalog', () => {
     expect(app.getRequestCount()).toBe(1);
   });
 
+  test.each([
+    ['offline', 'Check your connection and try again.'],
+    ['timeout', 'The catalog took too long to answer. Try again.'],
+    ['serverError', 'The catalog is having a problem. Try again later.'],
+  ] as const)('%s is explained as "%s"', async (fault, message) => {
+    await launchApp({ fault });
+
+    await advanceTime(10_000);
+
+    expect(screen.getByText(message)).toBeOnTheScreen();
+  });
+
   test('Retry loads the list after an error', async () => {
     const app = await launchApp({ fault: 'serverError' });
     app.catalog.fault = undefined;
@@ -152,7 +164,7 @@ describe('Catalog cache', () => {
     expect(app.getRequestCount()).toBe(1);
   });
 
-  test('a page older than 24 h shows while it is refreshed', async () => {
+  test('a page older than 24 h shows, and is then updated in place', async () => {
     const app = await launchApp();
     Object.assign(app.catalog, { records: buildBeers(1), delayMs: 1000 });
     jest.setSystemTime(Date.now() + ONE_DAY_MS + 1);
@@ -161,7 +173,7 @@ describe('Catalog cache', () => {
     expect(getCardNames()).toEqual(DEFAULT_NAMES);
     await advanceTime(1000);
 
-    expect(getCardNames()).toEqual(['Beer 1']);
+    expect(getCardNames()).toEqual(['Beer 1', ...DEFAULT_NAMES.slice(1)]);
   });
 
   test('a stored list stays, with Retry, when requests fail', async () => {

@@ -71,18 +71,17 @@ export async function scrollToEnd(list) {
 export function createManualCatalog() {
   const requests = [];
   const catalogApi = createListMethods(
-    ({ query, page }, signal) =>
+    (request, signal) =>
       new Promise((resolve, reject) => {
         requests.push({
-          query,
-          page,
+          ...request,
           signal,
-          respond: (beers, hasMore = true) => {
-            resolve(buildBeerPage(beers, { hasMore }));
+          respond: (beers, hasMore = true, totalCount = null) => {
+            resolve(buildBeerPage(beers, { hasMore, totalCount }));
             return flushPromises();
           },
           fail: (kind = 'unavailable') => {
-            reject(new CatalogError(kind, `Page ${page} failed`));
+            reject(new CatalogError(kind, `Page ${request.page} failed`));
             return flushPromises();
           },
         });

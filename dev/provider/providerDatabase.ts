@@ -25,7 +25,7 @@ function createBreweryRecord(beer: ProviderBeer): unknown {
 }
 
 function createStyleRecord({ style }: ProviderBeer): unknown {
-  return style ? { id: style, name: style } : null;
+  return style ? { id: encodeURIComponent(style), name: style } : null;
 }
 
 /** The inverse of the adapter's mapping. */

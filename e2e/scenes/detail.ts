@@ -78,6 +78,13 @@ export const detailScenes: Scenes = {
     await app.openBeer('Citrus Parade');
     return app.getText(app.t('detail.notSaved'));
   },
+  'detail-server-error': async app => {
+    const storedData = buildStock({ [BEER_NAME]: 6 });
+    await app.launch({ fault: 'serverError', storedData });
+    await app.openTab('Stock');
+    await app.getStockRow(BEER_NAME).click();
+    return app.getButton(app.t('common.retry'));
+  },
   'detail-delisted': openDelistedBeer,
   'detail-stock-load-error': async app => {
     await injectStorageFault(app.page, 'getItem', STOCK_KEY);

@@ -24,6 +24,7 @@ async function respondRepeatedly(count, pageBeers) {
 }
 
 beforeEach(async () => {
+  jest.useFakeTimers();
   const catalog = createManualCatalog();
   requests = catalog.requests;
   app = await launchStores(catalog);
@@ -32,8 +33,8 @@ beforeEach(async () => {
 
 describe('the first page', () => {
   test('is requested once, however often the list is opened', () => {
-    list.open();
-    list.retry();
+    list.openList();
+    list.retryRequest();
 
     expect(getRequestedPages()).toEqual([1]);
   });
@@ -47,7 +48,7 @@ describe('the first page', () => {
   test('is not retried automatically', async () => {
     await requests[0].fail();
 
-    list.open();
+    list.openList();
 
     expect(getRequestedPages()).toEqual([1]);
   });
@@ -55,7 +56,7 @@ describe('the first page', () => {
   test('loads on Retry', async () => {
     await requests[0].fail();
 
-    list.retry();
+    list.retryRequest();
     await respond(firstPage);
 
     expect(list.getState()).toMatchObject({ beers: firstPage, failure: null });
@@ -128,7 +129,7 @@ describe('the next page', () => {
 
     await scrollToEnd(list);
     expect(getRequestedPages()).toEqual([1, 2]);
-    list.retry();
+    list.retryRequest();
 
     expect(getRequestedPages()).toEqual([1, 2, 2]);
   });
@@ -149,7 +150,7 @@ describe('the next page', () => {
     await scrollToEnd(list);
     await respondRepeatedly(4, []);
 
-    list.retry();
+    list.retryRequest();
 
     expect(requests.at(-1).page).toBe(6);
   });
@@ -164,7 +165,7 @@ describe('a refresh', () => {
   test('replaces all pages', async () => {
     await respond(secondPage);
 
-    list.refresh();
+    list.refreshList();
     await respond(thirdPage);
 
     expect(list.getState().beers).toEqual(thirdPage);
@@ -172,7 +173,7 @@ describe('a refresh', () => {
 
   test('discards a page that is still in flight', async () => {
     list.setLastVisibleIndex(0);
-    list.refresh();
+    list.refreshList();
     await respond(thirdPage);
 
     await requests[1].respond(secondPage);
@@ -182,7 +183,7 @@ describe('a refresh', () => {
   });
 
   test('ignores the failure of a page that it discarded', async () => {
-    list.refresh();
+    list.refreshList();
 
     await requests[1].fail();
 
@@ -193,8 +194,8 @@ describe('a refresh', () => {
   });
 
   test('is not repeated while in flight', () => {
-    list.refresh();
-    list.refresh();
+    list.refreshList();
+    list.refreshList();
 
     expect(getRequestedPages()).toEqual([1, 2, 1]);
   });
@@ -203,7 +204,7 @@ describe('a refresh', () => {
     ['fails', () => requests.at(-1).fail()],
     ['finds no valid beer', () => respondRepeatedly(4, [])],
   ])('keeps the list when it %s', async (_name, settleRequests) => {
-    list.refresh();
+    list.refreshList();
 
     await settleRequests();
 
@@ -214,7 +215,7 @@ describe('a refresh', () => {
   });
 
   test('keeps the stored pages when it finds no valid beer', async () => {
-    list.refresh();
+    list.refreshList();
     await respondRepeatedly(4, []);
 
     const restoredList = await openList(await relaunchStores(app));

@@ -1,6 +1,14 @@
-import { getStoredPages } from '../../../src/domain/catalog/catalogCache';
+import {
+  getListedBeers,
+  getStoredPages,
+} from '../../../src/domain/catalog/catalogCache';
 import { createQuery } from '../../../src/domain/catalog/catalogQuery';
-import { buildBeers, buildFilters, TIMESTAMP } from '../../support/builders';
+import {
+  buildBeers,
+  buildFilters,
+  getIds,
+  TIMESTAMP,
+} from '../../support/builders';
 import {
   advanceClock,
   ALL_BEERS_QUERY,
@@ -91,6 +99,48 @@ describe('fetchPage', () => {
 
     const { stockStore } = await relaunchStores(app);
     expect(stockStore.getState().entries.get('b1').beerName).toBe('Old name');
+  });
+});
+
+describe('a search response without a cached beer', () => {
+  async function searchWithoutSecondBeer(query) {
+    const app = await launchStores({ records });
+    await cachePage(app);
+    app.catalog.records = records.filter(beer => beer.id !== 'b2');
+    await cachePage(app, query);
+    return app;
+  }
+
+  const readListedIds = async app =>
+    getIds(getListedBeers(await readCache(app)));
+
+  test('hides the beer without delisting it', async () => {
+    const app = await searchWithoutSecondBeer(createQuery('search', 'beer 2'));
+
+    expect(await readListedIds(app)).not.toContain('b2');
+    expect((await readCache(app)).delistedBeerIds).toEqual([]);
+  });
+
+  test.each([
+    ['has more pages', createQuery('search', 'beer')],
+    ['cannot match as the device does', createQuery('search', '2 béer')],
+    [
+      'has a range',
+      createQuery('search', 'beer 2', buildFilters({ abv: 'medium' })),
+    ],
+  ])('keeps the beer when the search %s', async (_description, query) => {
+    const app = await searchWithoutSecondBeer(query);
+
+    expect(await readListedIds(app)).toContain('b2');
+  });
+
+  test('shows the beer again when a response returns it', async () => {
+    const app = await searchWithoutSecondBeer(createQuery('search', 'beer 2'));
+    app.catalog.records = records;
+
+    await cachePage(app);
+
+    expect(await readListedIds(app)).toContain('b2');
   });
 });
 

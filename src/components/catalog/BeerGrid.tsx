@@ -1,10 +1,4 @@
-import {
-  type ReactNode,
-  useCallback,
-  useDeferredValue,
-  useEffect,
-  useMemo,
-} from 'react';
+import { memo, type ReactNode, useCallback, useMemo } from 'react';
 import {
   FlatList,
   type FlatListProps,
@@ -16,7 +10,9 @@ import {
 import useLatestCallback from 'use-latest-callback';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { hasSameSummary } from '../../domain/catalog/beerList';
 import { GRID_GAP, useGridLayout } from '../../hooks/catalog/useGridLayout';
+import { useScrollRestoration } from '../../hooks/catalog/useScrollRestoration';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { BeerCard } from './BeerCard';
@@ -34,6 +30,8 @@ type Props = Pick<
   beers: readonly BeerSummary[];
   /** The grid scrolls to its top when this changes. */
   contentKey: string;
+  /** After this content, the previous one returns at its scroll offset. */
+  isTemporary?: boolean;
   onBeerPress: (beer: BeerSummary) => void;
   onLastVisibleIndexChange?: (index: number) => void;
 };
@@ -50,9 +48,21 @@ function splitIntoRows(
   );
 }
 
+const getRowKey = (row: BeerRow) => row[0]?.id ?? '';
+
+// Each response replaces its beers' objects, usually with the same values.
+const GridCard = memo(
+  BeerCard,
+  (previous, next) =>
+    previous.width === next.width &&
+    previous.onPress === next.onPress &&
+    hasSameSummary(previous.beer, next.beer),
+);
+
 export function BeerGrid({
   beers,
   contentKey,
+  isTemporary = false,
   onBeerPress,
   onLastVisibleIndexChange,
   ...listProps
@@ -61,24 +71,18 @@ export function BeerGrid({
   const { ref, contentContainerStyle } =
     useScrollingContent<FlatList<BeerRow>>();
 
-  // A keystroke renders one screen of cards; the rest follow once it is shown.
-  const isNewContent = useDeferredValue(contentKey) !== contentKey;
-  const rows = useMemo(() => {
-    const allRows = splitIntoRows(beers, columnCount);
-    return isNewContent ? allRows.slice(0, screenRowCount) : allRows;
-  }, [beers, columnCount, isNewContent, screenRowCount]);
+  const scrollHandlers = useScrollRestoration(ref, contentKey, isTemporary);
+  const rows = useMemo(
+    () => splitIntoRows(beers, columnCount),
+    [beers, columnCount],
+  );
 
-  useEffect(() => {
-    ref.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [contentKey, ref]);
-
-  // Rows and cards are keyed by position, so a new result reuses their views.
   const renderRow: ListRenderItem<BeerRow> = useCallback(
     ({ item }) => (
       <View style={styles.row}>
-        {item.map((beer, index) => (
-          <BeerCard
-            key={index}
+        {item.map(beer => (
+          <GridCard
+            key={beer.id}
             beer={beer}
             width={cardWidth}
             onPress={onBeerPress}
@@ -106,12 +110,12 @@ export function BeerGrid({
       ref={ref}
       testID="beer-grid"
       data={rows}
+      keyExtractor={getRowKey}
       renderItem={renderRow}
       contentContainerStyle={contentContainerStyle}
       initialNumToRender={screenRowCount}
-      maxToRenderPerBatch={1}
-      windowSize={5}
       onViewableItemsChanged={reportLastVisibleIndex}
+      {...scrollHandlers}
       {...KEYBOARD_SCROLL_PROPS}
       {...listProps}
     />

@@ -63,6 +63,7 @@ export function PagedBeerGrid({
     <BeerGrid
       beers={beers}
       contentKey={getQueryKey(list.query)}
+      isTemporary={list.query.type === 'search'}
       onBeerPress={onBeerPress}
       onLastVisibleIndexChange={list.setLastVisibleIndex}
       scrollEnabled={!isLoading || beers.length > 0}

@@ -1,4 +1,4 @@
-import { type ReactNode, useDeferredValue } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
@@ -25,21 +25,21 @@ type Props = { routeBeer: BeerSummary; onBack: () => void };
 export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
-  const { summary, beer, errorKind, isDelisted, isSavedCopy, retry } =
+  const { summary, beer, errorKind, isDelisted, isSavedCopy, retryRequest } =
     useBeerDetail(routeBeer);
-  // The sections below the first screen render after it is on display.
-  const deferredBeer = useDeferredValue(beer, null);
   // Without a record, an absent brewery or style is unknown, not missing.
   const hasLinks = (beer ?? summary.breweryName ?? summary.style) !== null;
+  const hasValues = (summary.abv ?? summary.ibu ?? summary.srm) !== null;
 
   function renderStats(): ReactNode {
     if (beer || isDelisted) return <StatTiles beer={summary} />;
-    if (errorKind) return <DetailError kind={errorKind} onRetry={retry} />;
+    if (errorKind) return hasValues && <StatTiles beer={summary} />;
     return <StatTilesSkeleton />;
   }
 
   return (
     <DetailLayout beer={summary} onBack={onBack}>
+      {errorKind && <DetailError kind={errorKind} onRetry={retryRequest} />}
       {isDelisted && (
         <Badge
           tone="error"
@@ -59,20 +59,18 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
       {renderStats()}
       <StockCard beer={summary} canAdd={beer !== null || isDelisted} />
       {beer && (
-        <DetailSection title={t('detail.description')}>
-          {beer.description && <AppText>{beer.description}</AppText>}
-        </DetailSection>
-      )}
-      {deferredBeer && (
         <>
-          <FoodPairingsSection foodPairings={deferredBeer.foodPairings} />
-          <StyleSection beerStyle={deferredBeer.style} />
-          <ServingSection beer={deferredBeer} />
-          <BrewingSection beer={deferredBeer} />
+          <DetailSection title={t('detail.description')}>
+            {beer.description && <AppText>{beer.description}</AppText>}
+          </DetailSection>
+          <FoodPairingsSection foodPairings={beer.foodPairings} />
+          <StyleSection beerStyle={beer.style} />
+          <ServingSection beer={beer} />
+          <BrewingSection beer={beer} />
         </>
       )}
-      {(deferredBeer || !beer) && <NotesSection beer={summary} />}
-      {deferredBeer && <SimilarBeersSection beer={deferredBeer} />}
+      <NotesSection beer={summary} />
+      {beer && <SimilarBeersSection beer={beer} />}
     </DetailLayout>
   );
 }

@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { CatalogErrorKind } from '../../api/CatalogError';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCatalogErrorText } from '../../hooks/catalog/useCatalogErrorText';
+import { useIsOffline } from '../../hooks/catalog/useIsOffline';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
@@ -17,30 +18,35 @@ const STAT_TILE_HEIGHT = 64;
 
 type ErrorProps = { kind: CatalogErrorKind; onRetry: () => void };
 
+/** Compact, so that Retry and the beer's name fit on a small phone. */
 export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
   const { t } = useTranslation();
-  const { title } = useCatalogErrorText(kind);
+  const { title, message } = useCatalogErrorText(kind);
+  const isOffline = useIsOffline();
   useAnnouncement(title);
   return (
     <Card style={styles.error}>
-      <IconCircle icon={CloudOffIcon} tone="primary" />
-      <AppText role="heading" variant="sectionTitle" style={styles.text}>
-        {title}
-      </AppText>
-      <AppText color="onSurfaceVariant" style={styles.text}>
-        {t('detail.notSaved')}
-      </AppText>
+      <View style={styles.explanation}>
+        <IconCircle icon={CloudOffIcon} tone="primary" />
+        <View style={styles.text}>
+          <AppText role="heading" variant="beerName">
+            {title}
+          </AppText>
+          <AppText variant="message" color="onSurfaceVariant">
+            {isOffline ? t('detail.notSaved') : message}
+          </AppText>
+        </View>
+      </View>
       <AppButton
         label={t('common.retry')}
         icon={RotateCwIcon}
         onPress={onRetry}
-        style={styles.retryButton}
       />
     </Card>
   );
 }
 
-/** Stands for the four stat tiles. */
+/** The placeholder for the four stat tiles. */
 export function StatTilesSkeleton(): ReactNode {
   return (
     <Skeleton style={styles.tiles}>
@@ -57,8 +63,8 @@ export function StatTilesSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  error: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
-  text: { textAlign: 'center' },
-  retryButton: { marginTop: SPACING.sm },
+  error: { gap: SPACING.md, padding: SPACING.lg },
+  explanation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
   tiles: { flexDirection: 'row', justifyContent: 'space-between' },
 });

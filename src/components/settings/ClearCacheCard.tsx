@@ -10,7 +10,8 @@ import { ListRow } from '../ui/ListRow';
 
 export function ClearCacheCard(): ReactNode {
   const { t } = useTranslation();
-  const { savedBeerCount, canClear, clearCache } = useClearCache();
+  const { savedBeerCount, viewedBeerCount, canClear, clearCache } =
+    useClearCache();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card>
@@ -20,7 +21,10 @@ export function ClearCacheCard(): ReactNode {
           title={t('settings.clearCache')}
           caption={
             canClear
-              ? t('settings.savedBeers', { count: savedBeerCount })
+              ? t('settings.savedBeers', {
+                  count: savedBeerCount,
+                  viewedBeerCount,
+                })
               : t('settings.clearBlocked')
           }
         />

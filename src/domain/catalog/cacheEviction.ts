@@ -14,14 +14,6 @@ type BeerIdPredicate = (beerId: string) => boolean;
 
 const FIRST_CATALOG_PAGE_ID = getPageId(getQueryKey(createQuery('all')), 1);
 
-/** Never-opened beers first, oldest first; then by `lastViewedAt`. */
-function compareEvictionOrder(left: Beer, right: Beer): number {
-  return (
-    compareTimestamps(left.lastViewedAt ?? '', right.lastViewedAt ?? '') ||
-    compareTimestamps(left.cachedAt, right.cachedAt)
-  );
-}
-
 export function evictBeers(
   cache: CatalogCache,
   isProtected: BeerIdPredicate,
@@ -30,8 +22,13 @@ export function evictBeers(
   if (excessCount <= 0) return cache;
 
   const firstPageIds = new Set(cache.pages.get(FIRST_CATALOG_PAGE_ID)?.beerIds);
+  // Never-opened beers go first, and among those the Catalog's first page last.
+  const compareEvictionOrder = (left: Beer, right: Beer) =>
+    compareTimestamps(left.lastViewedAt ?? '', right.lastViewedAt ?? '') ||
+    Number(firstPageIds.has(left.id)) - Number(firstPageIds.has(right.id)) ||
+    compareTimestamps(left.cachedAt, right.cachedAt);
   const evictedBeers = [...cache.beers.values()]
-    .filter(({ id }) => !isProtected(id) && !firstPageIds.has(id))
+    .filter(({ id }) => !isProtected(id))
     .sort(compareEvictionOrder)
     .slice(0, excessCount);
 

@@ -1,4 +1,5 @@
-import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../../api/CatalogError';
@@ -8,6 +9,7 @@ import {
   type BeerSummary,
   isFullBeer,
 } from '../../domain/catalog/beer';
+import { isStale } from '../../domain/catalog/catalogCache';
 import type { AppStores } from '../../stores/appStores';
 import { useIsOffline } from './useIsOffline';
 
@@ -16,13 +18,18 @@ type DetailState = {
   summary: BeerSummary;
   /** The full record, once it may be shown. */
   beer: Beer | null;
-  errorKind: CatalogErrorKind | null;
+  /** Whether this screen has fetched `beer`. */
+  isFetched: boolean;
+  /** Why the last request failed. */
+  failureKind: CatalogErrorKind | null;
 };
 
-type BeerDetail = DetailState & {
+type BeerDetail = Pick<DetailState, 'summary' | 'beer'> & {
+  /** Set only while there is no record to show. */
+  errorKind: CatalogErrorKind | null;
   isDelisted: boolean;
   isSavedCopy: boolean;
-  retry: () => void;
+  retryRequest: () => void;
 };
 
 function getInitialState(
@@ -39,56 +46,70 @@ function getInitialState(
   return {
     summary: record ?? notedBeer ?? routeBeer,
     beer,
-    errorKind: isOffline && !beer ? 'unavailable' : null,
+    isFetched: false,
+    failureKind: isOffline && !beer ? 'unavailable' : null,
   };
 }
 
-/** Shows what the device has at once, and refreshes it while online. */
+/** Shows what the device has at once, and refreshes it while focused and online. */
 export function useBeerDetail(routeBeer: BeerSummary): BeerDetail {
   const stores = useStores();
   const { cacheStore, catalogSync } = stores;
   const isOffline = useIsOffline();
+  const isFocused = useIsFocused();
   const [state, setState] = useState(() => getInitialState(stores, routeBeer));
+  const { summary, beer, isFetched, failureKind } = state;
   const isDelisted = useStore(cacheStore, cache =>
     cache.delistedBeerIds.includes(routeBeer.id),
   );
-  const isShown = state.beer !== null;
-  // The request waits until the first frame is on screen.
-  const hasRendered = useDeferredValue(true, false);
+  const isShown = beer !== null;
+
+  const abortController = useRef<AbortController>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   function requestBeer(): void {
-    catalogSync.fetchBeer(routeBeer.id).then(
-      beer => setState({ summary: beer, beer, errorKind: null }),
-      // A failed refresh leaves the beer on screen, with no error.
-      error =>
-        setState(current =>
-          current.beer
-            ? current
-            : { ...current, errorKind: getErrorKind(error) },
-        ),
+    abortController.current?.abort();
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
+    catalogSync.fetchBeer(routeBeer.id, signal).then(
+      fetchedBeer =>
+        setState({
+          summary: fetchedBeer,
+          beer: fetchedBeer,
+          isFetched: true,
+          failureKind: null,
+        }),
+      error => {
+        if (signal.aborted) return;
+        setState(current => ({ ...current, failureKind: getErrorKind(error) }));
+      },
     );
   }
 
-  const refreshUnlessFailed = useEffectEvent(() => {
-    if (state.errorKind === null) requestBeer();
+  // Once the error shows, only Retry sends another request.
+  const refreshIfDue = useEffectEvent(() => {
+    const isDue = beer ? !isFetched || isStale(beer.cachedAt) : !failureKind;
+    if (isDue) requestBeer();
   });
   useEffect(() => {
-    if (hasRendered && !isOffline) refreshUnlessFailed();
-  }, [hasRendered, isOffline]);
+    if (isFocused && !isOffline) refreshIfDue();
+  }, [isFocused, isOffline]);
 
   const recordView = useEffectEvent(() => {
-    if (state.beer) cacheStore.recordView(state.beer);
+    if (beer) cacheStore.recordView(beer);
   });
   useEffect(() => {
     if (isShown) recordView();
   }, [isShown]);
 
   return {
-    ...state,
+    summary,
+    beer,
+    errorKind: isShown || isDelisted ? null : failureKind,
     isDelisted,
-    isSavedCopy: isShown && isOffline,
-    retry: () => {
-      setState({ ...state, errorKind: null });
+    isSavedCopy: isShown && (isOffline || failureKind !== null),
+    retryRequest: () => {
+      setState({ ...state, failureKind: null });
       requestBeer();
     },
   };

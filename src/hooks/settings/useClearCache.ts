@@ -4,7 +4,10 @@ import { useStore } from 'zustand';
 import { useDependencies, useStores } from '../../context/appContext';
 
 type ClearCacheAction = {
+  /** The beers that lists show offline. */
   savedBeerCount: number;
+  /** Those of them whose detail opens offline. */
+  viewedBeerCount: number;
   /** False while stock is not loaded, because it decides what is kept. */
   canClear: boolean;
   clearCache: () => Promise<void>;
@@ -26,6 +29,11 @@ export function useClearCache(): ClearCacheAction {
 
   return {
     savedBeerCount: useStore(cacheStore, cache => cache.beers.size),
+    viewedBeerCount: useStore(
+      cacheStore,
+      cache =>
+        [...cache.beers.values()].filter(beer => beer.lastViewedAt).length,
+    ),
     canClear: useStore(stockStore, state => state.status === 'ready'),
     clearCache,
   };

@@ -16,8 +16,10 @@ export const settings = {
     saveFailed: 'Couldn’t save this setting. It lasts until you close the app.',
     storage: 'Storage',
     clearCache: 'Clear cache',
-    savedBeers_one: '{{count, number}} saved beer. Your stock stays.',
-    savedBeers_other: '{{count, number}} saved beers. Your stock stays.',
+    savedBeers_one:
+      '{{count, number}} beer listed offline, {{viewedBeerCount, number}} with full details. Your stock stays.',
+    savedBeers_other:
+      '{{count, number}} beers listed offline, {{viewedBeerCount, number}} with full details. Your stock stays.',
     clearTitle: 'Clear the cache?',
     clearMessage:
       'Saved beers and images will be removed from this phone. Your stock, notes and settings stay.',

@@ -20,9 +20,9 @@ export const settings: typeof english = {
     storage: 'Almacenamiento',
     clearCache: 'Borrar la caché',
     savedBeers_one:
-      '{{count, number}} cerveza guardada. Tu reserva se conserva.',
+      '{{count, number}} cerveza listada sin conexión, {{viewedBeerCount, number}} con ficha completa. Tu reserva se conserva.',
     savedBeers_other:
-      '{{count, number}} cervezas guardadas. Tu reserva se conserva.',
+      '{{count, number}} cervezas listadas sin conexión, {{viewedBeerCount, number}} con ficha completa. Tu reserva se conserva.',
     clearTitle: '¿Borrar la caché?',
     clearMessage:
       'Se eliminarán de este teléfono las cervezas y las imágenes guardadas. Tu reserva, tus notas y tus ajustes se conservan.',

@@ -20,9 +20,9 @@ export const settings: typeof english = {
     storage: 'Stockage',
     clearCache: 'Vider le cache',
     savedBeers_one:
-      '{{count, number}} bière enregistrée. Votre stock reste intact.',
+      '{{count, number}} bière listée hors ligne, {{viewedBeerCount, number}} avec fiche complète. Votre stock reste intact.',
     savedBeers_other:
-      '{{count, number}} bières enregistrées. Votre stock reste intact.',
+      '{{count, number}} bières listées hors ligne, {{viewedBeerCount, number}} avec fiche complète. Votre stock reste intact.',
     clearTitle: 'Vider le cache\u00a0?',
     clearMessage:
       'Les bières et les images enregistrées seront supprimées de ce téléphone. Votre stock, vos notes et vos réglages sont conservés.',
