@@ -94,6 +94,15 @@ describe.each(CATALOG_IMPLEMENTATIONS)('failures of %s', (_name, start) => {
     expect(getIds((await api.listBeers(1)).beers)).toEqual(['b1', 'b3']);
   });
 
+  test('keeps the first 50 ingredients', async () => {
+    const ingredients = buildBeers(51).map(({ name }) => ({ name }));
+    const { api } = await start([buildBeer({ ingredients })]);
+
+    expect((await api.getBeer('b1')).ingredients).toMatchObject(
+      ingredients.slice(0, 50),
+    );
+  });
+
   test('still has more after a page with a malformed record', async () => {
     const { api } = await start(
       buildBeers(30, index => (index === 0 ? { name: null } : {})),

@@ -14,6 +14,9 @@ export const MAX_PASS_PAGE_COUNT = 26;
 export const MAX_CACHED_BEER_COUNT = 500;
 export const CACHE_MAX_AGE_MS = 24 * 60 * 60 * 1000;
 
+/** The most ingredients, or food pairings, that a beer keeps. */
+export const MAX_LIST_LENGTH = 50;
+
 export const MAX_ABV = 100;
 export const MAX_IBU = 1000;
 export const MAX_SRM = 80;

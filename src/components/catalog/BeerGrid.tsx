@@ -9,8 +9,7 @@ import {
 } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 
-import type { BeerSummary } from '../../domain/catalog/beer';
-import { hasSameSummary } from '../../domain/catalog/beerList';
+import { type BeerSummary, hasSameSummary } from '../../domain/catalog/beer';
 import { GRID_GAP, useGridLayout } from '../../hooks/catalog/useGridLayout';
 import { useScrollRestoration } from '../../hooks/catalog/useScrollRestoration';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';

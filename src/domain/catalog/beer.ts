@@ -1,6 +1,11 @@
 import { z } from 'zod/v3';
 
-import { MAX_ABV, MAX_IBU, MAX_SRM } from '../../constants/catalog';
+import {
+  MAX_ABV,
+  MAX_IBU,
+  MAX_LIST_LENGTH,
+  MAX_SRM,
+} from '../../constants/catalog';
 import {
   createListSchema,
   idSchema,
@@ -20,6 +25,10 @@ const ingredientSchema = z.object({
   name: shortTextSchema,
   amount: optionalTextSchema,
 });
+
+function truncateList<Item>(items: Item[]): Item[] {
+  return items.slice(0, MAX_LIST_LENGTH);
+}
 
 /** The fields that a card and the detail's heading show. */
 export type BeerSummary = {
@@ -53,8 +62,8 @@ export const beerSchema = z.object({
   releaseYear: withNullFallback(z.number().int().min(1).max(9999)),
   servingTempC: withNullFallback(z.number().min(-20).max(100)),
   fermentation: optionalTextSchema,
-  ingredients: createListSchema(ingredientSchema),
-  foodPairings: createListSchema(shortTextSchema),
+  ingredients: createListSchema(ingredientSchema).transform(truncateList),
+  foodPairings: createListSchema(shortTextSchema).transform(truncateList),
   glassware: optionalTextSchema,
   cachedAt: timestampSchema,
   lastViewedAt: withNullFallback(timestampSchema),
@@ -68,11 +77,19 @@ export function isFullBeer(beer: BeerSummary): beer is Beer {
   return 'cachedAt' in beer;
 }
 
-/** Keeps the first beer of each id, in order. */
-export function removeDuplicateBeers(beers: readonly Beer[]): Beer[] {
-  const beersById = new Map<string, Beer>();
-  for (const beer of beers) {
-    if (!beersById.has(beer.id)) beersById.set(beer.id, beer);
-  }
-  return [...beersById.values()];
+const SUMMARY_FIELDS = [
+  'id',
+  'name',
+  'imageUrl',
+  'breweryId',
+  'breweryName',
+  'style',
+  'abv',
+  'ibu',
+  'srm',
+  'vintage',
+] as const satisfies (keyof BeerSummary)[];
+
+export function hasSameSummary(left: BeerSummary, right: BeerSummary): boolean {
+  return SUMMARY_FIELDS.every(field => left[field] === right[field]);
 }

@@ -1,4 +1,4 @@
-import { type Beer, type BeerSummary, beerSummarySchema } from './beer';
+import type { Beer } from './beer';
 import { type BeerSort, sortBeers } from './beerFilters';
 import { type CatalogCache, getListedBeers } from './catalogCache';
 import { type CatalogQuery, createQueryPredicate } from './catalogQuery';
@@ -10,12 +10,6 @@ const SORT_FIELDS: Record<BeerSort, keyof Beer> = {
   abvAscending: 'abv',
   releaseYearDescending: 'releaseYear',
 };
-
-const SUMMARY_FIELDS = beerSummarySchema.keyof().options;
-
-export function hasSameSummary(left: BeerSummary, right: BeerSummary): boolean {
-  return SUMMARY_FIELDS.every(field => left[field] === right[field]);
-}
 
 /** Appends the beers that are new, and replaces the others at their index. */
 export function appendBeers(
