@@ -13,6 +13,7 @@ import {
   idSchema,
   parseValidItems,
   shortTextSchema,
+  imageUrlSchema,
   withNullFallback,
 } from '../domain/schemas';
 import { getCurrentTimestamp } from '../domain/timestamp';
@@ -64,7 +65,7 @@ const beerRecordSchema = namedRecordSchema.extend({
   fermentation_method: withNullFallback(translatedNameSchema),
   ingredients: createListSchema(translatedNameSchema),
   recommended_glasses: createListSchema(translatedNameSchema),
-  image: withNullFallback(z.object({ url: z.string().startsWith('https://') })),
+  image: withNullFallback(z.object({ url: imageUrlSchema })),
 });
 
 type BeerRecord = z.infer<typeof beerRecordSchema>;

@@ -10,9 +10,10 @@ export function yieldToEventLoop(): Promise<void> {
 export async function forEachChunk<Item>(
   items: readonly Item[],
   processChunk: (chunk: Item[], startIndex: number) => void | Promise<void>,
+  chunkSize = CHUNK_SIZE,
 ): Promise<void> {
-  for (let index = 0; index < items.length; index += CHUNK_SIZE) {
+  for (let index = 0; index < items.length; index += chunkSize) {
     if (index > 0) await yieldToEventLoop();
-    await processChunk(items.slice(index, index + CHUNK_SIZE), index);
+    await processChunk(items.slice(index, index + chunkSize), index);
   }
 }

@@ -20,6 +20,7 @@ export const idSchema = z
   .union([z.string(), z.number().finite().transform(String)])
   .pipe(z.string().trim().min(1).max(MAX_ID_LENGTH));
 export const urlSchema = z.string().min(1).max(MAX_URL_LENGTH);
+export const imageUrlSchema = urlSchema.startsWith('https://');
 export const shortTextSchema = createTextSchema(MAX_SHORT_TEXT_LENGTH);
 export const longTextSchema = createTextSchema(MAX_LONG_TEXT_LENGTH);
 // `.datetime()` would compile this pattern again for every value.

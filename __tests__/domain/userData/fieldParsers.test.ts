@@ -1,6 +1,7 @@
 import {
   cleanFieldText,
   parseAbv,
+  parseQuantity,
   parseRating,
   parseVintage,
 } from '../../../src/domain/userData/fieldParsers';
@@ -16,6 +17,23 @@ describe('parseAbv', () => {
     'reads %j',
     text => {
       expect(parseAbv(text)).toBe(6.5);
+    },
+  );
+});
+
+describe('parseQuantity', () => {
+  test.each([
+    ['1', 1],
+    ['99', 99],
+    [' 06 ', 6],
+  ])('reads %j as %i', (text, quantity) => {
+    expect(parseQuantity(text)).toBe(quantity);
+  });
+
+  test.each(['', ' ', '0', '100', '1,5', '1.0', '-1', '1e1', '0x9', '1 2'])(
+    'rejects %j',
+    text => {
+      expect(parseQuantity(text)).toBeNull();
     },
   );
 });

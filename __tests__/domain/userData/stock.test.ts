@@ -2,7 +2,6 @@ import {
   createStockEntry,
   decrementEntry,
   markEntryEmpty,
-  parseQuantity,
   refillEntry,
 } from '../../../src/domain/userData/stock';
 import { buildBeer, buildStockEntry, TIMESTAMP } from '../../support/builders';
@@ -64,21 +63,4 @@ describe('refillEntry', () => {
       RangeError,
     );
   });
-});
-
-describe('parseQuantity', () => {
-  test.each([
-    ['1', 1],
-    ['99', 99],
-    [' 06 ', 6],
-  ])('reads %j as %i', (text, quantity) => {
-    expect(parseQuantity(text)).toBe(quantity);
-  });
-
-  test.each(['', ' ', '0', '100', '1,5', '1.0', '-1', '1e1', '0x9', '1 2'])(
-    'rejects %j',
-    text => {
-      expect(parseQuantity(text)).toBeNull();
-    },
-  );
 });

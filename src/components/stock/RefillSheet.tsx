@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
-import { parseQuantity, type StockEntry } from '../../domain/userData/stock';
+import { parseQuantity } from '../../domain/userData/fieldParsers';
+import type { StockEntry } from '../../domain/userData/stock';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import {
   createThemedStyles,

@@ -7,9 +7,9 @@ import {
   MAX_FIELD_LENGTHS,
   parseAbv,
   parseIbu,
+  parseQuantity,
   type TextField,
 } from './fieldParsers';
-import { parseQuantity } from './stock';
 
 /** Each issue's message is one of these codes, which the form translates. */
 export type CustomBeerErrorCode =

@@ -2,7 +2,9 @@ import { MAX_ABV, MAX_IBU } from '../../constants/catalog';
 import {
   MAX_CUSTOM_TEXT_LENGTH,
   MAX_NAME_LENGTH,
+  MAX_QUANTITY,
   MAX_RATING,
+  MIN_REFILL_QUANTITY,
 } from '../../constants/userData';
 import { collapseWhitespace } from '../text';
 
@@ -28,7 +30,15 @@ export function cleanFieldText(text: string): string {
 }
 
 export function isWithinLength(text: string, maxLength: number): boolean {
-  return text.length <= maxLength || Array.from(text).length <= maxLength;
+  if (text.length <= maxLength) return true;
+  return text.length <= 2 * maxLength && Array.from(text).length <= maxLength;
+}
+
+/** Text over `maxLength` code points is cut to that length, with an ellipsis. */
+export function cutToLength(text: string, maxLength: number): string {
+  if (isWithinLength(text, maxLength)) return text;
+  const codePoints = Array.from(text.slice(0, 2 * maxLength));
+  return `${codePoints.slice(0, maxLength - 1).join('')}…`;
 }
 
 /** Accepts a decimal point or a decimal comma, but no sign or exponent. */
@@ -61,6 +71,12 @@ export function parseIbu(text: string): number | null {
   // "1,000" is one or one thousand, depending on the language.
   if (/[.,]\d{3}/.test(text)) return null;
   return limitToRange(parseDecimal(text.replace(/ ?ibus?$/i, '')), 0, MAX_IBU);
+}
+
+/** The quantity of a refill or a new entry, which is never 0. */
+export function parseQuantity(text: string): number | null {
+  const quantity = parseWholeNumber(text.trim());
+  return limitToRange(quantity, MIN_REFILL_QUANTITY, MAX_QUANTITY);
 }
 
 export function parseVintage(text: string): number | null {

@@ -144,12 +144,6 @@ export function setEntryBeer(
   return { ...entry, beerName: beer.name, details, updatedAt };
 }
 
-/** Returns null unless `text` is a whole number from 1 to 99. */
-export function parseQuantity(text: string): number | null {
-  const quantity = /^\d+$/.test(text.trim()) ? Number(text) : NaN;
-  return isRefillQuantity(quantity) ? quantity : null;
-}
-
 /** The entry's own copy of its beer, which the catalog may have superseded. */
 export function getEntrySummary(entry: StockEntry): BeerSummary {
   const { beerId, beerName, imageUrl, details } = entry;

@@ -1,0 +1,118 @@
+import { normalizeText } from '../text';
+
+/**
+ * The headers of each field. Of two columns for one field, the one whose
+ * header comes first here is imported.
+ */
+// prettier-ignore
+const COLUMN_NAMES = {
+  name: [
+    'beer name', 'beer', 'beers', 'name of beer', 'nom de la bière', 'nom bière',
+    'bière', 'bières', 'nombre de la cerveza', 'nombre cerveza', 'cerveza',
+    'cervezas', 'name', 'nom', 'nombre', 'product', 'produit', 'producto',
+  ],
+  breweryName: [
+    'brewery name', 'brewery', 'brewer', 'nom de la brasserie', 'brasserie',
+    'brasseur', 'cervecería', 'cervecera', 'producer', 'producteur',
+    'productor', 'fabricante', 'brand', 'marque', 'marca',
+  ],
+  style: [
+    'style', 'beer style', 'beer type', 'type de bière', 'estilo',
+    'tipo de cerveza', 'type', 'tipo',
+  ],
+  abv: [
+    'abv', 'beer abv', 'alcohol', 'alcohol by volume', 'alc', 'alc vol',
+    'strength', 'alcool', 'degré', 'degrés', "degré d'alcool", "taux d'alcool",
+    'graduación', 'graduación alcohólica', 'grados',
+  ],
+  ibu: ['ibu', 'ibus', 'beer ibu', 'bitterness', 'amertume', 'amargor'],
+  vintage: [
+    'vintage', 'millésime', 'añada', 'year', 'année', 'año', 'bottle date',
+  ],
+  quantity: [
+    'quantity', 'qty', 'quantité', 'qté', 'cantidad', 'cant', 'bottles',
+    'number of bottles', 'bouteilles', 'nombre de bouteilles', 'nb bouteilles',
+    'botellas', 'unidades', 'uds', 'units', 'count', 'stock', 'in stock',
+    'en stock', 'existencias', 'nb', 'nombre',
+  ],
+  status: ['status', 'statut', 'estado'],
+  location: [
+    'location', 'bin identifier', 'emplacement', 'ubicación', 'where',
+    'storage', 'bin', 'shelf', 'lieu', 'rangement', 'lugar', 'dónde',
+  ],
+  drinkByDate: [
+    'best by date iso', 'drink by', 'drink by date', 'drink before',
+    'best before', 'best before date', 'best by', 'best by date', 'bbd', 'bbe',
+    'use by', 'expiry', 'expiry date', 'expires', 'expiration date',
+    'à boire avant', 'à boire avant le', 'à consommer avant', 'ddm', 'dluo',
+    'dlc', 'date limite', 'péremption', 'date de péremption',
+    'consumir antes de', 'consumir antes del', 'beber antes de',
+    'consumo preferente', 'caducidad', 'fecha de caducidad',
+  ],
+  lastConsumedDate: ['last opened', 'dernière ouverture', 'última apertura'],
+  rating: [
+    'rating', 'rating score', 'my rating', 'score', 'stars', 'ma note',
+    'évaluation', 'étoiles', 'puntuación', 'valoración', 'calificación',
+    'estrellas', 'note', 'nota',
+  ],
+  tastedDate: [
+    'tasted', 'tasted on', 'tasted date', 'date tasted', 'last tasted',
+    'tasting date', 'dégustée le', 'goûtée le', 'date de dégustation',
+    'probada el', 'fecha de cata', 'created at',
+  ],
+  isFavorite: [
+    'favorite', 'favourite', 'favorites', 'favourites', 'fav', 'favori',
+    'favoris', 'coup de cœur', 'favorita', 'favorito', 'favoritas',
+  ],
+  comment: [
+    'comment', 'comments', 'tasting notes', 'notes', 'commentaire',
+    'commentaires', 'notes de dégustation', 'remarque', 'remarques',
+    'comentario', 'comentarios', 'notas', 'notas de cata', 'observaciones',
+    'note', 'nota',
+  ],
+};
+
+export type Field = keyof typeof COLUMN_NAMES;
+
+export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];
+
+// A hint after a header: "(%)", "(1-5)", "/5" or "(dd/mm/yyyy)".
+const HINT_PATTERN = /(\((% ?vol\.?|[^)]*\b5|[adjmy/.-]+)\)|\/ ?5)$/;
+
+/** Ignores case, accents, spaces, underscores and punctuation. */
+export function toHeaderKey(header: string): string {
+  return normalizeText(header)
+    .replace(HINT_PATTERN, '')
+    .replace(/[^a-z0-9]/g, '');
+}
+
+const headerKeysByField = new Map(
+  FIELDS.map(field => [field, COLUMN_NAMES[field].map(toHeaderKey)]),
+);
+const knownHeaderKeys = new Set([...headerKeysByField.values()].flat());
+
+/** In order of preference. */
+export function getHeaderKeys(field: Field): readonly string[] {
+  return headerKeysByField.get(field) ?? [];
+}
+
+export function isKnownHeaderKey(headerKey: string): boolean {
+  return knownHeaderKeys.has(headerKey);
+}
+
+export type TableFormat =
+  'untappdCheckins' | 'untappdList' | 'cellarHq' | 'spreadsheet';
+
+const FORMAT_HEADERS: [TableFormat, string[]][] = [
+  ['untappdCheckins', ['beer_name', 'rating_score', 'created_at']],
+  ['untappdList', ['beer_name', 'brewery_name', 'beer_type']],
+  ['cellarHq', ['beer', 'num_tradeable']],
+];
+
+export function detectTableFormat(headers: readonly string[]): TableFormat {
+  const headerKeys = headers.map(toHeaderKey);
+  const match = FORMAT_HEADERS.find(([, names]) =>
+    names.every(name => headerKeys.includes(toHeaderKey(name))),
+  );
+  return match?.[0] ?? 'spreadsheet';
+}
