@@ -20,6 +20,7 @@ export const stock = {
     refill: 'Refill',
     remove: 'Remove',
     decrementBeer: 'Decrease {{name}} by 1',
+    incrementBeer: 'Increase {{name}} by 1',
     refillBeer: 'Refill {{name}}',
     moreActions: 'More actions for {{name}}',
     nothingTracked: 'Nothing tracked yet – add beers from their detail page',
@@ -52,6 +53,14 @@ export const stock = {
       deleted: '{{name}} deleted',
       undoDescription: 'Undo sets {{name}} back to {{count}}.',
     },
+  },
+  sort: {
+    recentlyAdded: 'Recently added',
+    drinkFirst: 'Drink first',
+    name: 'Name',
+    brewery: 'Brewery',
+    bestRated: 'Best rated',
+    strongest: 'Strongest',
   },
   refill: {
     question: 'How many do you have in total now?',

@@ -22,6 +22,7 @@ export const stock: typeof english = {
     refill: 'Reponer',
     remove: 'Quitar',
     decrementBeer: 'Restar una unidad de {{name}}',
+    incrementBeer: 'Sumar una unidad de {{name}}',
     refillBeer: 'Reponer {{name}}',
     moreActions: 'Más acciones para {{name}}',
     nothingTracked: 'Aún no hay nada – añade cervezas desde su ficha',
@@ -55,6 +56,14 @@ export const stock: typeof english = {
       deleted: '{{name}} eliminada',
       undoDescription: 'Deshacer devuelve {{name}} a {{count}}.',
     },
+  },
+  sort: {
+    recentlyAdded: 'Añadidas recientemente',
+    drinkFirst: 'Para beber antes',
+    name: 'Nombre',
+    brewery: 'Cervecería',
+    bestRated: 'Mejor valoradas',
+    strongest: 'Más fuertes',
   },
   refill: {
     question: '¿Cuántas tienes ahora en total?',

@@ -22,6 +22,7 @@ export const stock: typeof english = {
     refill: 'Réassortir',
     remove: 'Retirer',
     decrementBeer: 'Retirer une unité de {{name}}',
+    incrementBeer: 'Ajouter une unité de {{name}}',
     refillBeer: 'Réassortir {{name}}',
     moreActions: 'Plus d’actions pour {{name}}',
     nothingTracked:
@@ -56,6 +57,14 @@ export const stock: typeof english = {
       deleted: '{{name}} supprimée',
       undoDescription: 'Annuler remet {{name}} à {{count}}.',
     },
+  },
+  sort: {
+    recentlyAdded: 'Ajouts récents',
+    drinkFirst: 'À boire en premier',
+    name: 'Nom',
+    brewery: 'Brasserie',
+    bestRated: 'Mieux notées',
+    strongest: 'Plus fortes',
   },
   refill: {
     question: 'Combien en avez-vous au total\u00a0?',
