@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { CatalogError } from '../../src/api/CatalogError';
 import { getGrid, scrollToCard } from '../support/beerGrid';
 import { buildBeer, buildBeers } from '../support/builders';
 import { launchApp, SAMPLE_RECORDS } from '../support/launchApp';
@@ -33,6 +34,15 @@ async function launchExplore(catalogChanges = {}) {
   return app;
 }
 
+function listStylesWithoutCounts(app, names) {
+  const cachedAt = new Date().toISOString();
+  jest
+    .mocked(app.catalogApi.listStyles)
+    .mockResolvedValue(
+      names.map(name => ({ name, beerCount: null, cachedAt })),
+    );
+}
+
 describe('Explore', () => {
   test('shows a skeleton, then the styles in alphabetical order', async () => {
     await launchExplore({ delayMs: 1000 });
@@ -60,13 +70,26 @@ describe('Explore', () => {
     expect(getButton('Stout, Roasty, dark, full, 1 beer')).toBeOnTheScreen();
   });
 
-  test('a row with no count gets the total of its opened list', async () => {
+  test('counts every row from the complete catalog', async () => {
+    const records = buildBeers(130, index => ({
+      style: index < 10 ? 'IPA' : 'Stout ',
+    }));
+    const app = await launchApp({ records });
+    listStylesWithoutCounts(app, ['IPA', 'Stout', 'Gose']);
+
+    await openTab('Explore');
+
+    expect(getListItem('IPA')).toHaveTextContent(/10 beers/);
+    expect(getListItem('Stout')).toHaveTextContent(/120 beers/);
+    expect(getListItem('Gose')).toHaveTextContent(/0 beers/);
+  });
+
+  test('after a failed pass, a row gets the total of its opened list', async () => {
     const app = await launchApp();
+    listStylesWithoutCounts(app, ['Stout']);
     jest
-      .mocked(app.catalogApi.listStyles)
-      .mockResolvedValue([
-        { name: 'Stout', beerCount: null, cachedAt: new Date().toISOString() },
-      ]);
+      .mocked(app.catalogApi.listBeers)
+      .mockRejectedValue(new CatalogError('serverError', '500'));
     await openTab('Explore');
     expect(getListItem('Stout')).not.toHaveTextContent(/beer|—/);
 
@@ -101,6 +124,26 @@ describe('Explore', () => {
     app.catalog.fault = undefined;
 
     await pressButton('Retry');
+
+    expect(getCategoryNames()).toEqual(STYLE_NAMES);
+  });
+
+  test('Retry on Styles also loads Breweries', async () => {
+    const app = await launchExplore({ fault: 'serverError' });
+    app.catalog.fault = undefined;
+    await pressButton('Retry');
+
+    await pressRadio('Breweries');
+
+    expect(getCategoryNames()).toContain('North Quay');
+  });
+
+  test('requests a failed list again after a reconnect', async () => {
+    const app = await launchExplore({ fault: 'serverError' });
+    app.catalog.fault = undefined;
+
+    await app.setOffline(true);
+    await app.setOffline(false);
 
     expect(getCategoryNames()).toEqual(STYLE_NAMES);
   });

@@ -57,6 +57,20 @@ describe('sort and filter', () => {
     expect(getCardNames()[0]).toBe('Beer 26');
   });
 
+  test('opening the sheet saves the whole catalog for offline use', async () => {
+    const app = await launchApp({
+      records: buildBeers(26, index => ({ abv: index })),
+    });
+    await pressButton('Sort and filter');
+    await app.setOffline(true);
+
+    await pressRadio('Strongest');
+    await pressButton('Show beers');
+    await finishTransitions();
+
+    expect(getCardNames()[0]).toBe('Beer 26');
+  });
+
   test('combines with search', async () => {
     await launchApp({ records });
 

@@ -22,9 +22,7 @@ export function ExploreScreen(): ReactNode {
   const isOffline = useIsOffline();
   const [kind, setKind] = useState<CategoryKind>('styles');
   const [filterText, setFilterText] = useState('');
-  const styleCategories = useCategories('styles');
-  const breweryCategories = useCategories('breweries');
-  const categories = kind === 'styles' ? styleCategories : breweryCategories;
+  const categories = useCategories(kind);
 
   function changeKind(newKind: CategoryKind): void {
     setKind(newKind);

@@ -6,6 +6,7 @@ import {
   type BeerFilters,
   countActiveFilters,
 } from '../../domain/catalog/beerFilters';
+import { useCompleteCatalog } from '../../hooks/catalog/useCompleteCatalog';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
@@ -22,6 +23,7 @@ export const FilterButton = memo(function FilterButton({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { startPass } = useCompleteCatalog();
   // Fixed while the sheet is open, so that applying does not render it again.
   const [initialFilters, setInitialFilters] = useState<BeerFilters | null>(
     null,
@@ -31,6 +33,7 @@ export const FilterButton = memo(function FilterButton({
 
   function openSheet(): void {
     Keyboard.dismiss();
+    startPass();
     setInitialFilters(filters);
   }
 

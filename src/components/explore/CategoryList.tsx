@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -34,7 +34,12 @@ export function CategoryList({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const entries = useCategoryRows(items, filterText);
-  const scrollProps = useScrollingContent<FlatList<CategoryEntry>>();
+  const { ref, contentContainerStyle } =
+    useScrollingContent<FlatList<CategoryEntry>>();
+
+  useEffect(() => {
+    ref.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [filterText, ref]);
 
   function renderEmptyState(): ReactElement {
     if (items === null) {
@@ -65,6 +70,7 @@ export function CategoryList({
 
   return (
     <FlatList
+      ref={ref}
       data={entries}
       keyExtractor={entry => entry.value}
       renderItem={({ item, index }) => (
@@ -77,7 +83,7 @@ export function CategoryList({
       )}
       ListEmptyComponent={renderEmptyState()}
       initialNumToRender={8}
-      {...scrollProps}
+      contentContainerStyle={contentContainerStyle}
       {...KEYBOARD_SCROLL_PROPS}
     />
   );

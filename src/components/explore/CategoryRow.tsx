@@ -8,7 +8,6 @@ import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
-import { BeerCount } from '../beer/BeerCount';
 import { GlassPanel } from '../beer/GlassPanel';
 import { Icon } from '../ui/Icon';
 import { ChevronRightIcon } from '../ui/icons';
@@ -37,15 +36,17 @@ export const CategoryRow = memo(function CategoryRow({
   const { type, name, beerCount } = entry;
   const family = type === 'style' ? findStyleFamily(name) : undefined;
   const caption = family ? t(`styleGuide.${family.id}.summary`) : entry.country;
-  const labelParts = [
-    name,
-    caption,
-    beerCount !== null && t('beer.count', { count: beerCount }),
-  ];
+  const countText =
+    beerCount === null ? null : t('beer.count', { count: beerCount });
+  const countLabel = countText !== null && (
+    <AppText variant="caption" color="onSurfaceVariant">
+      {countText}
+    </AppText>
+  );
   return (
     <Touchable
       testID="category-row"
-      aria-label={labelParts.filter(Boolean).join(', ')}
+      aria-label={[name, caption, countText].filter(Boolean).join(', ')}
       onPress={() => onPress(entry)}
       style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
     >
@@ -68,10 +69,10 @@ export const CategoryRow = memo(function CategoryRow({
             {caption}
           </AppText>
         )}
-        {isVeryNarrow && <BeerCount count={beerCount} />}
+        {isVeryNarrow && countLabel}
       </View>
       <View style={styles.trailing}>
-        {!isVeryNarrow && <BeerCount count={beerCount} />}
+        {!isVeryNarrow && countLabel}
         <Icon icon={ChevronRightIcon} color="onSurfaceVariant" size="medium" />
       </View>
     </Touchable>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
 import { type CatalogErrorKind, getErrorKind } from '../../api/CatalogError';
@@ -10,6 +10,7 @@ import type {
   CategoryKind,
   Style,
 } from '../../domain/catalog/category';
+import { useCompleteCatalog } from './useCompleteCatalog';
 import { useIsOffline } from './useIsOffline';
 
 export type CategoryState = {
@@ -30,7 +31,7 @@ function isOutdated(
 }
 
 /** The stored styles or breweries, fetched when absent or older than 24 h. */
-export function useCategories(kind: CategoryKind): CategoryState {
+function useCategoryList(kind: CategoryKind): CategoryState {
   const { cacheStore, catalogSync, networkStore } = useStores();
   const items = useStore(cacheStore, cache => cache[kind]);
   const isOffline = useIsOffline();
@@ -50,6 +51,15 @@ export function useCategories(kind: CategoryKind): CategoryState {
     setIsFetching(false);
   }, [catalogSync, kind, networkStore]);
 
+  // A failure on the previous connection must not block the next request.
+  useEffect(
+    () =>
+      networkStore.subscribe(network => {
+        if (network.isOffline) setErrorKind(null);
+      }),
+    [networkStore],
+  );
+
   useFocusEffect(
     useCallback(() => {
       if (isOffline || isFetching || errorKind) return;
@@ -63,4 +73,29 @@ export function useCategories(kind: CategoryKind): CategoryState {
     errorKind: isOffline ? offlineErrorKind : errorKind,
     retry: fetchItems,
   };
+}
+
+/** Loads both of Explore's lists and the complete catalog; returns one list. */
+export function useCategories(kind: CategoryKind): CategoryState {
+  const { startPass } = useCompleteCatalog();
+  const isOffline = useIsOffline();
+  const lists = {
+    styles: useCategoryList('styles'),
+    breweries: useCategoryList('breweries'),
+  };
+
+  useFocusEffect(
+    useCallback(() => {
+      if (!isOffline) startPass();
+    }, [isOffline, startPass]),
+  );
+
+  function retryFailedRequests(): void {
+    for (const list of Object.values(lists)) {
+      if (list.errorKind) list.retry();
+    }
+    startPass();
+  }
+
+  return { ...lists[kind], retry: retryFailedRequests };
 }

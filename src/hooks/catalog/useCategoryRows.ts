@@ -1,7 +1,11 @@
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { useStores } from '../../context/appContext';
+import type { CatalogCache } from '../../domain/catalog/catalogCache';
+import { getFacetKey, getFacets } from '../../domain/catalog/catalogFacets';
+import { isCatalogComplete } from '../../domain/catalog/catalogPass';
 import { createQuery, getQueryKey } from '../../domain/catalog/catalogQuery';
 import type { Brewery, Style } from '../../domain/catalog/category';
 import { compareNames } from '../../domain/text';
@@ -30,27 +34,50 @@ function createEntry(item: Style | Brewery): CategoryEntry {
     : { type: 'style', value: name, name, country: null, beerCount };
 }
 
-/** Alphabetical rows that match `filterText`, with the remembered totals. */
+/** One entry per value: two style names can be equal once they are trimmed. */
+function createEntries(items: readonly (Style | Brewery)[]): CategoryEntry[] {
+  const entriesByValue = new Map(
+    items.map(createEntry).map(entry => [entry.value, entry]),
+  );
+  return [...entriesByValue.values()].sort((left, right) =>
+    compareNames(left.name, right.name),
+  );
+}
+
+/** Counts in a complete catalog, or else uses the total of an opened list. */
+function getBeerCounts(
+  cache: CatalogCache,
+  entries: readonly CategoryEntry[],
+): (number | null)[] {
+  if (isCatalogComplete(cache)) {
+    const facets = getFacets(cache);
+    return entries.map(entry => facets.get(getFacetKey(entry))?.beerCount ?? 0);
+  }
+  return entries.map(
+    ({ type, value, beerCount }) =>
+      cache.beerCounts[getQueryKey(createQuery(type, value))] ?? beerCount,
+  );
+}
+
+/** Alphabetical rows that match `filterText`, with their beer counts. */
 export function useCategoryRows(
   items: CategoryState['items'],
   filterText: string,
 ): CategoryEntry[] {
+  const uncountedEntries = useMemo(() => createEntries(items ?? []), [items]);
+  // A shallow comparison skips the cache changes that leave every count equal.
   const beerCounts = useStore(
     useStores().cacheStore,
-    cache => cache.beerCounts,
+    useShallow(cache => getBeerCounts(cache, uncountedEntries)),
   );
-
-  const entries = useMemo(() => {
-    const entriesByKey = new Map<string, CategoryEntry>();
-    for (const entry of (items ?? []).map(createEntry)) {
-      const queryKey = getQueryKey(createQuery(entry.type, entry.value));
-      const beerCount = beerCounts[queryKey] ?? entry.beerCount;
-      entriesByKey.set(queryKey, { ...entry, beerCount });
-    }
-    return [...entriesByKey.values()].sort((left, right) =>
-      compareNames(left.name, right.name),
-    );
-  }, [beerCounts, items]);
+  const entries = useMemo(
+    () =>
+      uncountedEntries.map((entry, index) => ({
+        ...entry,
+        beerCount: beerCounts[index] ?? null,
+      })),
+    [beerCounts, uncountedEntries],
+  );
 
   return useMemo(
     () => entries.filter(createNameMatcher(filterText)),
