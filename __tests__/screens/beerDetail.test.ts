@@ -26,13 +26,24 @@ describe('Beer detail', () => {
       'Temperature, 10\u00a0°C, 50\u00a0°F',
       'Glassware, Pint',
       'Fermentation, Top-fermented (ale)',
-      'Malt, Maris Otter 4.2 kg, Roasted barley 0.5 kg',
-      'Hops, Fuggles 40 g',
-      'Yeast, Irish ale',
       'Other, not available',
     ]);
     expect(screen.getByText(/espresso edge/)).toBeOnTheScreen();
     expect(screen.getByText('Beef and barley stew')).toBeOnTheScreen();
+  });
+
+  test('groups the ingredients by kind', async () => {
+    await launchDetail();
+
+    const links = screen.getAllByRole('button', {
+      name: /^(Malt|Hops|Yeast), /,
+    });
+    expect(links.map(link => link.props.accessibilityLabel)).toEqual([
+      'Malt, Maris Otter, 4.2 kg',
+      'Malt, Roasted barley, 0.5 kg',
+      'Hops, Fuggles, 40 g',
+      'Yeast, Irish ale',
+    ]);
   });
 
   test('orders its sections', async () => {
@@ -115,6 +126,7 @@ describe('Beer detail', () => {
   test.each([
     ['Style, Stout', 'Stout'],
     ['Brewery, North Quay', 'North Quay'],
+    ['Hops, Fuggles, 40 g', 'Fuggles'],
   ])('"%s" opens its list, and Back returns', async (link, title) => {
     await launchDetail();
 

@@ -31,7 +31,7 @@ function createEdgeCaseScene(key: keyof typeof EDGE_CASE_BEERS): Scene {
 }
 
 function createSectionScene(
-  section: 'foodPairings' | 'serving' | 'similarBeers',
+  section: 'foodPairings' | 'serving' | 'brewing' | 'similarBeers',
 ): Scene {
   return async app => {
     await openDetail(app);
@@ -50,6 +50,7 @@ export const detailScenes: Scenes = {
   },
   'detail-food-pairings': createSectionScene('foodPairings'),
   'detail-serving': createSectionScene('serving'),
+  'detail-brewing': createSectionScene('brewing'),
   'detail-similar-beers': createSectionScene('similarBeers'),
   'detail-notes': async app => {
     const text = 'Espresso and cocoa. Best after ten minutes in the glass.';

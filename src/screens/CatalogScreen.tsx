@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { BeerListNotice } from '../components/catalog/BeerListNotice';
+import { FacetSuggestions } from '../components/catalog/FacetSuggestions';
 import { FilterButton } from '../components/catalog/FilterButton';
 import { NoMatchState } from '../components/catalog/NoMatchState';
 import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
@@ -45,6 +46,7 @@ export function CatalogScreen(): ReactNode {
         </View>
         <FilterButton filters={filters} onChange={setFilters} />
       </View>
+      <FacetSuggestions query={list.query} />
       <BeerListNotice list={list} />
     </>
   );

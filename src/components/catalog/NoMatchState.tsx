@@ -4,10 +4,15 @@ import { useTranslation } from 'react-i18next';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { countActiveFilters } from '../../domain/catalog/beerFilters';
 import type { CatalogQuery } from '../../domain/catalog/catalogQuery';
+import {
+  useFacetSuggestions,
+  useSpellingSuggestions,
+} from '../../hooks/catalog/useSearchSuggestions';
 import { useCustomBeerMatch } from '../../hooks/userData/useCustomBeerMatch';
 import { AppButton } from '../ui/AppButton';
 import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../ui/icons';
 import { StateView } from '../beer/StateView';
+import { SpellingSuggestions } from './SpellingSuggestions';
 
 type Props = {
   query: CatalogQuery;
@@ -26,12 +31,16 @@ export function NoMatchState({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const customBeer = useCustomBeerMatch(query);
+  const [firstFacet] = useFacetSuggestions(query);
+  const suggestedBeers = useSpellingSuggestions(query);
   const isSearch = query.type === 'search';
   const hasFilters = countActiveFilters(query.filters) > 0;
 
-  function getMessage(): string {
+  function getMessage(): string | undefined {
     if (customBeer) return t('catalog.customMatch');
     if (hasFilters) return t('catalog.noFilterMatch');
+    if (firstFacet) return t(`search.tryFacet.${firstFacet.type}`);
+    if (suggestedBeers.length > 0) return undefined;
     return t(isSearch ? 'catalog.noSearchMatch' : 'catalog.noBeers');
   }
 
@@ -42,6 +51,7 @@ export function NoMatchState({
       title={t('catalog.noMatch')}
       message={getMessage()}
     >
+      <SpellingSuggestions beers={suggestedBeers} onBeerPress={onBeerPress} />
       {customBeer && (
         <AppButton
           icon={RefrigeratorIcon}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import {
   type Beer,
@@ -9,45 +9,35 @@ import {
   type IngredientKind,
 } from '../../domain/catalog/beer';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
+import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
+import { INGREDIENT_ICONS } from '../beer/ingredientIcons';
 import { AppText } from '../ui/AppText';
 import { GroupedCard } from '../ui/Card';
+import { Chip, ChipRow } from '../ui/Chip';
 import type { IconComponent } from '../ui/Icon';
 import { IconRow } from '../ui/IconRow';
-import {
-  DropletsIcon,
-  FlaskConicalIcon,
-  HopIcon,
-  MicroscopeIcon,
-  WheatIcon,
-} from '../ui/icons';
+import { FlaskConicalIcon } from '../ui/icons';
 import { DetailSection } from './DetailSection';
-
-const INGREDIENT_ICONS: Record<IngredientKind, IconComponent> = {
-  malt: WheatIcon,
-  hops: HopIcon,
-  yeast: MicroscopeIcon,
-  other: DropletsIcon,
-};
 
 export function BrewingSection({ beer }: { beer: Beer }): ReactNode {
   const { t } = useTranslation();
-  const { fermentation, ingredients } = beer;
   return (
     <DetailSection title={t('detail.brewing')}>
       <GroupedCard>
-        <BrewingRow
+        <TextRow
           icon={FlaskConicalIcon}
           label={t('detail.fermentation')}
-          lines={fermentation ? [{ name: fermentation, amount: null }] : []}
+          value={beer.fermentation}
         />
         {INGREDIENT_KINDS.map(kind => (
-          <BrewingRow
+          <IngredientRow
             key={kind}
-            icon={INGREDIENT_ICONS[kind]}
-            label={t(`detail.ingredients.${kind}`)}
-            lines={ingredients.filter(ingredient => ingredient.kind === kind)}
+            kind={kind}
+            ingredients={beer.ingredients.filter(
+              ingredient => ingredient.kind === kind,
+            )}
           />
         ))}
       </GroupedCard>
@@ -55,40 +45,62 @@ export function BrewingSection({ beer }: { beer: Beer }): ReactNode {
   );
 }
 
-type RowProps = {
+type TextRowProps = {
   icon: IconComponent;
   label: string;
-  lines: Omit<Ingredient, 'kind'>[];
+  value: string | null;
 };
 
-function BrewingRow({ icon, label, lines }: RowProps): ReactNode {
-  const accessibleValue = lines
-    .map(({ name, amount }) => (amount ? `${name} ${amount}` : name))
-    .join(', ');
+function TextRow({ icon, label, value }: TextRowProps): ReactNode {
   return (
-    <IconRow
-      icon={icon}
-      {...useFieldAccessibility(label, accessibleValue || null)}
-    >
+    <IconRow icon={icon} {...useFieldAccessibility(label, value)}>
       <AppText variant="label" color="onSurfaceVariant">
         {label}
       </AppText>
-      {lines.length === 0 && <AppText>{MISSING_VALUE}</AppText>}
-      {lines.map(({ name, amount }, index) => (
-        <View key={index} style={styles.line}>
-          <AppText style={styles.name}>{name}</AppText>
-          {amount !== null && (
-            <AppText variant="caption" color="onSurfaceVariant">
-              {amount}
-            </AppText>
-          )}
-        </View>
-      ))}
+      <AppText>{value ?? MISSING_VALUE}</AppText>
+    </IconRow>
+  );
+}
+
+type IngredientRowProps = { kind: IngredientKind; ingredients: Ingredient[] };
+
+/** Each ingredient opens the list of the beers that have it. */
+function IngredientRow({ kind, ingredients }: IngredientRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { openFilteredList } = useOpenScreen();
+  const icon = INGREDIENT_ICONS[kind];
+  const label = t(`detail.ingredients.${kind}`);
+  if (ingredients.length === 0) {
+    return <TextRow icon={icon} label={label} value={null} />;
+  }
+  return (
+    <IconRow icon={icon}>
+      <AppText variant="label" color="onSurfaceVariant" style={styles.label}>
+        {label}
+      </AppText>
+      <ChipRow>
+        {ingredients.map(({ name, amount }, index) => (
+          <Chip
+            key={index}
+            label={name}
+            aria-label={[label, name, amount].filter(Boolean).join(', ')}
+            trailing={
+              amount !== null && (
+                <AppText variant="caption" color="onSurfaceVariant">
+                  {amount}
+                </AppText>
+              )
+            }
+            onPress={() =>
+              openFilteredList({ type: 'ingredient', value: name, name })
+            }
+          />
+        ))}
+      </ChipRow>
     </IconRow>
   );
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  name: { flex: 1 },
+  label: { marginBottom: SPACING.xs },
 });

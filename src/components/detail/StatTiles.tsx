@@ -18,6 +18,7 @@ import { SrmSwatch } from '../beer/SrmSwatch';
 export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
+  const { isNarrow } = useScreenLayout();
   const values = useBeerValues(beer);
   const ebc =
     beer.srm === null
@@ -26,7 +27,7 @@ export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
           value: formatInteger(convertSrmToEbc(beer.srm)),
         });
   return (
-    <View style={styles.tiles}>
+    <View style={[styles.tiles, isNarrow && styles.wrappingTiles]}>
       <StatTile label={t('beer.abv')} value={values.abv} />
       <StatTile label={t('beer.ibu')} value={values.ibu} />
       <StatTile label={t('beer.srm')} value={values.srm} convertedValue={ebc}>
@@ -52,7 +53,7 @@ type TileProps = {
 function StatTile({
   label,
   value,
-  convertedValue,
+  convertedValue = null,
   children,
 }: TileProps): ReactNode {
   const { isNarrow } = useScreenLayout();
@@ -62,7 +63,11 @@ function StatTile({
   return (
     <InsetPanel
       {...useFieldAccessibility(label, accessibleValue)}
-      style={[styles.tile, isNarrow && styles.halfWidthTile]}
+      style={[
+        styles.tile,
+        convertedValue !== null && styles.shrinkingTile,
+        isNarrow && styles.halfWidthTile,
+      ]}
     >
       <View style={styles.value}>
         <AppText variant="sectionTitle">{value ?? MISSING_VALUE}</AppText>
@@ -76,8 +81,11 @@ function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '20%', paddingVertical: SPACING.sm + 2 },
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  wrappingTiles: { flexWrap: 'wrap' },
+  tile: { flexGrow: 1, paddingVertical: SPACING.sm + 2 },
+  // When the row is full, the longest caption wraps and the values do not.
+  shrinkingTile: { flexShrink: 1 },
   halfWidthTile: { minWidth: '45%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
 });

@@ -6,6 +6,7 @@ import { filters } from './filters';
 import { general } from './general';
 import { myBeers } from './myBeers';
 import { notes } from './notes';
+import { search } from './search';
 import { settings } from './settings';
 import { stock } from './stock';
 import { styleGuide } from './styleGuide';
@@ -13,6 +14,7 @@ import { userData } from './userData';
 
 export const en = {
   ...catalog,
+  ...search,
   ...filters,
   ...explore,
   ...detail,

@@ -7,6 +7,7 @@ import { filters } from './filters';
 import { general } from './general';
 import { myBeers } from './myBeers';
 import { notes } from './notes';
+import { search } from './search';
 import { settings } from './settings';
 import { stock } from './stock';
 import { styleGuide } from './styleGuide';
@@ -14,6 +15,7 @@ import { userData } from './userData';
 
 export const fr: Translation = {
   ...catalog,
+  ...search,
   ...filters,
   ...explore,
   ...detail,

@@ -1,0 +1,19 @@
+import type { search as english } from '../en/search';
+
+export const search: typeof english = {
+  search: {
+    facetTypes: {
+      style: 'Style',
+      brewery: 'Brasserie',
+      ingredient: 'Ingrédient',
+    },
+    tryFacet: {
+      style: 'Aucune bière ne porte ce nom. Essayez un style ci-dessus.',
+      brewery: 'Aucune bière ne porte ce nom. Essayez une brasserie ci-dessus.',
+      ingredient:
+        'Aucune bière ne porte ce nom. Essayez un ingrédient ci-dessus.',
+    },
+    didYouMean: 'Vous cherchiez peut-être…',
+    didYouMeanName: 'Vous cherchiez {{name}}\u00a0?',
+  },
+};
