@@ -64,6 +64,7 @@ export function createDevDependencies(
     systemUi: {
       setColorScheme: doNothing,
       setBackgroundColor: doNothing,
+      setNavigationBarTheme: doNothing,
       hideLaunchScreen: doNothing,
     },
     datePicker: isBrowser

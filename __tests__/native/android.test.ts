@@ -175,6 +175,16 @@ describe('Android window', () => {
     expect(application.activity.windowSoftInputMode).toBe('adjustResize');
   });
 
+  test.each([
+    'fontScale',
+    'fontWeightAdjustment',
+    'locale',
+    'layoutDirection',
+    'uiMode',
+  ])('keeps the activity when %s changes', change => {
+    expect(application.activity.configChanges.split('|')).toContain(change);
+  });
+
   test('routes Back to BackHandler', () => {
     expect(application.enableOnBackInvokedCallback).toBe('false');
   });
@@ -210,6 +220,14 @@ describe('Android privacy', () => {
       });
     },
   );
+
+  test('installs the HTTP client without a disk cache before React Native loads', () => {
+    expect(
+      readText(`${MAIN_DIRECTORY}/java/app/hopshelf/MainApplication.kt`),
+    ).toMatch(
+      /setOkHttpClientFactory \{\s+OkHttpClientProvider\.createClientBuilder\(\)\.build\(\)\s+\}\s+loadReactNative/,
+    );
+  });
 
   test('forbids cleartext traffic', () => {
     expect(application.usesCleartextTraffic).toBe('false');

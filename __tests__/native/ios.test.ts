@@ -19,6 +19,7 @@ function readPlist(fileName: string) {
 
 const info = readPlist('Info.plist');
 const privacyManifest = readPlist('PrivacyInfo.xcprivacy');
+const appDelegate = readText('ios/Hopshelf/AppDelegate.swift');
 const xcodeProject = readText('ios/Hopshelf.xcodeproj/project.pbxproj');
 
 function getBuildSetting(configuration: 'Debug' | 'Release', name: string) {
@@ -143,6 +144,18 @@ describe('iOS privacy', () => {
 
   test('excludes AsyncStorage from backup', () => {
     expect(info.RCTAsyncStorageExcludeFromBackup).toBe(true);
+  });
+
+  test('disables the URL cache', () => {
+    expect(appDelegate).toContain(
+      'URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0,',
+    );
+  });
+
+  test('rejects cookies', () => {
+    expect(appDelegate).toContain(
+      'HTTPCookieStorage.shared.cookieAcceptPolicy = .never',
+    );
   });
 
   test('forbids cleartext traffic', () => {

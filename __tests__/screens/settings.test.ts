@@ -54,18 +54,32 @@ describe('theme', () => {
     });
   });
 
-  test('Dark reaches the status bar and the system', async () => {
-    const { systemUi } = await launchSettings();
+  test('Dark gives the status bar light content', async () => {
+    await launchSettings();
 
     await pressRadio('Dark');
 
     expect(screen.UNSAFE_getByType(StatusBar).props.barStyle).toBe(
       'light-content',
     );
-    expect(systemUi.setColorScheme).toHaveBeenLastCalledWith('dark');
-    expect(systemUi.setBackgroundColor).toHaveBeenLastCalledWith(
-      DARK_COLORS.background,
-    );
+  });
+
+  test.each([
+    ['setColorScheme', 'dark'],
+    ['setNavigationBarTheme', 'dark'],
+    ['setBackgroundColor', DARK_COLORS.background],
+  ])('Dark calls systemUi.%s with %s', async (method, expectedValue) => {
+    const { systemUi } = await launchSettings();
+
+    await pressRadio('Dark');
+
+    expect(systemUi[method]).toHaveBeenLastCalledWith(expectedValue);
+  });
+
+  test('System gives the navigation bar the theme of a dark phone', async () => {
+    const { systemUi } = await launchApp({ display: { colorScheme: 'dark' } });
+
+    expect(systemUi.setNavigationBarTheme).toHaveBeenLastCalledWith('dark');
   });
 });
 
@@ -95,7 +109,7 @@ describe('language', () => {
     },
   );
 
-  test('reaches the numbers and labels of a mounted Catalog', async () => {
+  test('applies to the card labels of a mounted Catalog', async () => {
     await launchSettings();
 
     await pressRadio('Français');
@@ -106,7 +120,21 @@ describe('language', () => {
     ).toBeOnTheScreen();
   });
 
-  test('reaches the dates and toasts of a mounted My stock', async () => {
+  test('applies to the dates of a mounted My stock', async () => {
+    await launchStock({
+      stock: [
+        buildStockEntry({ updatedAt: new Date(2026, 11, 28).toISOString() }),
+      ],
+    });
+    await openTab('Settings');
+
+    await pressRadio('Français');
+    await openTab('Mon stock');
+
+    expect(screen.getByText(/28 déc\. 2026/)).toBeOnTheScreen();
+  });
+
+  test('applies to the toasts of a mounted My stock', async () => {
     await launchStock();
     await openTab('Settings');
 
@@ -114,7 +142,6 @@ describe('language', () => {
     await openTab('Mon stock');
     await pressButton('Retirer une unité de Harbor Stout');
 
-    expect(screen.getByText('10 janv. 2027')).toBeOnTheScreen();
     expect(screen.getByText('Harbor Stout : il en reste 5')).toBeOnTheScreen();
   });
 
@@ -131,7 +158,7 @@ describe('language', () => {
 });
 
 describe('Clear cache', () => {
-  test('asks first, and Cancel keeps the saved beers', async () => {
+  test('Cancel keeps the saved beers and images', async () => {
     const app = await launchSettings();
 
     await pressButton('Clear cache');
@@ -141,14 +168,28 @@ describe('Clear cache', () => {
     expect(app.clearImageCache).not.toHaveBeenCalled();
   });
 
-  test('removes the saved beers and images', async () => {
-    const app = await launchApp();
+  test('removes the saved beers', async () => {
+    await launchApp();
 
     await clearCache();
 
     expect(screen.getByText(/^0 saved beers/)).toBeOnTheScreen();
-    expect(screen.getByText('Cache cleared')).toBeOnTheScreen();
+  });
+
+  test('removes the saved images', async () => {
+    const app = await launchApp();
+
+    await clearCache();
+
     expect(app.clearImageCache).toHaveBeenCalledTimes(1);
+  });
+
+  test('reports success', async () => {
+    await launchApp();
+
+    await clearCache();
+
+    expect(screen.getByText('Cache cleared')).toBeOnTheScreen();
   });
 
   test('offline, leaves only the beers in stock in the Catalog', async () => {
@@ -200,12 +241,14 @@ describe('Clear cache', () => {
 });
 
 describe('About', () => {
-  test('has the privacy statement, the credits and the version', async () => {
+  test.each([
+    ['privacy statement', 'No data collected'],
+    ['catalog credit', /Brew Buddy.*not shop stock/],
+    ['licenses', /MIT License.*Fonts.*Icons/],
+    ['version', version],
+  ])('shows the %s', async (_subject, expectedText) => {
     await launchSettings();
 
-    expect(screen.getByText('No data collected')).toBeOnTheScreen();
-    expect(screen.getByText(/Brew Buddy.*not shop stock/)).toBeOnTheScreen();
-    expect(screen.getByText(/MIT License.*Fonts.*Icons/)).toBeOnTheScreen();
-    expect(screen.getByText(version)).toBeOnTheScreen();
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
   });
 });

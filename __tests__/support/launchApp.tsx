@@ -138,6 +138,7 @@ export function installApp({
     systemUi: {
       setColorScheme: jest.fn(),
       setBackgroundColor: jest.fn(),
+      setNavigationBarTheme: jest.fn(),
       hideLaunchScreen: jest.fn(),
     },
     datePicker: TEXT_DATE_PICKER,

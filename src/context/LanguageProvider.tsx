@@ -16,7 +16,7 @@ export function LanguageProvider({ children }: Props): ReactNode {
   const locale = resolveLocale(language, systemLocales);
   const [i18n] = useState(() => createI18n(locale));
 
-  // The system sends no language event, so it is read again on each return.
+  // react-native-localize has no change event, so reread on each activation.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', status => {
       if (status === 'active') setSystemLocales(getSystemLocales());

@@ -23,10 +23,10 @@ export function ThemeProvider({ children }: Props): ReactNode {
   const themeName = isAgeNoticeShown ? 'dark' : chosenThemeName;
 
   useLayoutEffect(() => systemUi.setColorScheme(theme), [systemUi, theme]);
-  useLayoutEffect(
-    () => systemUi.setBackgroundColor(THEME_COLORS[themeName].background),
-    [systemUi, themeName],
-  );
+  useLayoutEffect(() => {
+    systemUi.setBackgroundColor(THEME_COLORS[themeName].background);
+    systemUi.setNavigationBarTheme(themeName);
+  }, [systemUi, themeName]);
 
   return (
     <ThemeNameContext value={themeName}>

@@ -3,9 +3,10 @@ import type { StyleProp, ViewStyle } from 'react-native';
 
 import type { CalendarDate } from '../domain/calendarDate';
 import type { Settings } from '../domain/settings';
+import type { ThemeName } from '../theme/themeContext';
 
 export type NetworkMonitor = {
-  /** Reports the current state and each change. Returns the unsubscriber. */
+  /** Reports the current state and each change. Returns an unsubscribe function. */
   subscribe: (listener: (isOffline: boolean) => void) => () => void;
 };
 
@@ -17,6 +18,7 @@ export type Haptics = { playEffect: (effect: HapticEffect) => void };
 export type SystemUi = {
   setColorScheme: (theme: Settings['theme']) => void;
   setBackgroundColor: (color: string) => void;
+  setNavigationBarTheme: (themeName: ThemeName) => void;
   hideLaunchScreen: () => void;
 };
 
@@ -40,7 +42,7 @@ export type InlineCalendarProps = {
   value: CalendarDate;
   maximumDate?: CalendarDate;
   locale: string;
-  themeName: 'light' | 'dark';
+  themeName: ThemeName;
   accentColor: string;
   onChange: (value: CalendarDate) => void;
 };

@@ -11,13 +11,17 @@ import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { DetailHero } from './DetailHero';
-import { DetailTopBar } from './DetailTopBar';
+import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
 const IMAGE_HEIGHT = { default: 296, short: 208 };
 
 type Props = { beer: BeerSummary; onBack: () => void; children: ReactNode };
 
-/** The content slides over the image, and the top bar fills in behind it. */
+/**
+ * The content scrolls over the image, and the top bar becomes opaque as the
+ * content reaches it. The bar does not overlap the scroll view, because
+ * `zIndex` would put it last in the screen reader's order.
+ */
 export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -30,6 +34,7 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
   const imageHeight = IMAGE_HEIGHT[isShort ? 'short' : 'default'];
   const imageTop = insets.top + SPACING.md;
   const contentTop = imageTop + imageHeight + SPACING.xl;
+  const collapseOffset = contentTop - insets.top - TOP_BAR_HEIGHT;
   const contentPadding = {
     paddingLeft: insets.left + readableInset + SPACING.gutter,
     paddingRight: insets.right + readableInset + SPACING.gutter,
@@ -47,7 +52,7 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
       <DetailTopBar
         beer={beer}
         scrollOffset={scrollOffset}
-        collapseOffset={imageHeight - SPACING.xl}
+        collapseOffset={collapseOffset}
         onBack={onBack}
       />
       <Animated.ScrollView
@@ -56,7 +61,10 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
         scrollEventThrottle={16}
         // Without it, the Refill sheet's first tap only closes the keyboard.
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.scroller, { paddingTop: contentTop }]}
+        contentContainerStyle={[
+          styles.scroller,
+          { paddingTop: collapseOffset },
+        ]}
       >
         <View style={[styles.content, contentPadding]}>{children}</View>
       </Animated.ScrollView>

@@ -16,6 +16,9 @@ import { AppText } from '../ui/AppText';
 import { ArrowLeftIcon, HeartIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
 
+/** Excludes the top inset. */
+export const TOP_BAR_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
+
 const FADE_DISTANCE = 48;
 
 type Props = {
@@ -80,12 +83,6 @@ export function DetailTopBar({
 
 const useStyles = createThemedStyles(colors => ({
   bar: {
-    position: 'absolute',
-    top: 0,
-    left: 0,
-    right: 0,
-    // Above the content, yet before it in the screen reader's order.
-    zIndex: 1,
     flexDirection: 'row',
     justifyContent: 'space-between',
   },

@@ -63,7 +63,7 @@ export function DateField({
     <View style={[styles.frame, style]}>
       <Touchable
         aria-label={`${label}, ${valueText ?? t('dateField.noDate')}`}
-        onPress={openPicker}
+        onPress={() => void openPicker()}
         style={[styles.button, !valueText && styles.emptyButton]}
       >
         <View style={styles.texts}>

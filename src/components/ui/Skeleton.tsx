@@ -47,8 +47,9 @@ export function Skeleton({ style, children }: SkeletonProps): ReactNode {
         <Animated.View style={SHIMMER_STYLE}>
           <LinearGradient
             colors={[`${background}00`, `${background}99`, `${background}00`]}
-            start={{ x: 0, y: 0 }}
-            end={{ x: 1, y: 0 }}
+            // iOS ignores a `start` of (0, 0) and keeps its default, (0.5, 0).
+            start={{ x: 0, y: 0.5 }}
+            end={{ x: 1, y: 0.5 }}
             style={StyleSheet.absoluteFill}
           />
         </Animated.View>

@@ -25,10 +25,11 @@
     android:usesCleartextTraffic="false"
     tools:replace="android:supportsRtl">
 
+    <!-- A change that configChanges omits recreates the activity, which discards an unsaved form. -->
     <!-- react-native-keyboard-controller requires adjustResize. -->
     <activity
       android:name=".MainActivity"
-      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths"
+      android:configChanges="keyboard|keyboardHidden|orientation|screenSize|screenLayout|uiMode|smallestScreenSize|assetsPaths|fontScale|fontWeightAdjustment|locale|layoutDirection"
       android:exported="true"
       android:screenOrientation="portrait"
       android:launchMode="singleTask"
