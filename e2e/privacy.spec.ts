@@ -65,13 +65,11 @@ function isLookup(request: Request, catalogUrl: string): boolean {
   return request.method() === 'GET' && (isImage || isCatalogQuery);
 }
 
-test('sends only anonymous catalog and image requests', async ({
-  app,
-  baseURL,
-  context,
-}) => {
+/** Uses every catalog feature and saves user data, recording the traffic. */
+async function recordSession(app: AppDriver) {
+  const { baseURL } = test.info().project.use;
   const requests: Request[] = [];
-  context.on('request', request => {
+  app.page.context().on('request', request => {
     // The preview's own files are bundled in the phone app.
     if (new URL(request.url()).origin !== baseURL) requests.push(request);
   });
@@ -88,18 +86,42 @@ test('sends only anonymous catalog and image requests', async ({
   await app.getButton('Continue').click();
   await browseCatalog(app);
   await saveUserData(app);
+  return { provider, requests, headerNames: [...headerNames] };
+}
+
+test('contacts only the catalog and its image host', async ({ app }) => {
+  const { provider, requests } = await recordSession(app);
 
   const origins = requests.map(request => new URL(request.url()).origin);
   expect(new Set(origins)).toEqual(new Set([provider.url, IMAGE_ORIGIN]));
+});
+
+test('sends only catalog queries and image requests', async ({ app }) => {
+  const { provider, requests } = await recordSession(app);
+
+  const otherRequests = requests.filter(
+    request => !isLookup(request, provider.url),
+  );
+  expect(otherRequests.map(request => request.url())).toEqual([]);
+});
+
+test('sends no header of its own', async ({ app }) => {
+  const { headerNames } = await recordSession(app);
+
   expect(
-    requests
-      .filter(request => !isLookup(request, provider.url))
-      .map(request => request.url()),
+    headerNames.filter(name => !STANDARD_HEADER_PATTERN.test(name)),
   ).toEqual([]);
-  expect(
-    [...headerNames].filter(name => !STANDARD_HEADER_PATTERN.test(name)),
-  ).toEqual([]);
+});
+
+test('sends no text of a note or a custom beer', async ({ app }) => {
+  const { provider } = await recordSession(app);
+
   expect(provider.requestUrls.join()).not.toContain(PRIVATE_TEXT);
+});
+
+test('stores no cookie that the catalog sets', async ({ app, context }) => {
+  await recordSession(app);
+
   expect(await context.cookies()).toEqual([]);
 });
 
