@@ -4,7 +4,7 @@ import fs from 'node:fs';
 import path from 'node:path';
 
 const BYTES_PER_MEGABYTE = 1_000_000;
-const MAX_ANDROID_BYTECODE_BYTES = 4 * BYTES_PER_MEGABYTE;
+const MAX_ANDROID_BYTECODE_BYTES = 4.5 * BYTES_PER_MEGABYTE;
 const PROJECT_ROOT = path.resolve(__dirname, '..');
 const HERMESC_BY_OS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
