@@ -2,6 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useDependencies, useStores } from '../../context/appContext';
+import { getBeerTitle } from '../../domain/beerTitle';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import type { CellarFields, StockEntry } from '../../domain/userData/stock';
 import { isFailure } from '../../stores/userData/entryChanges';
@@ -31,8 +32,10 @@ export function useStockActions(): StockActions {
   const { reportResult, reportFailure } = useChangeFeedback();
 
   return useMemo(() => {
-    const getName = (beerId: string) =>
-      userBeerSelectors.getUserBeer(beerId)?.beer.name;
+    function getName(beerId: string): string | undefined {
+      const userBeer = userBeerSelectors.getUserBeer(beerId);
+      return userBeer && getBeerTitle(userBeer.beer);
+    }
 
     function createUndoOffer(previousEntry: StockEntry): UndoOffer {
       const { beerId, quantity } = previousEntry;
