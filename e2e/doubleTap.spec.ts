@@ -148,6 +148,17 @@ test.describe('a double tap on a Catalog card', () => {
   }
 });
 
+test('a double tap on a last bottle leaves the next beer unchanged', async ({
+  app,
+}) => {
+  await app.launchOnStock(buildStock({ [FIRST_BEER]: 1, [SECOND_BEER]: 6 }));
+  const minusButton = app.getButton(`Decrease ${FIRST_BEER} by 1`);
+
+  await doubleTap(app, minusButton, await getMinusBoxes(app));
+
+  await expect(app.getStockRow(SECOND_BEER)).toHaveAccessibleName(/quantity 6/);
+});
+
 test('a double tap on Show beers opens no other tab', async ({ app }) => {
   await app.launch();
   const tabBoxes = await getTabBoxes(app);

@@ -71,12 +71,23 @@ export const stockScenes: Scenes = {
     await app.openRowMenu(BEER_NAME);
     return app.getByRole('menu');
   },
+  'stock-menu-above-button': async app => {
+    await app.launchOnStock(STOCK);
+    await app.openRowMenu('Vespers Dubbel');
+    return app.getByRole('menu');
+  },
   'stock-remove-dialog': async app => {
     await app.launchOnStock(STOCK);
     await app.runRowAction(LONGEST_NAME, 'remove');
     return app.dialog;
   },
   'stock-toast': decrementBeer,
+  'stock-toast-at-top': async app => {
+    await app.launchOnStock(STOCK);
+    await app.getStockRow(LONGEST_NAME).click();
+    await app.getButton(app.t('stock.markEmpty')).click();
+    return app.toast;
+  },
   'stock-save-error': async app => {
     await injectStorageFault(app.page, 'setItem', STOCK_KEY);
     await decrementBeer(app);

@@ -72,7 +72,10 @@ export function BottomSheet({
           </GestureDetector>
           <ScrollView
             {...KEYBOARD_SCROLL_PROPS}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={[
+              styles.content,
+              !confirmButton && styles.contentWithoutFooter,
+            ]}
           >
             {typeof children === 'function' ? children(closeSheet) : children}
           </ScrollView>
@@ -122,6 +125,7 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.outline,
     opacity: OPACITY.faded,
   },
-  content: { paddingHorizontal: SPACING.gutter, paddingBottom: SPACING.lg },
-  footer: { padding: SPACING.gutter, paddingTop: 0 },
+  content: { paddingHorizontal: SPACING.gutter },
+  contentWithoutFooter: { paddingBottom: SPACING.gutter },
+  footer: { padding: SPACING.gutter, paddingTop: SPACING.lg },
 }));

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SPACING } from '../../theme/tokens';
 import { Screen } from './Screen';
 
-/** A page with no title or tab bar, which scrolls if its content overflows. */
+/** A screen with no title or tab bar, which scrolls if its content overflows. */
 export function HeaderlessScreen({
   children,
 }: {

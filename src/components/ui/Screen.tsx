@@ -14,7 +14,7 @@ export const KEYBOARD_SCROLL_PROPS = {
 } satisfies ScrollViewProps;
 
 type Props = {
-  /** Stays in place above the scrolling content. */
+  /** Fixed above the scrolling content. */
   header?: ReactNode;
   /** Uses the whole width of a wide screen, as a grid does. */
   isFullWidth?: boolean;
@@ -23,7 +23,7 @@ type Props = {
   children: ReactNode;
 };
 
-/** A page that keeps clear of the status bar and of screen cutouts. */
+/** A screen padded by the top and side safe area insets. */
 export function Screen({
   header,
   isFullWidth,
@@ -40,7 +40,7 @@ export function Screen({
     paddingRight: insets.right + sideInset,
   };
   return (
-    <View style={[styles.page, padding]}>
+    <View style={[styles.screen, padding]}>
       <View style={styles.header}>{header}</View>
       {avoidsKeyboard ? (
         <KeyboardAvoidingView behavior="padding" style={styles.body}>
@@ -54,7 +54,7 @@ export function Screen({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  page: { flex: 1, backgroundColor: colors.background },
+  screen: { flex: 1, backgroundColor: colors.background },
   body: { flex: 1 },
   header: {
     gap: SPACING.sm,
