@@ -3,12 +3,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BeerSummary } from '../domain/catalog/beer';
+import type { CustomBeerFormOptions } from '../domain/userData/customBeerForm';
 import type { StockStatus } from '../domain/userData/stock';
 
 export type TabRoutes = {
   Catalog: undefined;
   Explore: undefined;
-  Stock: { filter: StockStatus } | undefined;
+  Stock: { filter: StockStatus; newBeerId?: string } | undefined;
   Settings: undefined;
 };
 
@@ -23,9 +24,8 @@ export type RootRoutes = {
     value: string;
     name: string;
   };
-  MyBeers: undefined;
-  /** Edits `beer`, or without one adds a beer that starts with `name`. */
-  CustomBeerForm: { beer?: BeerSummary; name?: string };
+  MyBeers: { segment: 'tasted' } | undefined;
+  CustomBeerForm: CustomBeerFormOptions;
   NoteForm: { beer: BeerSummary };
 };
 

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MIN_REFILL_QUANTITY } from '../../constants/userData';
+import type { BeerSummary } from '../catalog/beer';
 import {
   cleanFieldText,
   isWithinLength,
@@ -65,3 +66,16 @@ export const customBeerFormSchema = z.object({
 
 export type CustomBeerFormInput = z.input<typeof customBeerFormSchema>;
 export type CustomBeerFormOutput = z.output<typeof customBeerFormSchema>;
+
+/** `stock` saves a new beer as a stock entry, and `tasted` as a note. */
+export type AddMode = 'stock' | 'tasted';
+
+export type CustomBeerFormOptions = {
+  /** The beer to edit. Without it, the form adds a beer. */
+  beer?: BeerSummary;
+  /** The beer whose fields, except the vintage, prefill a new beer. */
+  template?: BeerSummary;
+  /** The initial name of a new beer. */
+  name?: string;
+  mode?: AddMode;
+};
