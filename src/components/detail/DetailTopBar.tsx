@@ -66,7 +66,8 @@ export function DetailTopBar({
         icon={ArrowLeftIcon}
         label={t('common.back')}
         tone="surface"
-        onPress={() => onBack()}
+        isSingleAction
+        onPress={onBack}
       />
       <RoundButton
         icon={HeartIcon}
