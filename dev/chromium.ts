@@ -5,7 +5,7 @@ import which from 'which';
 export function getChromiumOptions(): LaunchOptions {
   return {
     executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-    // Keeps Chromium's own requests, which no route sees, on loopback.
+    // Restricts Chromium's own requests, which bypass routing, to loopback.
     args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
   };
 }

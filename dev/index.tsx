@@ -6,7 +6,7 @@ import { App } from '../App';
 import { createDevDependencies } from './devDependencies';
 import { parsePreviewOptions } from './previewOptions';
 
-// A phone has no page address, so it runs with the default options.
+// `location` is undefined on a phone, which therefore uses the default options.
 const options = parsePreviewOptions(globalThis.location?.search ?? '');
 const dependencies = createDevDependencies(options);
 

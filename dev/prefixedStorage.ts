@@ -4,7 +4,7 @@ export function getStoragePrefix(catalogUrl = 'fake'): string {
   return `${catalogUrl}|`;
 }
 
-/** Keeps one catalog's cache and stock apart from every other's. */
+/** Namespaces every key with `prefix`, to isolate each catalog's data. */
 export function createPrefixedStorage(
   storage: KeyValueStorage,
   prefix: string,

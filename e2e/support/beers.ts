@@ -3,7 +3,7 @@ import { createSampleRecords } from '../../dev/sampleRecords';
 import { type Beer, beerSchema } from '../../src/domain/catalog/beer';
 
 export const TIMESTAMP = '2026-03-14T12:00:00.000Z';
-/** A reserved host that never resolves; `serveImages` answers for it. */
+/** A reserved host that never resolves; `serveImages` mocks it. */
 export const IMAGE_ORIGIN = 'https://images.test';
 
 export const SAMPLE_BEERS = createSampleRecords(

@@ -1,6 +1,6 @@
 import type { Interceptor } from '../../dev/provider/providerServer';
 
-/** Answers each request whose URL has `urlPart` with `statusCode`. */
+/** Responds with `statusCode` to each request whose URL contains `urlPart`. */
 export function failRequests(urlPart: string, statusCode: number): Interceptor {
   return (request, response, next) => {
     if (request.url?.includes(urlPart)) response.writeHead(statusCode).end();

@@ -9,7 +9,7 @@ import type {
 } from '../platform/types';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
 
-/** Everything that the app needs from the phone and the network. */
+/** The platform and network adapters that an entry point injects. */
 export type AppDependencies = {
   catalogApi: CatalogApi;
   storage: KeyValueStorage;

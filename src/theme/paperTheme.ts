@@ -26,7 +26,7 @@ const PAPER_FONTS: MD3Theme['fonts'] = {
   bodySmall: TEXT_STYLES.caption,
 };
 
-// Every role is set, because the ones that Paper defaults are purple.
+// Every role is set, because Paper's default colors are purple.
 function createPaperTheme(colors: ColorRoles, dark: boolean): MD3Theme {
   return {
     version: 3,

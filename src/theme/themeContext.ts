@@ -20,7 +20,7 @@ export function useColors(): ColorRoles {
   return THEME_COLORS[useThemeName()];
 }
 
-/** iOS makes the selection translucent itself; Android paints it as given. */
+/** iOS applies its own alpha to `selectionColor`; Android does not. */
 export function useSelectionColors(): {
   selectionColor: string;
   cursorColor: string;
@@ -34,7 +34,7 @@ export function useSelectionColors(): {
   };
 }
 
-/** Builds one StyleSheet per theme, once, and returns the hook that picks. */
+/** Creates one StyleSheet per theme, and a hook that returns the current one. */
 export function createThemedStyles<
   Styles extends StyleSheet.NamedStyles<Styles>,
 >(createStyles: (colors: ColorRoles) => Styles): () => Styles {
