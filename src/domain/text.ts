@@ -20,6 +20,8 @@ export function cleanSearchText(text: string): string {
 
 /** Ignores only case, accents, the kind of apostrophe and repeated spaces. */
 export function normalizeText(text: string): string {
+  // Printable ASCII, but for the backtick, needs no native normalization call.
+  if (/^[ -_a-~]*$/.test(text)) return collapseWhitespace(text).toLowerCase();
   const unaccentedText = cleanSearchText(text)
     .toLowerCase()
     .normalize('NFD')

@@ -143,7 +143,7 @@ export const untidyCsv = fc
     fc.array(cell, { minLength: HEADERS.length, maxLength: HEADERS.length }),
     { maxLength: 10 },
   )
-  .map(rows => Papa.unparse([HEADERS, ['Faro'], ...rows]));
+  .map(rows => Papa.unparse([HEADERS, ['Faro', ''], ...rows]));
 
 const jsonRecord = fc.dictionary(
   fc.constantFrom(...HEADERS, '__proto__'),

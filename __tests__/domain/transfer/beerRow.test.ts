@@ -73,7 +73,7 @@ describe('the stock entry of a row', () => {
     ]);
   });
 
-  test('is missing for a location, which is listed', async () => {
+  test('is not made for a location alone, which is listed', async () => {
     const { problems } = await planContent(['Beer,Rating,Where', 'Faro,4,Pub']);
 
     expect(problems).toMatchObject([
@@ -91,6 +91,15 @@ describe('a totals row', () => {
       expect(problems).toMatchObject([{ kind: 'totalRow', value: name }]);
     },
   );
+
+  test('does not decide the scale of the ratings', async () => {
+    const lines = ['Beer,Rating', 'Faro,4', 'Kriek,3', 'Total,7'];
+
+    expect(await importValues(lines)).toMatchObject([
+      { rating: 4 },
+      { rating: 3 },
+    ]);
+  });
 
   test.each(['Total,Vallon', 'Total Eclipse,'])('is not %j', async row => {
     expect(await importValues(['Beer,Brewery', row])).toHaveLength(1);

@@ -35,6 +35,15 @@ describe('the structure of a CSV file', () => {
     ).toMatchObject([{ text: 'Sweet, "sticky", flat' }]);
   });
 
+  test('skips a footer line', async () => {
+    const lines = ['Beer,Brewery,Qty', 'Faro,,', 'Exported on Monday'];
+
+    expect(await planContent(lines)).toMatchObject({
+      newCount: 1,
+      problems: [{ kind: 'misalignedRow', value: 'Exported on Monday' }],
+    });
+  });
+
   test('numbers rows as a spreadsheet shows them', async () => {
     const { problems } = await planContent([
       'sep=,',

@@ -2,7 +2,6 @@ import type { CalendarDate } from '../calendarDate';
 import { parseAbv, parseIbu, parseRating } from '../userData/fieldParsers';
 import {
   isRatingOnAnyScale,
-  isTotalLabel,
   parseAbvFraction,
   parseBooleanCell,
   parseQuantityCell,
@@ -12,8 +11,8 @@ import {
 import { type DateOrder, parseDateCell } from './dateCells';
 import type { DateField } from './dateOrder';
 import type { ImportProblem } from './importProblem';
-import { RowReader } from './rowReader';
-import { isBlank, type TableRow } from './table';
+import { RowReader } from './RowReader';
+import type { TableRow } from './table';
 import type { TableSource } from './tableSource';
 
 const ZERO_PATTERN = /^0([.,]0+)?$/;
@@ -98,36 +97,6 @@ function getDefaultQuantity(reader: RowReader, row: BeerRow): number | null {
   return isRated || row.tastedDate || row.isFavorite ? null : 1;
 }
 
-/** An unquoted delimiter inside a value moves every later cell to the right. */
-function isMisaligned(
-  { cells }: TableRow,
-  headerCount: number,
-  reader: RowReader,
-): boolean {
-  if (cells.length <= headerCount) return false;
-  return (
-    !cells.slice(headerCount).every(isBlank) ||
-    reader.problems.some(problem => problem.kind === 'invalidValue')
-  );
-}
-
-function findSkipProblem(
-  reader: RowReader,
-  row: BeerRow,
-): ImportProblem | undefined {
-  if (row.name === '') {
-    return { kind: 'missingName', ...reader.getReference('name') };
-  }
-  // Hopshelf's export has no totals, and gives every beer a status.
-  if (!row.breweryName && !reader.getText('status') && isTotalLabel(row.name)) {
-    return { kind: 'totalRow', ...reader.getReference('name') };
-  }
-  if (row.quantity === null && reader.getText('quantity') !== '') {
-    return { kind: 'invalidQuantity', ...reader.getReference('quantity') };
-  }
-  return undefined;
-}
-
 function skipRow(problem: ImportProblem): RowResult {
   return { beerRow: null, problems: [problem] };
 }
@@ -141,12 +110,19 @@ export function readBeerRow(
   const reader = new RowReader(tableRow, source.columns);
   const row = { rowNumber, ...readValues(reader, source, dateOrder) };
 
-  if (isMisaligned(tableRow, source.table.headers.length, reader)) {
-    const value = row.name || (cells.find(cell => !isBlank(cell)) ?? '');
-    return skipRow({ kind: 'misalignedRow', rowNumber, value });
+  // Extra cells that are blank are harmless, unless the values show a shift.
+  if (
+    cells.length > source.table.headers.length &&
+    reader.problems.some(problem => problem.kind === 'invalidValue')
+  ) {
+    return skipRow(reader.createMisalignedProblem());
   }
-  const skipProblem = findSkipProblem(reader, row);
-  if (skipProblem) return skipRow(skipProblem);
+  if (row.quantity === null && reader.getText('quantity') !== '') {
+    return skipRow({
+      kind: 'invalidQuantity',
+      ...reader.getReference('quantity'),
+    });
+  }
 
   row.quantity ??= getDefaultQuantity(reader, row);
   if (row.quantity === null) {

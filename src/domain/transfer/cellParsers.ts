@@ -21,7 +21,7 @@ const TRUE_PATTERN =
   /^(yes|y|true|oui|o|vrai|si|s|verdadero|1|x|[✓✔☑✅♥❤★⭐*]\ufe0f?)$/;
 const FALSE_PATTERN = /^(no|n|false|non|faux|falso|0|-|☐)$/;
 const TOTAL_PATTERN =
-  /^((grand|sub|sous)[ -]?)?(totals?|totaux|totales|sum|somme|suma)( (de )?(general|bottles|beers|bouteilles|bieres|botellas|cervezas))*[\d :=()]*$/;
+  /^((grand|sub|sous)[ -]?)?(totals?|totaux|totales|sum|somme|suma|average|moyenne|promedio)( (de )?(general|bottles|beers|bouteilles|bieres|botellas|cervezas))*[\d :=()]*$/;
 
 const statusesByLabel = new Map(
   Object.values(SPREADSHEET_LOCALES).flatMap(({ statuses }) =>

@@ -51,8 +51,8 @@ async function readText(
   text: string,
   task: TaskOptions,
 ): Promise<ImportSource> {
-  const tableTask = createSubtask(task, 0, 0.9);
-  const columnTask = createSubtask(task, 0.9, 1);
+  const tableTask = createSubtask(task, 0, 0.6);
+  const columnTask = createSubtask(task, 0.6, 1);
   if (!JSON_START_PATTERN.test(text)) {
     return createTableSource(await readCsvTable(text, tableTask), columnTask);
   }

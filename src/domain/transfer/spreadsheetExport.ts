@@ -31,6 +31,7 @@ function createCells(
     breweryName: beer.breweryName,
     style: beer.style,
     abv: beer.abv === null ? null : `${formatNumber(beer.abv)}%`,
+    // The IBU parser refuses three decimals, which may be thousands.
     ibu: formatNumber(
       beer.ibu === null ? null : Math.round(beer.ibu * 100) / 100,
     ),

@@ -16,7 +16,7 @@ import {
   createImportChanges,
   type ImportPlan,
 } from './importPlan';
-import { type ImportProblem, isRowSkipped } from './importProblem';
+import { isRowSkipped } from './importProblem';
 import { mergeRows } from './mergeRows';
 import type { TableSource } from './tableSource';
 import { createSubtask, forEachInChunks, type TaskOptions } from './task';
@@ -73,7 +73,7 @@ export async function planTableImport(
     addToGroup(knownBeersByKey, getBeerIdentityKey(userBeer.beer), userBeer),
   );
 
-  const rowProblems: ImportProblem[] = [];
+  const rowProblems = [...source.skipProblems];
   const rowsByKey: Groups<BeerRow> = new Map();
   await forEachInChunks(
     source.table.rows,
@@ -103,7 +103,7 @@ export async function planTableImport(
   return {
     ...changes,
     format: source.format,
-    rowCount: source.table.rows.length,
+    rowCount: source.table.rows.length + source.skipProblems.length,
     skippedCount: rowProblems.filter(isRowSkipped).length,
     problems: [...source.columnProblems, ...rowProblems],
     ignoredColumns: source.ignoredColumns,

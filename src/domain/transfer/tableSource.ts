@@ -10,13 +10,21 @@ import {
 import { type DateOrders, findDateOrders } from './dateOrder';
 import { ImportError } from './ImportError';
 import type { ImportProblem } from './importProblem';
+import { filterBeerRows } from './rowFilter';
 import type { Table } from './table';
-import { CHUNK_ROW_COUNT, finishChunk, type TaskOptions } from './task';
+import {
+  CHUNK_ROW_COUNT,
+  createSubtask,
+  finishChunk,
+  type TaskOptions,
+} from './task';
 
 /** A table, with everything that depends on a whole column decided. */
 export type TableSource = DateOrders & {
   format: TableFormat;
+  /** The rows that may hold a beer. Each other row is in `skipProblems`. */
   table: Table;
+  skipProblems: ImportProblem[];
   columns: Columns;
   ignoredColumns: string[];
   columnProblems: ImportProblem[];
@@ -57,29 +65,38 @@ function findAbvFractionsProblem(
 }
 
 export async function createTableSource(
-  table: Table,
+  fileTable: Table,
   task: TaskOptions,
 ): Promise<TableSource> {
-  const format = detectTableFormat(table.headers);
-  const columns = matchColumns(table);
-  if (table.rows.length === 0) throw new ImportError({ kind: 'emptyFile' });
-  const ignoredColumns = listIgnoredColumns(table, columns);
+  const format = detectTableFormat(fileTable.headers);
+  const columns = matchColumns(fileTable);
+  if (fileTable.rows.length === 0) throw new ImportError({ kind: 'emptyFile' });
+  const { table, skipProblems } = await filterBeerRows(
+    fileTable,
+    columns,
+    createSubtask(task, 0, 0.5),
+  );
 
+  const isLong = table.rows.length > CHUNK_ROW_COUNT;
   const ratingProblem = findRatingScaleProblem(table, columns);
-  if (table.rows.length > CHUNK_ROW_COUNT) await finishChunk(task, 0.5);
-
+  if (isLong) await finishChunk(task, 0.7);
   const abvProblem =
     format === 'spreadsheet'
       ? findAbvFractionsProblem(table, columns)
       : undefined;
+  if (isLong) await finishChunk(task, 0.8);
+  const dateOrders = findDateOrders(table, columns);
+  if (isLong) await finishChunk(task, 0.9);
+
   return {
+    ...dateOrders,
     format,
     table,
+    skipProblems,
     columns,
-    ignoredColumns,
+    ignoredColumns: listIgnoredColumns(table, columns),
     columnProblems: [ratingProblem, abvProblem].filter(problem => !!problem),
     hasOtherRatingScale: ratingProblem !== undefined,
     hasAbvFractions: abvProblem !== undefined,
-    ...findDateOrders(table, columns),
   };
 }

@@ -40,6 +40,12 @@ export class RowReader {
     };
   }
 
+  createMisalignedProblem(): ImportProblem {
+    const { rowNumber, cells } = this.row;
+    const value = this.getText('name') || cleanFieldText(cells.join(' '));
+    return { kind: 'misalignedRow', rowNumber, value };
+  }
+
   /** Text over the field's limit is cut. */
   readText(field: TextField): string | null {
     const text = this.getText(field);
