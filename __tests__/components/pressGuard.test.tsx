@@ -24,7 +24,7 @@ function renderControls() {
       <Touchable {...getProps('single')} isSingleAction />
     </>,
   );
-  return pressedNames;
+  return { pressedNames };
 }
 
 function pressAfter(delayMs, name, nativeEvent = TOUCH) {
@@ -37,7 +37,7 @@ describe('press guard', () => {
     ['at the same point', 300, TOUCH],
     ['a few dp away', 120, { pageX: 115, pageY: 85 }],
   ])('ignores a second control %s', (_name, delayMs, touch) => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first');
     pressAfter(delayMs, 'second', touch);
@@ -49,7 +49,7 @@ describe('press guard', () => {
     ['after the interval', 301, TOUCH],
     ['at another point', 120, { pageX: 148, pageY: 100 }],
   ])('accepts a second control %s', (_name, delayMs, touch) => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first');
     pressAfter(delayMs, 'second', touch);
@@ -61,7 +61,7 @@ describe('press guard', () => {
     ['a screen reader', {}],
     ['a keyboard', { pageX: 0, pageY: 0 }],
   ])('accepts every press from %s', (_name, nativeEvent) => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first', nativeEvent);
     pressAfter(10, 'second', nativeEvent);
@@ -70,7 +70,7 @@ describe('press guard', () => {
   });
 
   test('accepts a repeat on one control', () => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first');
     pressAfter(120, 'first');
@@ -79,7 +79,7 @@ describe('press guard', () => {
   });
 
   test('ignores a repeat on a single-action control', () => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'single');
     pressAfter(120, 'single');
@@ -88,7 +88,7 @@ describe('press guard', () => {
   });
 
   test('ignores the third tap of a fast series', () => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first');
     pressAfter(200, 'second');
@@ -98,7 +98,7 @@ describe('press guard', () => {
   });
 
   test('ignores a second tap that JavaScript receives late', () => {
-    const pressedNames = renderControls();
+    const { pressedNames } = renderControls();
 
     pressAfter(0, 'first');
     jest.advanceTimersByTime(2000);
