@@ -6,8 +6,10 @@ import {
   parseStyleRecords,
 } from '../../src/api/brewBuddyRecords';
 import { PROVIDER_RECORD } from '../fixtures/providerRecord';
+import { STOCK_SORTS } from '../../src/domain/settings';
 import storedData from '../fixtures/storageVersion1.json';
 import customBeerData from '../fixtures/storageVersion1CustomBeer.json';
+import version2Data from '../fixtures/storageVersion2.json';
 import { createMemoryStorage } from '../support/memoryStorage';
 import { launchStores, openList } from '../support/stores';
 import { checkProperty } from './properties';
@@ -63,17 +65,19 @@ function isValidBeer(beer) {
   );
 }
 
-function isValidEntry({ quantity, status, customDetails }) {
+function isValidEntry({ quantity, status, details }) {
   return (
     Number.isInteger(quantity) &&
     isBetween(quantity, 0, 99) &&
     status === (quantity === 0 ? 'empty' : 'on_tap') &&
-    (customDetails === undefined || hasValidValues(customDetails))
+    hasValidValues(details)
   );
 }
 
 function isValidNote({ rating, beer }) {
-  return [null, 1, 2, 3, 4, 5].includes(rating) && hasValidValues(beer);
+  return (
+    (rating === null || (rating > 0 && rating <= 5)) && hasValidValues(beer)
+  );
 }
 
 const listInvalidItems = (items, isValid) =>
@@ -100,9 +104,13 @@ describe('the provider mapping', () => {
 });
 
 describe('a storage read', () => {
-  const storedValues = fc.record(
-    mapValues({ ...storedData, ...customBeerData }, value =>
-      createCorruptionArbitrary(value).map(item => JSON.stringify(item)),
+  const storedValues = fc.oneof(
+    ...[{ ...storedData, ...customBeerData }, version2Data].map(fixture =>
+      fc.record(
+        mapValues(fixture, value =>
+          createCorruptionArbitrary(value).map(item => JSON.stringify(item)),
+        ),
+      ),
     ),
   );
 
@@ -127,6 +135,7 @@ describe('a storage read', () => {
           theme: expect.stringMatching(/^(system|light|dark)$/),
           language: expect.stringMatching(/^(system|en|fr|es)$/),
           ageNoticeAccepted: expect.any(Boolean),
+          stockSort: expect.stringMatching(STOCK_SORTS.join('|')),
         });
       }),
       400,

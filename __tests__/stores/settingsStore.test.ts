@@ -11,6 +11,7 @@ const DEFAULTS = {
   theme: 'system',
   language: 'system',
   ageNoticeAccepted: false,
+  stockSort: 'recentlyAdded',
 };
 
 const createStorage = value => createMemoryStorage({ [SETTINGS_KEY]: value });

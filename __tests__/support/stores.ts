@@ -1,6 +1,7 @@
 import { setImmediate } from 'node:timers/promises';
 
 import { createFakeCatalogApi } from '../../dev/fakeCatalogApi';
+import { encodeUserData } from '../../dev/sampleUserData';
 import { CatalogError } from '../../src/api/CatalogError';
 import { createListMethods } from '../../src/api/listMethods';
 import { createQuery } from '../../src/domain/catalog/catalogQuery';
@@ -46,6 +47,21 @@ export async function launchStores({
 export async function relaunchStores(app) {
   await flushPromises();
   return launchStores(app);
+}
+
+/** Loaded stores over stored `stock` and `notes`. */
+export function launchUserData(userData, records = []) {
+  const storage = createMemoryStorage(encodeUserData(userData));
+  return launchStores({ storage, records });
+}
+
+/** The stock and the notes that a relaunch finds. */
+export async function readUserData(app) {
+  const { stockStore, noteStore } = await relaunchStores(app);
+  return {
+    stock: [...stockStore.getState().entries.values()],
+    notes: [...noteStore.getState().entries.values()],
+  };
 }
 
 /** Fetches one page into the cache, and waits for its write. */

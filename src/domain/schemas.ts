@@ -34,7 +34,7 @@ export type Schema<Output> = z.ZodType<Output, z.ZodTypeDef, unknown>;
 export function withNullFallback<Output>(
   schema: Schema<Output>,
 ): Schema<Output | null> {
-  return schema.nullable().default(null).catch(null);
+  return schema.nullable().catch(null);
 }
 
 export function parseValidItems<Item>(

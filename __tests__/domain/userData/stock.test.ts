@@ -1,19 +1,24 @@
 import {
   createStockEntry,
   decrementEntry,
+  incrementEntry,
   markEntryEmpty,
   refillEntry,
 } from '../../../src/domain/userData/stock';
 import { buildBeer, buildStockEntry, TIMESTAMP } from '../../support/builders';
 
 const updatedAt = '2027-02-01T08:00:00.000Z';
+const lastConsumedDate = '2027-02-01';
 
 describe('createStockEntry', () => {
-  test('starts on tap at 1, with a copy of the name and image', () => {
+  test('starts on tap at 1, with a copy of the beer', () => {
     const imageUrl = 'https://images.example/b1.jpg';
+    const details = { breweryName: 'North Quay', style: 'Stout', abv: 6.2 };
 
-    expect(createStockEntry(buildBeer({ imageUrl }), TIMESTAMP)).toEqual(
-      buildStockEntry({ imageUrl, status: 'on_tap', quantity: 1 }),
+    expect(
+      createStockEntry(buildBeer({ imageUrl, ...details }), TIMESTAMP),
+    ).toEqual(
+      buildStockEntry({ imageUrl, details, status: 'on_tap', quantity: 1 }),
     );
   });
 });
@@ -26,6 +31,20 @@ describe('markEntryEmpty', () => {
   });
 });
 
+describe('incrementEntry', () => {
+  test('puts an empty entry on tap at 1', () => {
+    expect(incrementEntry(buildStockEntry({ quantity: 0 }), updatedAt)).toEqual(
+      buildStockEntry({ status: 'on_tap', quantity: 1, updatedAt }),
+    );
+  });
+
+  test('stops at 99', () => {
+    const entry = buildStockEntry({ quantity: 99 });
+
+    expect(incrementEntry(entry, updatedAt)).toBe(entry);
+  });
+});
+
 describe('decrementEntry', () => {
   test.each([
     [2, 1, 'on_tap'],
@@ -33,15 +52,15 @@ describe('decrementEntry', () => {
   ])('takes %i to %i, %s', (previousQuantity, quantity, status) => {
     const entry = buildStockEntry({ quantity: previousQuantity });
 
-    expect(decrementEntry(entry, updatedAt)).toEqual(
-      buildStockEntry({ status, quantity, updatedAt }),
+    expect(decrementEntry(entry, lastConsumedDate, updatedAt)).toEqual(
+      buildStockEntry({ status, quantity, lastConsumedDate, updatedAt }),
     );
   });
 
   test('leaves an empty entry as it is', () => {
     const entry = buildStockEntry({ quantity: 0 });
 
-    expect(decrementEntry(entry, updatedAt)).toEqual(entry);
+    expect(decrementEntry(entry, lastConsumedDate, updatedAt)).toEqual(entry);
   });
 });
 

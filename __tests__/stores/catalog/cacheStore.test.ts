@@ -7,7 +7,7 @@ import { STOCK_KEY } from '../../../src/storage/keys';
 import {
   buildBeer,
   buildBeers,
-  buildCustomBeer,
+  buildCustomSummary,
   buildStockEntry,
   getIds,
   TIMESTAMP,
@@ -56,7 +56,7 @@ async function readEvictedIds(app, beerCount = 500) {
 }
 
 const createUnloadableStorage = () =>
-  createMemoryStorage({ [STOCK_KEY]: buildStoredValue([], 2) });
+  createMemoryStorage({ [STOCK_KEY]: buildStoredValue([], 999) });
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(TIMESTAMP) });
@@ -224,7 +224,7 @@ describe('clearCache', () => {
 
   test('leaves stock, custom beers, notes and settings alone', async () => {
     const app = await launchStores({ records });
-    await app.stockStore.addCustomBeer(buildCustomBeer(), 24);
+    await app.stockStore.addBeer(buildCustomSummary());
     await app.noteStore.changeNote(records[0], { rating: 4 });
     await app.settingsStore.changeSettings({ theme: 'dark' });
     const userValues = new Map(app.storage.values);
