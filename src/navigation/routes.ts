@@ -4,6 +4,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 import type { BeerSummary } from '../domain/catalog/beer';
 import type { CustomBeerFormOptions } from '../domain/userData/customBeerForm';
+import type { MyBeersSegment } from '../domain/userData/myBeers';
 import type { StockStatus } from '../domain/userData/stock';
 
 export type TabRoutes = {
@@ -24,7 +25,7 @@ export type RootRoutes = {
     value: string;
     name: string;
   };
-  MyBeers: { segment: 'tasted' } | undefined;
+  MyBeers: { segment?: MyBeersSegment; searchText?: string } | undefined;
   CustomBeerForm: CustomBeerFormOptions;
   NoteForm: { beer: BeerSummary };
 };

@@ -1,0 +1,87 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { BeerSummary } from '../../domain/catalog/beer';
+import { useBeerCaption } from '../../hooks/catalog/useBeerCaption';
+import { RADIUS, SPACING } from '../../theme/tokens';
+import { AppText } from '../ui/AppText';
+import { Touchable } from '../ui/Touchable';
+import { BeerImage } from './BeerImage';
+import { BeerName } from './BeerName';
+
+export const THUMBNAIL_SIZE = { width: 46, height: 58 };
+export const COMPACT_ROW_PADDING = SPACING.sm + 2;
+
+type Props = {
+  beer: BeerSummary;
+  /** The third line, truncated at the row's width. */
+  detail?: string;
+  /** Beside the text. */
+  trailing?: ReactNode;
+  /** Below the text. */
+  footer?: ReactNode;
+  /** Replaces the row's text for screen readers. */
+  label?: string;
+  /** Makes the row a button. */
+  onPress?: () => void;
+};
+
+/** A beer as one row of a grouped card. */
+export function CompactBeerRow({
+  beer,
+  detail,
+  trailing,
+  footer,
+  label,
+  onPress,
+}: Props): ReactNode {
+  const caption = useBeerCaption(beer);
+  const content = (
+    <>
+      <View aria-hidden>
+        <BeerImage beer={beer} radius={RADIUS.field} {...THUMBNAIL_SIZE} />
+      </View>
+      <View style={styles.lines}>
+        <BeerName beer={beer} numberOfLines={2} />
+        <CaptionLine text={caption} />
+        <CaptionLine text={detail} />
+        {footer}
+      </View>
+      {trailing}
+    </>
+  );
+  const rowProps = {
+    testID: 'compact-beer-row',
+    'aria-label': label,
+    style: styles.row,
+  };
+  return onPress ? (
+    <Touchable onPress={onPress} {...rowProps}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible {...rowProps}>
+      {content}
+    </View>
+  );
+}
+
+function CaptionLine({ text }: { text: string | undefined }): ReactNode {
+  if (!text) return null;
+  return (
+    <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+      {text}
+    </AppText>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    padding: COMPACT_ROW_PADDING,
+    paddingRight: SPACING.md + 2,
+  },
+  lines: { flex: 1 },
+});
