@@ -69,10 +69,10 @@ function createWordPredicate(word: string): Predicate<IndexedText> {
  */
 export function defineTextMatcher<Item extends object>({
   required,
-  optional = () => [],
+  optional,
 }: SearchFields<Item>): (text: string) => Predicate<Item> {
   const getRequiredText = createIndex(required);
-  const getOptionalText = createIndex(optional);
+  const getOptionalText = optional && createIndex(optional);
 
   return text => {
     const cleanText = cleanSearchText(text);
@@ -88,7 +88,9 @@ export function defineTextMatcher<Item extends object>({
       return (
         wordPredicates.some(hasWord => hasWord(requiredText)) &&
         wordPredicates.every(
-          hasWord => hasWord(requiredText) || hasWord(getOptionalText(item)),
+          hasWord =>
+            hasWord(requiredText) ||
+            (getOptionalText && hasWord(getOptionalText(item))),
         )
       );
     };
