@@ -8,7 +8,7 @@ import { buildStock } from './support/storedData';
 const PRIVATE_TEXT = 'Confidential';
 const CATALOG_PATH_PATTERN = /^\/(beers(\/b\d+)?|typologies|breweries)$/;
 const CATALOG_PARAMETER_PATTERN =
-  /^(_page|_limit|_sort|_order|name_like|typology\.name|brewery\.id|(abv|ibu|srm)_[gl]te)$/;
+  /^(_page|_limit|_sort|_order|name_like|typology\.id|brewery\.id|(abv|ibu|srm)_[gl]te)$/;
 /** The headers that Chromium itself sends. Cookie is not among them. */
 const STANDARD_HEADER_PATTERN =
   /^(accept(-encoding|-language)?|cache-control|connection|host|origin|pragma|referer|sec-.*|user-agent)$/;

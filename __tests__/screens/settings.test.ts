@@ -18,6 +18,7 @@ import {
 import {
   advanceTime,
   clearCache,
+  openItem,
   openTab,
   pressButton,
   pressRadio,
@@ -158,13 +159,25 @@ describe('language', () => {
 });
 
 describe('Clear cache', () => {
+  test('counts the beers whose detail opens offline separately', async () => {
+    await launchApp();
+    await openItem('Harbor Stout');
+    await pressButton('Back');
+
+    await openTab('Settings');
+
+    expect(
+      screen.getByText(/^4 beers listed offline, 1 with full details/),
+    ).toBeOnTheScreen();
+  });
+
   test('Cancel keeps the saved beers and images', async () => {
     const app = await launchSettings();
 
     await pressButton('Clear cache');
     await pressButton('Cancel');
 
-    expect(screen.getByText(/^4 saved beers/)).toBeOnTheScreen();
+    expect(screen.getByText(/^4 beers listed offline/)).toBeOnTheScreen();
     expect(app.clearImageCache).not.toHaveBeenCalled();
   });
 
@@ -173,7 +186,7 @@ describe('Clear cache', () => {
 
     await clearCache();
 
-    expect(screen.getByText(/^0 saved beers/)).toBeOnTheScreen();
+    expect(screen.getByText(/^0 beers listed offline/)).toBeOnTheScreen();
   });
 
   test('removes the saved images', async () => {
@@ -221,7 +234,7 @@ describe('Clear cache', () => {
     await clearCache();
     await advanceTime(1000);
 
-    expect(screen.getByText(/^0 saved beers/)).toBeOnTheScreen();
+    expect(screen.getByText(/^0 beers listed offline/)).toBeOnTheScreen();
   });
 
   test('reports a failure', async () => {
