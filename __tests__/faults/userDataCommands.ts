@@ -1,37 +1,25 @@
 import * as fc from 'fast-check';
 
 import { upsertBeers } from '../../src/domain/catalog/catalogCache';
-import { buildBeer, buildBeers, buildCustomBeer } from '../support/builders';
+import { STOCK_KEY } from '../../src/storage/keys';
+import { isFailure } from '../../src/stores/userData/entryChanges';
+import { buildBeers } from '../support/builders';
 import { createMemoryStorage } from '../support/memoryStorage';
 import {
   cachePage,
   flushPromises,
   launchStores,
-  relaunchStores,
   STORAGE_ERROR,
 } from '../support/stores';
-import { applyAction, EMPTY_MODEL } from './userDataModel';
+import {
+  actionArbitrary,
+  immediateActionArbitrary,
+  startAction,
+} from './userDataActions';
+import { applyAction, applyNoteChange } from './userDataModel';
 
-const CATALOG_IDS = ['b1', 'b2'];
 const records = buildBeers(2);
 const excessBeers = buildBeers(501, index => ({ id: `excess-${index}` }));
-
-const STORE_ACTIONS = {
-  addBeer: ({ stockStore }, { beerId, name }) =>
-    stockStore.addBeer(buildBeer({ id: beerId, name })),
-  addCustomBeer: ({ stockStore }, { name, quantity }) =>
-    stockStore.addCustomBeer(buildCustomBeer({ name }), quantity),
-  editCustomBeer: ({ stockStore }, { beerId, name }) =>
-    stockStore.editCustomBeer(beerId, buildCustomBeer({ name })),
-  refill: ({ stockStore }, { beerId, quantity }) =>
-    stockStore.refill(beerId, quantity),
-  markEmpty: ({ stockStore }, { beerId }) => stockStore.markEmpty(beerId),
-  decrement: ({ stockStore }, { beerId }) => stockStore.decrement(beerId),
-  remove: ({ stockStore }, { beerId }) => stockStore.remove(beerId),
-  undo: ({ stockStore }) => stockStore.undo(),
-  changeNote: ({ noteStore }, { beerId, changes }) =>
-    noteStore.changeNote(buildBeer({ id: beerId }), changes),
-};
 
 const CATALOG_OPERATIONS = {
   refresh: app => cachePage(app),
@@ -45,87 +33,98 @@ const CATALOG_OPERATIONS = {
 };
 
 /** The real stores beside the model of what they must hold. */
-export async function startSession() {
-  const app = await launchStores({ records });
-  return { app, model: EMPTY_MODEL, keysWrittenByCatalog: [] };
+export async function startSession(storage, model) {
+  const session = {
+    model,
+    customBeerCount: 0,
+    /** Every entry that was shown, also for a write that was then refused. */
+    shownEntries: new Set(),
+    /** Actions that failed with no injected fault, or succeeded despite one. */
+    misreportedActions: [],
+    keysWrittenByCatalog: [],
+  };
+  await launchSession(session, storage);
+  return session;
 }
 
-const getStockIds = app => [...app.stockStore.getState().entries.keys()];
-const isCustomId = beerId => !CATALOG_IDS.includes(beerId);
-
-function selectBeerId({ app }, { type, beerIndex }) {
-  const customIds = getStockIds(app).filter(isCustomId);
-  const beerIds =
-    { addBeer: CATALOG_IDS, editCustomBeer: customIds }[type] ??
-    CATALOG_IDS.concat(customIds);
-  return beerIds[beerIndex % beerIds.length];
+async function launchSession(session, storage) {
+  session.app = await launchStores({ records, storage });
+  session.app.stockStore.subscribe(({ entries }) =>
+    entries.forEach(entry => session.shownEntries.add(entry)),
+  );
 }
 
-/** Returns the action, with its beer id, and the promise of its result. */
-function startAction(session, fields) {
-  const action = { ...fields, beerId: selectBeerId(session, fields) };
-  const pendingResult = STORE_ACTIONS[action.type](session.app, action);
-  if (action.type === 'addCustomBeer') {
-    action.beerId = getStockIds(session.app).at(-1);
-  }
-  return { action, pendingResult };
+function relaunchSession(session) {
+  const values = Object.fromEntries(session.app.storage.values);
+  return launchSession(session, createMemoryStorage(values));
 }
 
-/** Replaces the next user-data write, if one starts before `restore`. */
-function interceptNextWrite({ storage }, intercept) {
+/** Replaces the next write to `target`, if one starts before `restore`. */
+function interceptWrite({ storage }, target, intercept) {
   const methods = { setItem: storage.setItem, removeItem: storage.removeItem };
-  const restore = () => Object.assign(storage, methods);
+  const fault = {
+    isInjected: false,
+    restore: () => Object.assign(storage, methods),
+  };
   for (const [name, write] of Object.entries(methods)) {
-    storage[name] = (...args) => {
-      restore();
-      return intercept(() => write(...args));
+    storage[name] = (key, value) => {
+      const keyTarget = key === STOCK_KEY ? 'stock' : 'note';
+      if (keyTarget !== target) return write(key, value);
+      fault.restore();
+      fault.isInjected = true;
+      return intercept(() => write(key, value));
     };
   }
-  return restore;
+  return fault;
+}
+
+const rejectWrite = () => Promise.reject(STORAGE_ERROR);
+
+/** The model after `action` stopped at its write to `target`. */
+function applyPartialAction(model, action, target, isWriteApplied) {
+  if (target === 'stock' && isWriteApplied) return applyAction(model, action);
+  if (target === 'note' && !isWriteApplied) return model;
+  return applyNoteChange(model, action);
+}
+
+async function runAction(session, { fields, failingTarget }) {
+  const fault = interceptWrite(session.app, failingTarget, rejectWrite);
+  const { action, pendingResult } = startAction(session, fields);
+  if (isFailure(await pendingResult) !== fault.isInjected) {
+    session.misreportedActions.push(action);
+  }
+  fault.restore();
+  session.model = fault.isInjected
+    ? applyPartialAction(session.model, action, failingTarget, false)
+    : applyAction(session.model, action);
 }
 
 /** Starts every action before the first write ends, as fast taps do. */
-async function runActions(session, { actions, isFirstWriteFailing }) {
-  const restore = interceptNextWrite(session.app, write =>
-    isFirstWriteFailing ? Promise.reject(STORAGE_ERROR) : write(),
-  );
+async function runQueuedActions(session, { actions, failingTarget }) {
+  const fault = interceptWrite(session.app, failingTarget, rejectWrite);
   const startedActions = actions.map(fields => startAction(session, fields));
-  const removedCustomIds = [];
   for (const { action, pendingResult } of startedActions) {
-    const { outcome } = await pendingResult;
-    if (outcome !== 'failed') {
+    if (!isFailure(await pendingResult)) {
       session.model = applyAction(session.model, action);
-    } else if (action.type !== 'changeNote') {
-      session.model = { ...session.model, undo: null };
-    }
-    const isRemoved = action.type === 'remove' && outcome === 'saved';
-    if (isRemoved && isCustomId(action.beerId)) {
-      removedCustomIds.push(action.beerId);
+    } else if (!fault.isInjected) {
+      session.misreportedActions.push(action);
     }
   }
-  for (const beerId of removedCustomIds) {
-    session.model = applyAction(session.model, { type: 'removeNote', beerId });
-  }
-  restore();
+  fault.restore();
 }
 
 /** Ends the process during a write, which storage has applied or has not. */
-async function interruptWrite(session, { fields, isWriteApplied }) {
-  interceptNextWrite(session.app, write => {
+async function interruptWrite(session, { fields, target, isWriteApplied }) {
+  const fault = interceptWrite(session.app, target, write => {
     if (isWriteApplied) void write();
     return new Promise(() => undefined);
   });
   const { action } = startAction(session, fields);
   await flushPromises();
-  if (isWriteApplied) session.model = applyAction(session.model, action);
-  await relaunch(session);
-}
-
-async function relaunch(session) {
-  const values = Object.fromEntries(session.app.storage.values);
-  const storage = createMemoryStorage(values);
-  session.app = await relaunchStores({ records, storage });
-  session.model = { ...session.model, undo: null };
+  session.model = fault.isInjected
+    ? applyPartialAction(session.model, action, target, isWriteApplied)
+    : applyAction(session.model, action);
+  await relaunchSession(session);
 }
 
 async function runCatalogOperation(session, { operation }) {
@@ -140,52 +139,40 @@ async function runCatalogOperation(session, { operation }) {
   );
 }
 
-const COMMANDS = { runActions, interruptWrite, relaunch, runCatalogOperation };
+const COMMANDS = {
+  runAction,
+  runQueuedActions,
+  interruptWrite,
+  relaunchSession,
+  runCatalogOperation,
+};
 
 export function runCommand(session, [name, options]) {
   return COMMANDS[name](session, options);
 }
-
-function createActionArbitrary(types) {
-  return fc.record({
-    type: fc.constantFrom(...types),
-    beerIndex: fc.nat(3),
-    name: fc.constantFrom('Bière "X"', '🍺\\'),
-    quantity: fc.constantFrom(1, 2, 99),
-    changes: fc.record(
-      {
-        isFavorite: fc.boolean(),
-        rating: fc.constantFrom(null, 1, 5),
-        text: fc.constantFrom('', 'Dry\nfinish'),
-      },
-      { requiredKeys: [] },
-    ),
-  });
-}
-
-const ACTION_TYPES = Object.keys(STORE_ACTIONS);
-// Undo is offered only after a write, so it cannot be queued behind one.
-const QUEUED_TYPES = ACTION_TYPES.filter(type => type !== 'undo');
 
 const createCommandArbitrary = (weight, name, options) => ({
   weight,
   arbitrary: fc.tuple(fc.constant(name), fc.record(options)),
 });
 
+const failingTarget = fc.constantFrom(null, null, 'stock', 'note');
+
 export const commandArbitrary = fc.oneof(
-  createCommandArbitrary(8, 'runActions', {
-    actions: fc.tuple(createActionArbitrary(['undo', ...ACTION_TYPES])),
-    isFirstWriteFailing: fc.constantFrom(false, false, true),
+  createCommandArbitrary(10, 'runAction', {
+    fields: actionArbitrary,
+    failingTarget,
   }),
-  createCommandArbitrary(6, 'runActions', {
-    actions: fc.array(createActionArbitrary(QUEUED_TYPES), { maxLength: 4 }),
-    isFirstWriteFailing: fc.boolean(),
+  createCommandArbitrary(5, 'runQueuedActions', {
+    actions: fc.array(immediateActionArbitrary, { maxLength: 4 }),
+    failingTarget,
   }),
-  createCommandArbitrary(2, 'interruptWrite', {
-    fields: createActionArbitrary(ACTION_TYPES),
+  createCommandArbitrary(4, 'interruptWrite', {
+    fields: actionArbitrary,
+    target: fc.constantFrom('stock', 'note'),
     isWriteApplied: fc.boolean(),
   }),
-  createCommandArbitrary(1, 'relaunch', {}),
+  createCommandArbitrary(1, 'relaunchSession', {}),
   createCommandArbitrary(2, 'runCatalogOperation', {
     operation: fc.constantFrom(...Object.keys(CATALOG_OPERATIONS)),
   }),

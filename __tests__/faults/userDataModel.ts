@@ -1,68 +1,121 @@
 /**
  * The stock and note rules as plain data, written apart from the app's code.
- * `stock` and `notes` map a beer id to its values; `undo` is the change on offer.
+ * `stock` and `notes` map a beer id to its values.
  */
-export const EMPTY_MODEL = { stock: {}, notes: {}, undo: null };
+export const EMPTY_MODEL = { stock: {}, notes: {} };
+export const CURRENT_DATE = '2027-01-10';
 
-const EMPTY_NOTE = { isFavorite: false, rating: null, text: '' };
+const NEW_ENTRY = { quantity: 1, location: null, lastConsumedDate: null };
+const BLANK_NOTE = {
+  isFavorite: false,
+  rating: null,
+  tastedDate: null,
+  text: '',
+};
 
-function omitKey(object, key) {
-  const { [key]: _omitted, ...otherValues } = object;
-  return otherValues;
-}
+/** What `fixtures/storageVersion1Notes.json` must hold once it is migrated. */
+export const MIGRATED_MODEL = {
+  stock: {
+    'custom:editedAfterItsNote0001': {
+      ...NEW_ENTRY,
+      name: 'Garage Saison II',
+      quantity: 3,
+    },
+  },
+  notes: {
+    'custom:editedAfterItsNote0001': {
+      ...BLANK_NOTE,
+      customName: 'Garage Saison',
+      rating: 5,
+    },
+    'custom:hasNoStockEntry000002': {
+      ...BLANK_NOTE,
+      customName: 'First Batch',
+      rating: 2,
+      text: 'Too sweet',
+    },
+    b2: { ...BLANK_NOTE, tastedDate: '2027-01-04', text: 'Grapefruit 🍺' },
+    b3: { ...BLANK_NOTE, isFavorite: true },
+  },
+};
 
-function setEntry(model, beerId, fields, undo = null) {
-  const entry = { ...model.stock[beerId], ...fields };
-  return { ...model, stock: { ...model.stock, [beerId]: entry }, undo };
-}
+export const isCustomId = beerId => beerId.startsWith('custom:');
 
-function setQuantity(model, beerId, quantity) {
-  const undo = { beerId, quantity: model.stock[beerId].quantity };
-  return setEntry(model, beerId, { quantity }, undo);
-}
+const hasContent = note =>
+  note.isFavorite || note.rating || note.tastedDate || note.text;
 
-function changeNote(model, beerId, changes) {
-  const note = { ...EMPTY_NOTE, ...model.notes[beerId], ...changes };
-  const notes =
-    note.isFavorite || note.rating || note.text
-      ? { ...model.notes, [beerId]: note }
-      : omitKey(model.notes, beerId);
-  return { ...model, notes };
-}
-
-/** Returns `model` itself for an action that changes nothing. */
-export function applyAction(model, action) {
-  const { type, beerId, name, quantity, changes } = action;
-  const entry = model.stock[beerId];
-  const { undo } = model;
-  switch (type) {
-    case 'addBeer':
-      return entry ? model : setEntry(model, beerId, { name, quantity: 1 });
-    case 'addCustomBeer':
-      return setEntry(model, beerId, { name, quantity });
-    case 'editCustomBeer':
-      return entry ? setEntry(model, beerId, { name }) : model;
-    case 'refill':
-      return entry ? setQuantity(model, beerId, quantity) : model;
-    case 'markEmpty':
-      return entry?.quantity ? setQuantity(model, beerId, 0) : model;
-    case 'decrement':
-      return entry?.quantity
-        ? setQuantity(model, beerId, entry.quantity - 1)
-        : model;
-    case 'remove':
-      return entry
-        ? { ...model, stock: omitKey(model.stock, beerId), undo: null }
-        : model;
-    case 'undo':
-      return undo
-        ? setEntry(model, undo.beerId, { quantity: undo.quantity })
-        : model;
-    case 'changeNote':
-      return changeNote(model, beerId, changes);
-    case 'removeNote':
-      return changeNote(model, beerId, EMPTY_NOTE);
-    default:
-      throw new Error(`Unknown action type ${type}`);
+/** Returns the entry after `action`, or undefined if there is none. */
+function getNextEntry(entry, { type, name, quantity, location, undoEntry }) {
+  if (type === 'addBeer') return entry ?? { ...NEW_ENTRY, name };
+  if (type === 'addStockedBeer') {
+    return { ...NEW_ENTRY, name, quantity, location };
   }
+  if (!entry || type === 'remove' || type === 'deleteBeer') return undefined;
+  const changedFields = {
+    editBeer: { name },
+    setLocation: { location },
+    refill: { quantity },
+    markEmpty: { quantity: 0 },
+    increment: { quantity: Math.min(entry.quantity + 1, 99) },
+    decrement: entry.quantity > 0 && {
+      quantity: entry.quantity - 1,
+      lastConsumedDate: CURRENT_DATE,
+    },
+    undo: {
+      quantity: undoEntry?.quantity,
+      lastConsumedDate: undoEntry?.lastConsumedDate,
+    },
+  }[type];
+  return { ...entry, ...changedFields };
+}
+
+/** Returns the note after `action`, or undefined if there is none. */
+function getNextNote(note, entry, { type, beerId, name, changes }) {
+  const createNote = (fields, beerName) => ({
+    ...BLANK_NOTE,
+    ...note,
+    ...fields,
+    customName: isCustomId(beerId) ? beerName : undefined,
+  });
+  switch (type) {
+    case 'addTastedBeer':
+      return createNote(changes, name);
+    case 'editBeer':
+      return note && createNote({}, name);
+    case 'deleteBeer':
+      return undefined;
+    case 'changeNote': {
+      const nextNote = createNote(changes, name);
+      const isKept = hasContent(nextNote) || (note && isCustomId(beerId));
+      return isKept ? nextNote : undefined;
+    }
+    case 'remove': {
+      if (!entry) return note;
+      const tastedDate = note?.tastedDate ?? entry.lastConsumedDate;
+      const nextNote = createNote({ tastedDate }, entry.name);
+      return hasContent(nextNote) ? nextNote : undefined;
+    }
+    default:
+      return note;
+  }
+}
+
+function setValue(values, beerId, value) {
+  const { [beerId]: _previousValue, ...otherValues } = values;
+  return value ? { ...otherValues, [beerId]: value } : otherValues;
+}
+
+/** The part of `action` that is written first. */
+export function applyNoteChange({ stock, notes }, action) {
+  const { beerId } = action;
+  const note = getNextNote(notes[beerId], stock[beerId], action);
+  return { stock, notes: setValue(notes, beerId, note) };
+}
+
+export function applyAction(model, action) {
+  const entry = getNextEntry(model.stock[action.beerId], action);
+  return {
+    ...applyNoteChange(model, action),
+    stock: setValue(model.stock, action.beerId, entry),
+  };
 }

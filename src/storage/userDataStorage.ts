@@ -8,7 +8,7 @@ import { writeRecoveryCopy } from './recoveryStorage';
 import { decodeValue, NewerFormatError } from './storedValue';
 import type { Collection, EntryMap } from './userDataCollections';
 
-export type UserEntry = { beerId: string };
+export type UserEntry = { beerId: string; updatedAt: string };
 
 export type OpenCollection<Entry> = {
   entries: EntryMap<Entry>;

@@ -87,8 +87,9 @@ describe('changeEntries', () => {
       throw STORAGE_ERROR;
     });
 
-    await noteStore.changeEntries(createAdditions(fewNotes));
+    const result = await noteStore.changeEntries(createAdditions(fewNotes));
 
+    expect(result).toEqual({ outcome: 'partlySaved' });
     expect([...noteStore.getState().entries.values()]).toEqual([fewNotes[0]]);
   });
 });
@@ -106,6 +107,19 @@ describe('invertChanges', () => {
     await app.noteStore.changeEntries(invertChanges(changes));
 
     expect((await readUserData(app)).notes).toEqual([fewNotes[0]]);
+  });
+
+  test('can be repeated after a failed write', async () => {
+    const { noteStore, storage } = await launchStores();
+    const { changes } = await noteStore.changeEntries(
+      createAdditions(fewNotes),
+    );
+    storage.multiRemove.mockRejectedValueOnce(STORAGE_ERROR);
+    await noteStore.changeEntries(invertChanges(changes));
+
+    await noteStore.changeEntries(invertChanges(changes));
+
+    expect(storage.values.size).toBe(0);
   });
 
   test('keeps a note that has changed since', async () => {

@@ -1,4 +1,5 @@
 import type { EntryMap } from '../../storage/userDataCollections';
+import type { UserEntry } from '../../storage/userDataStorage';
 
 /** Returns the new entry, undefined to delete it, or its argument to keep it. */
 export type Transition<Entry> = (entry: Entry | undefined) => Entry | undefined;
@@ -77,12 +78,21 @@ export function applyChanges<Entry>(
   return changedEntries;
 }
 
+/** Unlike identity, this also holds for an entry that has been read again. */
+export function isSameRevision(
+  left: UserEntry | undefined,
+  right: UserEntry | undefined,
+): boolean {
+  return left?.updatedAt === right?.updatedAt;
+}
+
 /** Changes that undo `changes`, except for an entry that has changed since. */
-export function invertChanges<Entry>(
+export function invertChanges<Entry extends UserEntry>(
   changes: readonly AppliedChange<Entry>[],
 ): Change<Entry>[] {
   return changes.map(({ beerId, previousEntry, entry }) => ({
     beerId,
-    transition: current => (current === entry ? previousEntry : current),
+    transition: current =>
+      isSameRevision(current, entry) ? previousEntry : current,
   }));
 }

@@ -22,6 +22,7 @@ import {
   changesEntry,
   type FailureOutcome,
   isFailure,
+  isSameRevision,
   runTransitions,
   type Transition,
 } from './entryChanges';
@@ -180,13 +181,19 @@ export function createUserDataStore<Entry extends UserEntry>({
     const result = await persistChanges(pendingWrite);
     pendingWrites.delete(pendingWrite);
     if (!isFailure(result)) return result;
+
+    const beerIds = pendingWrite.changes.map(change => change.beerId);
+    if (new Set(beerIds.map(collection.getKey)).size <= 1) {
+      store.setState({ entries: applyPendingWrites() });
+      return result;
+    }
     // A write of several keys is not atomic, so storage may hold part of it.
-    const keys = pendingWrite.changes.map(({ beerId }) =>
-      collection.getKey(beerId),
+    const previousEntries = persistedEntries;
+    await readEntries();
+    const isPartlySaved = beerIds.some(
+      id => !isSameRevision(persistedEntries.get(id), previousEntries.get(id)),
     );
-    if (new Set(keys).size > 1) await readEntries();
-    else store.setState({ entries: applyPendingWrites() });
-    return result;
+    return isPartlySaved ? { outcome: 'partlySaved' } : result;
   }
 
   async function changeEntries(
