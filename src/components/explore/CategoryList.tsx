@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList } from 'react-native';
 
@@ -37,7 +37,10 @@ export function CategoryList({
   const { ref, contentContainerStyle } =
     useScrollingContent<FlatList<CategoryEntry>>();
 
+  const previousFilterText = useRef(filterText);
   useEffect(() => {
+    if (filterText === previousFilterText.current) return;
+    previousFilterText.current = filterText;
     ref.current?.scrollToOffset({ offset: 0, animated: false });
   }, [filterText, ref]);
 
