@@ -1,14 +1,16 @@
 import { z } from 'zod/v3';
 
-import { beerSchema } from '../domain/catalog/beer';
+import { type Beer, beerSchema } from '../domain/catalog/beer';
 import {
   beerCountsSchema,
   type CatalogCache,
+  type CatalogPage,
   catalogPageSchema,
   EMPTY_CACHE,
   getPageId,
   lastPassSchema,
 } from '../domain/catalog/catalogCache';
+import { createQuery, getQueryKey } from '../domain/catalog/catalogQuery';
 import { brewerySchema, styleSchema } from '../domain/catalog/category';
 import { parseValidItems, type Schema } from '../domain/schemas';
 import { compareTimestamps } from '../domain/timestamp';
@@ -42,6 +44,25 @@ function getCacheRecords(cache: CatalogCache): Map<string, unknown> {
   return records;
 }
 
+function getPagedBeerIds(pages: CatalogPage[]): string[] {
+  const queryKey = getQueryKey(createQuery('all'));
+  return pages
+    .filter(page => page.queryKey === queryKey)
+    .sort((left, right) => left.page - right.page)
+    .flatMap(page => page.beerIds);
+}
+
+/** Storage has no key order. Beers outside `orderedIds` follow, oldest first. */
+function sortInCatalogOrder(beers: Beer[], orderedIds: string[]): Beer[] {
+  const indexes = new Map(orderedIds.map((id, index) => [id, index]));
+  const getIndex = ({ id }: Beer) => indexes.get(id) ?? orderedIds.length;
+  return beers.sort(
+    (left, right) =>
+      getIndex(left) - getIndex(right) ||
+      compareTimestamps(left.cachedAt, right.cachedAt),
+  );
+}
+
 /** An unreadable record is left out. */
 export async function readCache(
   storage: KeyValueStorage,
@@ -63,19 +84,12 @@ export async function readCache(
     return record ?? EMPTY_CACHE[field];
   }
 
-  // Storage returns keys in no defined order. This restores the order of the
-  // last pass, followed by the other beers in order of arrival.
   const lastPass = parseField('lastPass', lastPassSchema);
-  const passIndexes = new Map(
-    lastPass?.beerIds?.map((id, index) => [id, index]),
-  );
-  const getIndex = (id: string) => passIndexes.get(id) ?? passIndexes.size;
-  const beers = parseRecords(BEER_KEY_PREFIX, beerSchema).sort(
-    (left, right) =>
-      getIndex(left.id) - getIndex(right.id) ||
-      compareTimestamps(left.cachedAt, right.cachedAt),
-  );
   const pages = parseRecords(PAGE_KEY_PREFIX, catalogPageSchema);
+  const beers = sortInCatalogOrder(
+    parseRecords(BEER_KEY_PREFIX, beerSchema),
+    lastPass?.beerIds ?? getPagedBeerIds(pages),
+  );
   return {
     beers: new Map(beers.map(beer => [beer.id, beer])),
     pages: new Map(

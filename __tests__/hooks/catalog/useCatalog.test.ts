@@ -22,8 +22,8 @@ const beers = buildBeers(90, index => ({
 async function startSession() {
   const catalog = createManualCatalog();
   const stores = await launchStores(catalog);
-  const hook = await renderListHook(useCatalog, stores);
-  return { ...hook, stores, requests: catalog.requests };
+  const { result, unmountAsync } = await renderListHook(useCatalog, stores);
+  return { result, unmountAsync, stores, requests: catalog.requests };
 }
 
 function takeRequest({ requests }, index) {
