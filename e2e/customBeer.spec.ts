@@ -53,7 +53,7 @@ test('removes a custom beer after a warning', async ({ app }) => {
   await addCustomBeer(app, 'Garden Shed');
 
   await app.runRowAction('Garden Shed', 'remove');
-  await expect(app.dialog).toContainText('its details and notes go too');
+  await expect(app.dialog).toContainText('it will be deleted');
   await app.getButton('Remove').click();
 
   await expect(app.getHeading(/^Nothing tracked yet/)).toBeVisible();
