@@ -117,5 +117,6 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.lg,
   },
   emptyButton: { gap: SPACING.xs, paddingRight: SPACING.md },
-  texts: { flex: 1 },
+  // The padding aligns the baseline with that of Paper's TextInput.
+  texts: { flex: 1, paddingTop: SPACING.xs },
 }));
