@@ -56,9 +56,14 @@ export const detailScenes: Scenes = {
     const text = 'Espresso and cocoa. Best after ten minutes in the glass.';
     await openDetail(
       app,
-      buildNote(BEER_NAME, { isFavorite: true, rating: 4, text }),
+      buildNote(BEER_NAME, {
+        isFavorite: true,
+        rating: 4.5,
+        tastedDate: '2026-01-04',
+        text,
+      }),
     );
-    return scrollToCenter(app.getHeading(app.t('notes.title')));
+    return scrollToCenter(app.ratingSlider);
   },
   'detail-loading': async app => {
     const storedData = buildStock({ [BEER_NAME]: 6 });

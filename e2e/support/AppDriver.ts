@@ -134,6 +134,14 @@ export class AppDriver extends ScreenLocators {
     await expect(calendar).toBeHidden();
   }
 
+  async rateBeer(starCount: number): Promise<void> {
+    await this.ratingSlider.getByTestId(`star-${starCount}`).click();
+  }
+
+  async openNoteForm(): Promise<void> {
+    await this.getText(this.t('notes.add')).click();
+  }
+
   async decrementBeer(name: string): Promise<void> {
     await this.getButton(this.t('stock.decrementBeer', { name })).click();
   }

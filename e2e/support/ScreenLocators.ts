@@ -59,6 +59,10 @@ export class ScreenLocators {
     return this.getButton().and(this.page.getByTestId('beer-card'));
   }
 
+  get ratingSlider(): Locator {
+    return this.getByRole('slider');
+  }
+
   get dialog(): Locator {
     return this.getByRole('dialog');
   }

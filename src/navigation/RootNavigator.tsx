@@ -8,6 +8,7 @@ import { ToastHost } from '../components/ui/ToastHost';
 import { useStores } from '../context/appContext';
 import { AgeNoticeScreen } from '../screens/AgeNoticeScreen';
 import { BeerDetailScreen } from '../screens/BeerDetailScreen';
+import { CellarFormScreen } from '../screens/CellarFormScreen';
 import { CustomBeerFormScreen } from '../screens/CustomBeerFormScreen';
 import { FilteredListScreen } from '../screens/FilteredListScreen';
 import { MyBeersScreen } from '../screens/MyBeersScreen';
@@ -55,6 +56,7 @@ export function RootNavigator(): ReactNode {
               name="CustomBeerForm"
               component={CustomBeerFormScreen}
             />
+            <Stack.Screen name="CellarForm" component={CellarFormScreen} />
             <Stack.Screen name="NoteForm" component={NoteFormScreen} />
           </>
         ) : (

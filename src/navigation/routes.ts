@@ -5,7 +5,7 @@ import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { BeerSummary } from '../domain/catalog/beer';
 import type { CustomBeerFormOptions } from '../domain/userData/customBeerForm';
 import type { MyBeersSegment } from '../domain/userData/myBeers';
-import type { StockStatus } from '../domain/userData/stock';
+import type { StockEntry, StockStatus } from '../domain/userData/stock';
 
 export type TabRoutes = {
   Catalog: undefined;
@@ -27,6 +27,7 @@ export type RootRoutes = {
   };
   MyBeers: { segment?: MyBeersSegment; searchText?: string } | undefined;
   CustomBeerForm: CustomBeerFormOptions;
+  CellarForm: { beer: BeerSummary; entry: StockEntry };
   NoteForm: { beer: BeerSummary };
 };
 

@@ -11,5 +11,11 @@ export function BeerDetailScreen({
 }: RootScreenProps<'BeerDetail'>): ReactNode {
   const { beer } = route.params;
   const Detail = isCustomBeerId(beer.id) ? CustomBeerDetail : CatalogBeerDetail;
-  return <Detail routeBeer={beer} onBack={navigation.goBack} />;
+
+  // A deletion can finish after the user has left this screen.
+  function goBackIfFocused(): void {
+    if (navigation.isFocused()) navigation.goBack();
+  }
+
+  return <Detail routeBeer={beer} onBack={goBackIfFocused} />;
 }

@@ -1,91 +1,86 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ColorField } from '../components/customBeer/ColorField';
-import { CustomBeerField } from '../components/customBeer/CustomBeerField';
-import { CustomBeerPreview } from '../components/customBeer/CustomBeerPreview';
+import { DuplicateSheet } from '../components/customBeer/DuplicateSheet';
+import { IdentityFields } from '../components/customBeer/IdentityFields';
+import { ModeControl, ModeFields } from '../components/customBeer/ModeFields';
+import { StyleFields } from '../components/customBeer/StyleFields';
+import { Badge } from '../components/ui/Badge';
 import { FormScreen } from '../components/ui/FormScreen';
-import { StyleSuggestions } from '../components/customBeer/StyleSuggestions';
-import { useCustomBeerForm } from '../hooks/userData/useCustomBeerForm';
-import { useScreenLayout } from '../hooks/ui/useScreenLayout';
+import { CheckIcon } from '../components/ui/icons';
+import {
+  type SavedBeer,
+  useCustomBeerForm,
+} from '../hooks/userData/useCustomBeerForm';
 import type { RootScreenProps } from '../navigation/routes';
-import { SPACING } from '../theme/tokens';
 
 export function CustomBeerFormScreen({
   navigation,
   route,
 }: RootScreenProps<'CustomBeerForm'>): ReactNode {
   const { t } = useTranslation();
-  const { isLargeText, isNarrow } = useScreenLayout();
-  const { beer, name } = route.params;
-  const { control, hasChanges, save } = useCustomBeerForm(beer, name);
-  const numberFieldStyle = [
-    styles.numberField,
-    isNarrow && styles.halfWidthField,
-    isLargeText && styles.fullWidthField,
-  ];
+  const { beer, template } = route.params;
+  const {
+    form,
+    hasChanges,
+    savedCount,
+    duplicatePrompt,
+    saveAndFinish,
+    saveAndAddAnother,
+  } = useCustomBeerForm(route.params);
+  const isNewVintage = template !== undefined && savedCount === 0;
+  const addTitle = t(
+    isNewVintage ? 'customBeer.addVintage' : 'customBeer.addTitle',
+  );
 
-  function showStock(): void {
-    navigation.popTo('Tabs', { screen: 'Stock', params: { filter: 'on_tap' } });
+  function showSavedBeer({ beerId, mode }: SavedBeer): void {
+    if (mode === 'edit') return navigation.goBack();
+    if (mode === 'tasted') {
+      return navigation.popTo('MyBeers', { segment: 'tasted' });
+    }
+    navigation.popTo('Tabs', {
+      screen: 'Stock',
+      params: { filter: 'on_tap', newBeerId: beerId },
+    });
   }
 
   return (
-    <FormScreen
-      title={t(beer ? 'customBeer.editTitle' : 'customBeer.addTitle')}
-      saveLabel={t(beer ? 'customBeer.save' : 'customBeer.add')}
-      hasChanges={hasChanges}
-      onSave={save}
-      onSaved={beer ? navigation.goBack : showStock}
-    >
-      <CustomBeerPreview control={control} />
-      <CustomBeerField
-        control={control}
-        name="name"
-        label={t('customBeer.name')}
-      />
-      <CustomBeerField
-        control={control}
-        name="breweryName"
-        label={t('beer.brewery')}
-      />
-      <CustomBeerField control={control} name="style" label={t('beer.style')} />
-      <StyleSuggestions control={control} />
-      <View style={styles.numberFields}>
-        <CustomBeerField
-          control={control}
-          name="abv"
-          label={t('customBeer.abv')}
-          inputMode="decimal"
-          style={numberFieldStyle}
-        />
-        <CustomBeerField
-          control={control}
-          name="ibu"
-          label={t('beer.ibu')}
-          inputMode="numeric"
-          style={numberFieldStyle}
-        />
-        {/* The stock actions change the quantity of a beer that exists. */}
-        {!beer && (
-          <CustomBeerField
-            control={control}
-            name="quantity"
-            label={t('customBeer.quantity')}
-            inputMode="numeric"
-            selectTextOnFocus
-            style={numberFieldStyle}
-          />
-        )}
-      </View>
-      <ColorField control={control} />
-    </FormScreen>
+    <FormProvider {...form}>
+      <FormScreen
+        title={beer ? t('customBeer.editTitle') : addTitle}
+        // The keyboard stays open between beers, and hides their toasts.
+        titleAccessory={
+          savedCount > 0 && (
+            <Badge
+              tone="tertiary"
+              icon={CheckIcon}
+              label={t('customBeer.savedCount', { count: savedCount })}
+              style={styles.badge}
+            />
+          )
+        }
+        saveLabel={t(beer ? 'customBeer.save' : 'customBeer.add')}
+        hasChanges={hasChanges}
+        onSave={saveAndFinish}
+        onSaved={showSavedBeer}
+        continueButton={
+          beer
+            ? undefined
+            : { label: t('customBeer.addAnother'), onSave: saveAndAddAnother }
+        }
+      >
+        <ModeControl />
+        <IdentityFields focusesName={!beer && !template} />
+        <StyleFields focusesVintage={isNewVintage} />
+        <ColorField />
+        <ModeFields />
+      </FormScreen>
+      {duplicatePrompt && <DuplicateSheet {...duplicatePrompt} />}
+    </FormProvider>
   );
 }
 
-const styles = StyleSheet.create({
-  numberFields: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.md },
-  numberField: { flexGrow: 1, width: '28%' },
-  halfWidthField: { width: '45%' },
-  fullWidthField: { width: '100%' },
-});
+const styles = StyleSheet.create({ badge: { alignSelf: 'center' } });

@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '../components/ui/AppText';
+import { DateField } from '../components/ui/DateField';
 import { FormScreen } from '../components/ui/FormScreen';
 import { TextField } from '../components/ui/TextField';
 import { MAX_NOTE_LENGTH } from '../constants/userData';
+import { getBeerTitle } from '../domain/beerTitle';
+import { getCurrentCalendarDate } from '../domain/calendarDate';
 import { useBeerNote } from '../hooks/userData/useBeerNote';
 import type { RootScreenProps } from '../navigation/routes';
 import { TEXT_STYLES } from '../theme/typography';
@@ -21,6 +24,8 @@ export function NoteFormScreen({
   const { note, changeNote } = useBeerNote(beer);
   const [initialText] = useState(note?.text ?? '');
   const [draft, setDraft] = useState(initialText);
+  const [initialDate] = useState(note?.tastedDate ?? null);
+  const [tastedDate, setTastedDate] = useState(initialDate);
   const text = draft.trim();
   const length = Array.from(text).length;
   // Pasted text is never cut: the user decides what to shorten.
@@ -28,12 +33,18 @@ export function NoteFormScreen({
 
   return (
     <FormScreen
-      title={beer.name}
+      title={getBeerTitle(beer)}
       saveLabel={t('notes.save')}
-      hasChanges={text !== initialText}
-      onSave={async () => !isTooLong && changeNote({ text })}
-      onSaved={navigation.goBack}
+      hasChanges={text !== initialText || tastedDate !== initialDate}
+      onSave={async () => !isTooLong && changeNote({ text, tastedDate })}
+      onSaved={() => navigation.goBack()}
     >
+      <DateField
+        label={t('notes.tastedDate')}
+        value={tastedDate}
+        maximumDate={getCurrentCalendarDate()}
+        onChange={setTastedDate}
+      />
       <TextField
         label={t('notes.field')}
         placeholder={t('notes.placeholder')}

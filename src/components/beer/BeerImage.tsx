@@ -12,7 +12,7 @@ import { LabelArtPanel } from './LabelArt';
 
 const GLASS_TO_IMAGE_RATIO = 0.58;
 
-type Props = Pick<ImageProps, 'contentFit' | 'onLoad'> & {
+type Props = Pick<ImageProps, 'contentFit' | 'onLoad' | 'onError'> & {
   beer: BeerSummary;
   width: number;
   height: number;

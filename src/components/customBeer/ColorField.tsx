@@ -1,44 +1,66 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import type { CustomBeerControl } from '../../hooks/userData/useCustomBeerForm';
+import { getDrawingSrm } from '../../domain/catalog/styleGuide';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
+import { useFormField } from '../../hooks/userData/useFormField';
 import { createThemedStyles } from '../../theme/themeContext';
-import { RADIUS } from '../../theme/tokens';
-import { LabeledGroup } from '../ui/LabeledGroup';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { SrmSwatch } from '../beer/SrmSwatch';
+import { LabeledGroup } from '../ui/LabeledGroup';
 import { Touchable } from '../ui/Touchable';
 
-/** Seven 48 dp targets fit on one line of a 390 dp screen. */
 const SRM_CHOICES = [2, 4, 7, 12, 18, 26, 40];
 const SWATCH_SIZE = 38;
+/** The targets extend this far into each gutter, so that one line fits 360 dp. */
+const GUTTER_OVERLAP = SPACING.sm;
+const MIN_SINGLE_LINE_WIDTH =
+  SRM_CHOICES.length * TOUCH_TARGET + 2 * (SPACING.gutter - GUTTER_OVERLAP);
 
-type Props = { control: CustomBeerControl };
+function findNearestChoice(srm: number): number {
+  return SRM_CHOICES.reduce((nearest, choice) =>
+    Math.abs(choice - srm) < Math.abs(nearest - srm) ? choice : nearest,
+  );
+}
 
-/** The color is optional, so tapping the chosen swatch clears it. */
-export function ColorField({ control }: Props): ReactNode {
+/**
+ * While `srm` is null, the selection follows the style's typical color, which
+ * is not stored as the beer's own. A tap on the chosen swatch resets it to null.
+ */
+export function ColorField(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { value, onChange } = useController({ control, name: 'srm' }).field;
+  const isSingleLine = useScreenLayout().width >= MIN_SINGLE_LINE_WIDTH;
+  const { value, onChange } = useFormField('srm');
+  const style = useFormField('style').value;
+  const drawingSrm = getDrawingSrm({ srm: value, style });
+  const selectedSrm =
+    drawingSrm === null ? null : findNearestChoice(drawingSrm);
   const labelParts = [
     t('customBeer.color'),
     value !== null && t('customBeer.srmValue', { srm: value }),
+    value === null && drawingSrm !== null && t('customBeer.typicalColor'),
   ];
   return (
     <LabeledGroup label={labelParts.filter(Boolean).join(' · ')}>
-      <View style={styles.choices}>
+      <View
+        role="radiogroup"
+        aria-label={t('customBeer.color')}
+        style={isSingleLine ? styles.singleLine : styles.twoLines}
+      >
         {SRM_CHOICES.map(srm => (
-          <Touchable
-            key={srm}
-            role="checkbox"
-            aria-checked={srm === value}
-            aria-label={t('customBeer.srmValue', { srm })}
-            onPress={() => onChange(srm === value ? null : srm)}
-            style={[styles.choice, srm === value && styles.selectedChoice]}
-          >
-            <SrmSwatch srm={srm} size={SWATCH_SIZE} />
-          </Touchable>
+          <View key={srm} style={!isSingleLine && styles.quarterWidth}>
+            <Touchable
+              role="radio"
+              aria-checked={srm === selectedSrm}
+              aria-label={t('customBeer.srmValue', { srm })}
+              onPress={() => onChange(srm === value ? null : srm)}
+              style={[styles.choice, srm === selectedSrm && styles.selected]}
+            >
+              <SrmSwatch srm={srm} size={SWATCH_SIZE} />
+            </Touchable>
+          </View>
         ))}
       </View>
     </LabeledGroup>
@@ -46,11 +68,22 @@ export function ColorField({ control }: Props): ReactNode {
 }
 
 const useStyles = createThemedStyles(colors => ({
-  choices: { flexDirection: 'row', flexWrap: 'wrap', gap: 2 },
+  singleLine: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    marginHorizontal: -GUTTER_OVERLAP,
+    marginTop: -SPACING.xs,
+  },
+  twoLines: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+  },
+  quarterWidth: { width: '25%', alignItems: 'center' },
   choice: {
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADIUS.full,
   },
-  selectedChoice: { borderWidth: 2, borderColor: colors.onSurface },
+  selected: { borderWidth: 2, borderColor: colors.onSurface },
 }));

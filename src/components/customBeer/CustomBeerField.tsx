@@ -1,40 +1,30 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 
-import type {
-  CustomBeerErrorCode,
-  CustomBeerFormInput,
-} from '../../domain/userData/customBeerForm';
-import type { CustomBeerControl } from '../../hooks/userData/useCustomBeerForm';
+import {
+  type TextFieldName,
+  useFormField,
+  useReturnKeyProps,
+} from '../../hooks/userData/useFormField';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
-type Props = TextFieldProps & {
-  control: CustomBeerControl;
-  name: Exclude<keyof CustomBeerFormInput, 'srm'>;
-};
+type Props = TextFieldProps & { name: TextFieldName; nextName?: TextFieldName };
 
 export function CustomBeerField({
-  control,
   name,
+  nextName,
   ...fieldProps
 }: Props): ReactNode {
-  const { t } = useTranslation();
-  const {
-    field: { ref, value, onChange, onBlur },
-    fieldState,
-  } = useController({ control, name });
-  const errorCode = fieldState.error?.message as
-    CustomBeerErrorCode | undefined;
+  const { ref, value, onChange, onBlur, errorMessage } = useFormField(name);
   return (
     <TextField
       ref={ref}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      errorMessage={errorCode && t(`customBeer.errors.${errorCode}`)}
+      errorMessage={errorMessage}
       autoCapitalize="words"
       autoCorrect={false}
+      {...useReturnKeyProps(nextName)}
       {...fieldProps}
     />
   );

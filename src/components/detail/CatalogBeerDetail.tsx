@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
@@ -12,9 +12,9 @@ import { BrewingSection } from './BrewingSection';
 import { DetailHeading, DetailLinks } from './DetailHeading';
 import { DetailLayout } from './DetailLayout';
 import { DetailSection } from './DetailSection';
-import { DetailError, StatTilesSkeleton } from './DetailStates';
+import { DetailError } from './DetailStates';
 import { FoodPairingsSection } from './FoodPairingsSection';
-import { NotesSection } from './NotesSection';
+import { RatingCard } from './RatingCard';
 import { ServingSection } from './ServingSection';
 import { SimilarBeersSection } from './SimilarBeersSection';
 import { StatTiles } from './StatTiles';
@@ -27,18 +27,12 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { formatDate } = useFormatters();
   const { summary, beer, errorKind, isDelisted, isSavedCopy, retryRequest } =
     useBeerDetail(routeBeer);
-  // Without a record, an absent brewery or style is unknown, not missing.
-  const hasLinks = (beer ?? summary.breweryName ?? summary.style) !== null;
-  const hasValues = (summary.abv ?? summary.ibu ?? summary.srm) !== null;
+  // A tagline that arrives later goes below the cards, which it would move.
+  const [hasInitialTagline] = useState(Boolean(beer?.tagline));
+  const tagline = beer?.tagline ?? null;
 
-  function renderStats(): ReactNode {
-    if (beer || isDelisted) return <StatTiles beer={summary} />;
-    if (errorKind) return hasValues && <StatTiles beer={summary} />;
-    return <StatTilesSkeleton />;
-  }
-
-  return (
-    <DetailLayout beer={summary} onBack={onBack}>
+  const banner = (
+    <>
       {errorKind && <DetailError kind={errorKind} onRetry={retryRequest} />}
       {isDelisted && (
         <Badge
@@ -53,13 +47,28 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
           label={t('detail.savedCopy', { date: formatDate(beer.cachedAt) })}
         />
       )}
-      <DetailHeading name={summary.name} subtitle={beer?.tagline ?? null}>
-        {hasLinks && <DetailLinks beer={summary} />}
+    </>
+  );
+
+  return (
+    <DetailLayout beer={summary} banner={banner} onBack={onBack}>
+      <DetailHeading
+        beer={summary}
+        subtitle={hasInitialTagline ? tagline : null}
+      >
+        <DetailLinks beer={summary} hasRecord={beer !== null} />
       </DetailHeading>
-      {renderStats()}
-      <StockCard beer={summary} canAdd={beer !== null || isDelisted} />
+      <StatTiles
+        beer={summary}
+        isLoading={!beer && !isDelisted && !errorKind}
+      />
+      <StockCard beer={summary} />
+      <RatingCard beer={summary} />
       {beer && (
         <>
+          {!hasInitialTagline && tagline && (
+            <AppText color="onSurfaceVariant">{tagline}</AppText>
+          )}
           <DetailSection title={t('detail.description')}>
             {beer.description && <AppText>{beer.description}</AppText>}
           </DetailSection>
@@ -67,10 +76,9 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
           <StyleSection beerStyle={beer.style} />
           <ServingSection beer={beer} />
           <BrewingSection beer={beer} />
+          <SimilarBeersSection beer={beer} />
         </>
       )}
-      <NotesSection beer={summary} />
-      {beer && <SimilarBeersSection beer={beer} />}
     </DetailLayout>
   );
 }

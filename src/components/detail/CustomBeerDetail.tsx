@@ -9,9 +9,11 @@ import { SPACING } from '../../theme/tokens';
 import { PencilIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
 import { StockCard } from '../stock/StockCard';
+import { CustomBeerActions } from './CustomBeerActions';
 import { DetailHeading } from './DetailHeading';
 import { DetailLayout } from './DetailLayout';
-import { NotesSection } from './NotesSection';
+import { DeletedBeerState } from './DetailStates';
+import { RatingCard } from './RatingCard';
 import { SimilarBeersSection } from './SimilarBeersSection';
 import { StatTiles } from './StatTiles';
 import { StyleSection } from './StyleSection';
@@ -22,7 +24,9 @@ type Props = { routeBeer: BeerSummary; onBack: () => void };
 export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
   const { t } = useTranslation();
   const { openCustomBeerForm } = useOpenScreen();
-  const beer = useUserBeer(routeBeer.id)?.beer ?? routeBeer;
+  const beer = useUserBeer(routeBeer.id)?.beer;
+  // Another detail of this beer, higher in the stack, may have deleted it.
+  if (!beer) return <DeletedBeerState onBack={onBack} />;
   const subtitle = [beer.breweryName, beer.style].filter(Boolean).join(' · ');
 
   return (
@@ -30,7 +34,7 @@ export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
       <View style={styles.headingRow}>
         <View style={styles.heading}>
           <DetailHeading
-            name={beer.name}
+            beer={beer}
             subtitle={subtitle || t('customBeer.badge')}
           />
         </View>
@@ -41,9 +45,10 @@ export function CustomBeerDetail({ routeBeer, onBack }: Props): ReactNode {
         />
       </View>
       <StatTiles beer={beer} />
-      <StockCard beer={beer} canAdd />
+      <StockCard beer={beer} />
+      <RatingCard beer={beer} />
+      <CustomBeerActions beer={beer} onDeleted={onBack} />
       <StyleSection beerStyle={beer.style} />
-      <NotesSection beer={beer} />
       <SimilarBeersSection beer={beer} />
     </DetailLayout>
   );

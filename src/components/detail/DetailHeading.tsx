@@ -6,28 +6,27 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { MISSING_VALUE } from '../../i18n/formatters';
-import { SPACING } from '../../theme/tokens';
+import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { BeerName } from '../beer/BeerName';
 import { AppText } from '../ui/AppText';
-import { Chip, ChipRow } from '../ui/Chip';
+import { Chip, ScrollingChipRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { ChevronRightIcon } from '../ui/icons';
 
 type HeadingProps = {
-  name: string;
+  beer: BeerSummary;
   subtitle: string | null;
   children?: ReactNode;
 };
 
 export function DetailHeading({
-  name,
+  beer,
   subtitle,
   children,
 }: HeadingProps): ReactNode {
   return (
     <View>
-      <AppText role="heading" variant="screenTitle">
-        {name}
-      </AppText>
+      <BeerName role="heading" variant="screenTitle" beer={beer} />
       {subtitle !== null && (
         <AppText color="onSurfaceVariant">{subtitle}</AppText>
       )}
@@ -36,12 +35,20 @@ export function DetailHeading({
   );
 }
 
-/** The brewery and the style, each of which opens its filtered list. */
-export function DetailLinks({ beer }: { beer: BeerSummary }): ReactNode {
+type LinksProps = { beer: BeerSummary; hasRecord: boolean };
+
+/**
+ * The brewery and the style, each of which opens its filtered list. They take
+ * one line, whose height does not change when the record arrives.
+ */
+export function DetailLinks({ beer, hasRecord }: LinksProps): ReactNode {
   const { t } = useTranslation();
+  // Without a record, an absent brewery or style is unknown, not missing.
+  const isKnown = hasRecord || (beer.breweryName ?? beer.style) !== null;
+  if (!isKnown) return <View style={styles.links} />;
   return (
     <View style={styles.links}>
-      <ChipRow>
+      <ScrollingChipRow>
         <FilterLink
           type="brewery"
           label={t('beer.brewery')}
@@ -54,7 +61,7 @@ export function DetailLinks({ beer }: { beer: BeerSummary }): ReactNode {
           value={beer.style}
           name={beer.style}
         />
-      </ChipRow>
+      </ScrollingChipRow>
     </View>
   );
 }
@@ -90,11 +97,14 @@ function FilterLink({ type, label, value, name }: FilterLinkProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  links: { marginTop: SPACING.sm, marginBottom: -SPACING.xs },
+  links: {
+    minHeight: TOUCH_TARGET,
+    marginTop: SPACING.sm,
+    marginBottom: -SPACING.xs,
+  },
   plainField: {
     justifyContent: 'center',
-    maxWidth: '100%',
-    paddingVertical: SPACING.sm,
+    minHeight: TOUCH_TARGET,
     paddingRight: SPACING.sm,
   },
 });

@@ -3,14 +3,21 @@ import { StyleSheet, View } from 'react-native';
 
 import { useDependencies } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { getDrawingSrm } from '../../domain/catalog/styleGuide';
+import {
+  getDrawingSrm,
+  getStyleGlassShape,
+} from '../../domain/catalog/styleGuide';
+import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SHADOW, SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { BeerGlass } from '../beer/BeerGlass';
 import { BeerImage } from '../beer/BeerImage';
+import { LabelArt } from '../beer/LabelArt';
 
 const DEFAULT_ASPECT_RATIO = 3 / 4;
+const GLASS_HEIGHT_RATIO = 0.8;
 /** The width that a top bar button takes on each side of the image. */
 const BUTTON_CLEARANCE = SPACING.gutter + TOUCH_TARGET + SPACING.sm;
 
@@ -47,12 +54,6 @@ export function DetailHero({
 }: Props): ReactNode {
   const { LinearGradient } = useDependencies();
   const colors = useColors();
-  const { width } = useScreenLayout();
-  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
-  const imageWidth = Math.min(
-    imageHeight * aspectRatio,
-    width - 2 * BUTTON_CLEARANCE,
-  );
   const srm = getDrawingSrm(beer);
   const beerColor = srm === null ? colors.outline : getSrmColor(srm);
 
@@ -70,17 +71,48 @@ export function DetailHero({
       <View
         style={[styles.imageArea, { marginTop: imageTop, height: imageHeight }]}
       >
-        <View style={styles.shadow}>
-          <BeerImage
-            beer={beer}
-            width={imageWidth}
-            height={imageWidth / aspectRatio}
-            radius={RADIUS.card}
-            contentFit="contain"
-            onLoad={({ source }) => setAspectRatio(getAspectRatio(source))}
-          />
-        </View>
+        <HeroImage beer={beer} height={imageHeight} />
       </View>
+    </View>
+  );
+}
+
+type ImageProps = { beer: BeerSummary; height: number };
+
+/** Label art and the glass stand directly on the gradient, with no panel. */
+function HeroImage({ beer, height }: ImageProps): ReactNode {
+  const { width } = useScreenLayout();
+  const [aspectRatio, setAspectRatio] = useState(DEFAULT_ASPECT_RATIO);
+  const [failedUrl, setFailedUrl] = useState<string | null>(null);
+  const { name, breweryName, imageUrl } = beer;
+
+  if (isCustomBeerId(beer.id)) {
+    return <LabelArt name={name} breweryName={breweryName} height={height} />;
+  }
+  if (imageUrl === null || imageUrl === failedUrl) {
+    return (
+      <BeerGlass
+        shape={getStyleGlassShape(beer.style)}
+        srm={getDrawingSrm(beer)}
+        height={height * GLASS_HEIGHT_RATIO}
+      />
+    );
+  }
+  const imageWidth = Math.min(
+    height * aspectRatio,
+    width - 2 * BUTTON_CLEARANCE,
+  );
+  return (
+    <View style={styles.shadow}>
+      <BeerImage
+        beer={beer}
+        width={imageWidth}
+        height={imageWidth / aspectRatio}
+        radius={RADIUS.card}
+        contentFit="contain"
+        onLoad={({ source }) => setAspectRatio(getAspectRatio(source))}
+        onError={() => setFailedUrl(imageUrl)}
+      />
     </View>
   );
 }

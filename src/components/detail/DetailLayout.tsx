@@ -7,6 +7,7 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
+import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
@@ -14,15 +15,28 @@ import { DetailHero } from './DetailHero';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
 const IMAGE_HEIGHT = { default: 296, short: 208 };
+/** Label art has no detail to study, so the stock card gets the space. */
+const LABEL_ART_HEIGHT = { default: 224, short: 144 };
 
-type Props = { beer: BeerSummary; onBack: () => void; children: ReactNode };
+type Props = {
+  beer: BeerSummary;
+  /** Shown over the image, so that its arrival does not move the content. */
+  banner?: ReactNode;
+  onBack: () => void;
+  children: ReactNode;
+};
 
 /**
  * The content scrolls over the image, and the top bar becomes opaque as the
  * content reaches it. The bar does not overlap the scroll view, because
  * `zIndex` would put it last in the screen reader's order.
  */
-export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
+export function DetailLayout({
+  beer,
+  banner,
+  onBack,
+  children,
+}: Props): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isShort, readableInset } = useScreenLayout();
@@ -31,15 +45,16 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
     scrollOffset.set(event.contentOffset.y);
   });
 
-  const imageHeight = IMAGE_HEIGHT[isShort ? 'short' : 'default'];
+  const heights = isCustomBeerId(beer.id) ? LABEL_ART_HEIGHT : IMAGE_HEIGHT;
+  const imageHeight = heights[isShort ? 'short' : 'default'];
   const imageTop = insets.top + SPACING.md;
   const contentTop = imageTop + imageHeight + SPACING.xl;
   const collapseOffset = contentTop - insets.top - TOP_BAR_HEIGHT;
-  const contentPadding = {
+  const sidePadding = {
     paddingLeft: insets.left + readableInset + SPACING.gutter,
     paddingRight: insets.right + readableInset + SPACING.gutter,
-    paddingBottom: insets.bottom + SPACING.xxl,
   };
+  const paddingBottom = insets.bottom + SPACING.xxl;
 
   return (
     <View style={styles.page}>
@@ -61,12 +76,16 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
         scrollEventThrottle={16}
         // Without it, the Refill sheet's first tap only closes the keyboard.
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[
-          styles.scroller,
-          { paddingTop: collapseOffset },
-        ]}
+        contentContainerStyle={styles.scroller}
       >
-        <View style={[styles.content, contentPadding]}>{children}</View>
+        <View
+          style={[styles.banner, sidePadding, { minHeight: collapseOffset }]}
+        >
+          {banner}
+        </View>
+        <View style={[styles.content, sidePadding, { paddingBottom }]}>
+          {children}
+        </View>
       </Animated.ScrollView>
     </View>
   );
@@ -75,6 +94,11 @@ export function DetailLayout({ beer, onBack, children }: Props): ReactNode {
 const useStyles = createThemedStyles(colors => ({
   page: { flex: 1, backgroundColor: colors.background },
   scroller: { flexGrow: 1 },
+  banner: {
+    justifyContent: 'flex-end',
+    paddingBottom: SPACING.sm,
+    gap: SPACING.xs,
+  },
   content: {
     flexGrow: 1,
     gap: SPACING.md,

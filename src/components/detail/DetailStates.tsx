@@ -6,19 +6,18 @@ import type { CatalogErrorKind } from '../../api/CatalogError';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCatalogErrorText } from '../../hooks/catalog/useCatalogErrorText';
 import { useIsOffline } from '../../hooks/catalog/useIsOffline';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
+import { StateView } from '../beer/StateView';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
+import { HeaderlessScreen } from '../ui/HeaderlessScreen';
 import { IconCircle } from '../ui/IconCircle';
-import { CloudOffIcon, RotateCwIcon } from '../ui/icons';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
-
-const STAT_TILE_HEIGHT = 64;
+import { CloudOffIcon, RotateCwIcon, TrashIcon } from '../ui/icons';
 
 type ErrorProps = { kind: CatalogErrorKind; onRetry: () => void };
 
-/** Compact, so that Retry and the beer's name fit on a small phone. */
+/** Compact, so that it fits over the image on a small phone. */
 export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
   const { t } = useTranslation();
   const { title, message } = useCatalogErrorText(kind);
@@ -46,25 +45,27 @@ export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
   );
 }
 
-/** The placeholder for the four stat tiles. */
-export function StatTilesSkeleton(): ReactNode {
+export function DeletedBeerState({
+  onBack,
+}: {
+  onBack: () => void;
+}): ReactNode {
+  const { t } = useTranslation();
   return (
-    <Skeleton style={styles.tiles}>
-      {[1, 2, 3, 4].map(key => (
-        <SkeletonBlock
-          key={key}
-          width="23%"
-          height={STAT_TILE_HEIGHT}
-          radius={RADIUS.tile}
-        />
-      ))}
-    </Skeleton>
+    <HeaderlessScreen>
+      <StateView
+        glassShape="tulip"
+        icon={TrashIcon}
+        title={t('customBeer.deleted')}
+      >
+        <AppButton label={t('common.back')} onPress={onBack} />
+      </StateView>
+    </HeaderlessScreen>
   );
 }
 
 const styles = StyleSheet.create({
-  error: { gap: SPACING.md, padding: SPACING.lg },
+  error: { gap: SPACING.sm, padding: SPACING.md },
   explanation: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   text: { flex: 1 },
-  tiles: { flexDirection: 'row', justifyContent: 'space-between' },
 });

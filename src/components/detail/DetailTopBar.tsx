@@ -8,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { getBeerTitle } from '../../domain/beerTitle';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerNote } from '../../hooks/userData/useBeerNote';
 import { createThemedStyles } from '../../theme/themeContext';
@@ -59,7 +60,7 @@ export function DetailTopBar({
     <View style={[styles.bar, padding]}>
       <Animated.View aria-hidden style={[styles.backdrop, padding, fadeStyle]}>
         <AppText variant="sectionTitle" numberOfLines={1} style={styles.title}>
-          {beer.name}
+          {getBeerTitle(beer)}
         </AppText>
       </Animated.View>
       <RoundButton

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { type BeerSummary, isFullBeer } from '../../domain/catalog/beer';
 import { convertSrmToEbc } from '../../domain/catalog/units';
+import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { useBeerValues } from '../../hooks/catalog/useBeerValues';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { useFormatters } from '../../hooks/ui/useFormatters';
@@ -12,34 +13,52 @@ import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { InsetPanel } from '../ui/Card';
+import { Skeleton } from '../ui/Skeleton';
 import { SrmSwatch } from '../beer/SrmSwatch';
 
-/** The release year is left out for a beer that has no catalog record. */
-export function StatTiles({ beer }: { beer: BeerSummary }): ReactNode {
+type Props = {
+  beer: BeerSummary;
+  /** Draws the same tiles as a skeleton, so that loading changes no size. */
+  isLoading?: boolean;
+};
+
+/** A custom beer has no release year. */
+export function StatTiles({ beer, isLoading = false }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const { isNarrow } = useScreenLayout();
+  const { isNarrow, isLargeText } = useScreenLayout();
   const values = useBeerValues(beer);
+  const hasYearTile = !isCustomBeerId(beer.id);
+  const isHalfWidth = hasYearTile ? isNarrow : isLargeText;
+  const releaseYear = isFullBeer(beer) ? beer.releaseYear : null;
   const ebc =
     beer.srm === null
       ? null
       : t('detail.ebcValue', {
           value: formatInteger(convertSrmToEbc(beer.srm)),
         });
+  const tileProps = { isHalfWidth, isLoading };
+  const Container = isLoading ? Skeleton : View;
   return (
-    <View style={[styles.tiles, isNarrow && styles.wrappingTiles]}>
-      <StatTile label={t('beer.abv')} value={values.abv} />
-      <StatTile label={t('beer.ibu')} value={values.ibu} />
-      <StatTile label={t('beer.srm')} value={values.srm} convertedValue={ebc}>
+    <Container style={[styles.tiles, isHalfWidth && styles.wrappingTiles]}>
+      <StatTile {...tileProps} label={t('beer.abv')} value={values.abv} />
+      <StatTile {...tileProps} label={t('beer.ibu')} value={values.ibu} />
+      <StatTile
+        {...tileProps}
+        label={t('beer.srm')}
+        value={values.srm}
+        convertedValue={ebc}
+      >
         {beer.srm !== null && <SrmSwatch srm={beer.srm} />}
       </StatTile>
-      {isFullBeer(beer) && (
+      {hasYearTile && (
         <StatTile
+          {...tileProps}
           label={t('beer.releaseYear')}
-          value={beer.releaseYear?.toString() ?? null}
+          value={releaseYear?.toString() ?? null}
         />
       )}
-    </View>
+    </Container>
   );
 }
 
@@ -47,6 +66,8 @@ type TileProps = {
   label: string;
   value: string | null;
   convertedValue?: string | null;
+  isHalfWidth: boolean;
+  isLoading: boolean;
   children?: ReactNode;
 };
 
@@ -54,26 +75,37 @@ function StatTile({
   label,
   value,
   convertedValue = null,
+  isHalfWidth,
+  isLoading,
   children,
 }: TileProps): ReactNode {
-  const { isNarrow } = useScreenLayout();
-  const accessibleValue = convertedValue
-    ? `${value}, ${convertedValue}`
-    : value;
+  const accessibilityProps = useFieldAccessibility(
+    label,
+    convertedValue ? `${value}, ${convertedValue}` : value,
+  );
   return (
     <InsetPanel
-      {...useFieldAccessibility(label, accessibleValue)}
+      {...(isLoading ? { 'aria-hidden': true } : accessibilityProps)}
       style={[
         styles.tile,
         convertedValue !== null && styles.shrinkingTile,
-        isNarrow && styles.halfWidthTile,
+        isHalfWidth && styles.halfWidthTile,
       ]}
     >
-      <View style={styles.value}>
-        <AppText variant="sectionTitle">{value ?? MISSING_VALUE}</AppText>
+      <View
+        style={[styles.value, isLoading && value === null && styles.hidden]}
+      >
+        <AppText variant="sectionTitle" numberOfLines={1}>
+          {value ?? MISSING_VALUE}
+        </AppText>
         {children}
       </View>
-      <AppText variant="label" color="onSurfaceVariant">
+      <AppText
+        variant="label"
+        color="onSurfaceVariant"
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {convertedValue ? `${label} · ${convertedValue}` : label}
       </AppText>
     </InsetPanel>
@@ -83,9 +115,10 @@ function StatTile({
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   wrappingTiles: { flexWrap: 'wrap' },
-  tile: { flexGrow: 1, paddingVertical: SPACING.sm + 2 },
-  // When the row is full, the longest caption wraps and the values do not.
+  tile: { flexGrow: 1, padding: SPACING.sm + 2 },
+  // When the row is full, the longest caption shrinks and the values do not.
   shrinkingTile: { flexShrink: 1 },
-  halfWidthTile: { minWidth: '45%' },
+  halfWidthTile: { width: '45%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  hidden: { opacity: 0 },
 });

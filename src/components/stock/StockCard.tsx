@@ -5,33 +5,28 @@ import { useStore } from 'zustand';
 
 import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
+import type { StockEntry } from '../../domain/userData/stock';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import { SPACING } from '../../theme/tokens';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { ButtonPair } from '../ui/ButtonPair';
-import { Card } from '../ui/Card';
-import { IconCircle } from '../ui/IconCircle';
-import { PlusIcon, RefrigeratorIcon } from '../ui/icons';
+import { Card, GroupedCard } from '../ui/Card';
+import { MapPinIcon, PlusIcon } from '../ui/icons';
+import { ListRowButton } from '../ui/ListRow';
 import { ToastExclusionZone } from '../ui/ToastExclusionZone';
-import { UserDataErrorNotice } from './UserDataErrorViews';
+import { QuantityStepper } from './QuantityStepper';
 import { RefillSheet } from './RefillSheet';
+import { UserDataErrorNotice } from './UserDataErrorViews';
 
-type Props = {
-  beer: BeerSummary;
-  /** When false, a beer that is not in stock gets no card. */
-  canAdd: boolean;
-};
-
-export function StockCard({ beer, canAdd }: Props): ReactNode {
+export function StockCard({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();
-  const { formatDate } = useFormatters();
   const { stockStore } = useStores();
   const entry = useStore(stockStore, state => state.entries.get(beer.id));
   const isLoaded = useStore(stockStore, state => state.status === 'ready');
-  const { addBeer, markEmpty } = useStockActions();
-  const [isRefilling, setIsRefilling] = useState(false);
+  const { addBeer } = useStockActions();
 
   if (!isLoaded) {
     return (
@@ -41,56 +36,82 @@ export function StockCard({ beer, canAdd }: Props): ReactNode {
       />
     );
   }
-
-  if (!entry) {
+  if (entry) {
     return (
-      canAdd && (
-        <Card style={[styles.card, styles.addRow]}>
-          <StatusText
-            title={t('stock.notInStock')}
-            caption={t('stock.keptOnDevice')}
-          />
-          <AppButton
-            label={t('stock.add')}
-            icon={PlusIcon}
-            onPress={() => void addBeer(beer)}
-            style={styles.addButton}
-          />
-        </Card>
-      )
+      <GroupedCard>
+        <QuantityControls beer={beer} entry={entry} />
+        <CellarRow beer={beer} entry={entry} />
+      </GroupedCard>
     );
   }
-
-  const isOnTap = entry.status === 'on_tap';
   return (
-    <Card style={styles.card}>
-      <View style={styles.statusRow}>
-        <IconCircle
-          icon={RefrigeratorIcon}
-          tone={isOnTap ? 'tertiary' : 'neutral'}
-        />
+    <Card style={[styles.content, styles.addRow]}>
+      <StatusText
+        title={t('stock.notInStock')}
+        caption={t('stock.keptOnDevice')}
+      />
+      <AppButton
+        label={t('stock.add')}
+        icon={PlusIcon}
+        onPress={() => void addBeer(beer)}
+        style={styles.addButton}
+      />
+    </Card>
+  );
+}
+
+type EntryProps = { beer: BeerSummary; entry: StockEntry };
+
+function QuantityControls({ beer, entry }: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormatters();
+  const { markEmpty } = useStockActions();
+  const [isRefilling, setIsRefilling] = useState(false);
+  return (
+    <ToastExclusionZone style={styles.content}>
+      <View testID="stock-status" style={styles.statusRow}>
         <StatusText
-          title={`${t(`stock.status.${entry.status}`)} · ${entry.quantity}`}
-          caption={t('stock.changedOn', { date: formatDate(entry.updatedAt) })}
+          title={t(`stock.status.${entry.status}`)}
+          caption={t('stock.changedOn', {
+            date: formatShortDate(entry.updatedAt),
+          })}
         />
+        <QuantityStepper beer={beer} quantity={entry.quantity} />
       </View>
-      <ToastExclusionZone>
-        <ButtonPair
-          secondary={{
-            label: t('stock.markEmpty'),
-            isDisabled: !isOnTap,
-            onPress: () => void markEmpty(beer.id),
-          }}
-          primary={{
-            label: t('stock.refill'),
-            onPress: () => setIsRefilling(true),
-          }}
-        />
-      </ToastExclusionZone>
+      <ButtonPair
+        secondary={{
+          label: t('stock.markEmpty'),
+          isDisabled: entry.status === 'empty',
+          onPress: () => void markEmpty(beer.id),
+        }}
+        primary={{
+          label: t('stock.refill'),
+          onPress: () => setIsRefilling(true),
+        }}
+      />
       {isRefilling && (
         <RefillSheet entry={entry} onClosed={() => setIsRefilling(false)} />
       )}
-    </Card>
+    </ToastExclusionZone>
+  );
+}
+
+function CellarRow({ beer, entry }: EntryProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCalendarDate } = useFormatters();
+  const { openCellarForm } = useOpenScreen();
+  const { location, drinkByDate } = entry;
+  const dateText =
+    drinkByDate &&
+    t('cellar.drinkByDate', { date: formatCalendarDate(drinkByDate) });
+  return (
+    <ListRowButton
+      icon={MapPinIcon}
+      title={
+        [location, dateText].filter(Boolean).join(' · ') || t('cellar.add')
+      }
+      onPress={() => openCellarForm({ beer, entry })}
+    />
   );
 }
 
@@ -108,9 +129,14 @@ function StatusText({ title, caption }: StatusTextProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: SPACING.md, padding: SPACING.lg },
+  content: { gap: SPACING.md, padding: SPACING.lg },
   addRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center' },
   addButton: { flexGrow: 1 },
-  statusRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  statusText: { flexGrow: 1, flexShrink: 1 },
+  // Aligned at the top, so that a caption that rewraps never moves the stepper.
+  statusRow: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    gap: SPACING.sm,
+  },
+  statusText: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs },
 });

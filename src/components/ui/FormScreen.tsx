@@ -23,25 +23,31 @@ import { ToastExclusionZone } from './ToastExclusionZone';
 /** Space above the keyboard for the button and an error or suggestions. */
 const FIELD_BOTTOM_OFFSET = 140;
 
-type Props = {
+type Props<Result> = {
   title: string;
+  /** Shown at the end of the title bar. */
+  titleAccessory?: ReactNode;
   saveLabel: string;
   hasChanges: boolean;
-  /** Resolves to true once the form's data is stored. */
-  onSave: () => Promise<boolean>;
-  onSaved: () => void;
+  /** Resolves to null or false unless the form's data was stored. */
+  onSave: () => Promise<Result | null | false>;
+  onSaved: (result: Result) => void;
+  /** A second save button, which keeps the form and the keyboard open. */
+  continueButton?: { label: string; onSave: () => Promise<void> };
   children: ReactNode;
 };
 
-/** Keeps its button above the keyboard, and confirms discarding changes. */
-export function FormScreen({
+/** Keeps its buttons above the keyboard, and confirms discarding changes. */
+export function FormScreen<Result>({
   title,
+  titleAccessory,
   saveLabel,
   hasChanges,
   onSave,
   onSaved,
+  continueButton,
   children,
-}: Props): ReactNode {
+}: Props<Result>): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const navigation = useNavigation();
@@ -60,13 +66,26 @@ export function FormScreen({
     saveStatus.current = 'saving';
     // The keyboard would hide the toast that reports a failure.
     Keyboard.dismiss();
-    const isSaved = await onSave();
-    saveStatus.current = isSaved ? 'saved' : 'idle';
-    if (isSaved) onSaved();
+    const result = await onSave();
+    saveStatus.current = result ? 'saved' : 'idle';
+    if (result) onSaved(result);
+  }
+
+  async function saveAndContinue(): Promise<void> {
+    if (saveStatus.current !== 'idle') return;
+    saveStatus.current = 'saving';
+    await continueButton?.onSave();
+    saveStatus.current = 'idle';
   }
 
   return (
-    <Screen header={<TitleBar title={title} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <TitleBar title={title} onBack={navigation.goBack}>
+          {titleAccessory}
+        </TitleBar>
+      }
+    >
       <KeyboardAwareScrollView
         bottomOffset={FIELD_BOTTOM_OFFSET}
         {...KEYBOARD_SCROLL_PROPS}
@@ -78,7 +97,19 @@ export function FormScreen({
         <ToastExclusionZone
           style={[styles.footer, { marginBottom: insets.bottom }]}
         >
-          <AppButton label={saveLabel} onPress={saveForm} />
+          {continueButton && (
+            <AppButton
+              variant="outlined"
+              label={continueButton.label}
+              onPress={() => void saveAndContinue()}
+              style={styles.button}
+            />
+          )}
+          <AppButton
+            label={saveLabel}
+            onPress={() => void saveForm()}
+            style={styles.button}
+          />
         </ToastExclusionZone>
       </KeyboardStickyView>
       {exitAction && (
@@ -97,11 +128,15 @@ export function FormScreen({
 
 const useStyles = createThemedStyles(colors => ({
   fields: {
-    gap: SPACING.md,
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingBottom: SPACING.md,
   },
+  button: { flexGrow: 1 },
   footer: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: SPACING.sm,
     paddingHorizontal: SPACING.gutter,
     paddingVertical: SPACING.md,
     backgroundColor: colors.background,

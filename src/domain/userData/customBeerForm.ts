@@ -8,6 +8,7 @@ import {
   MAX_FIELD_LENGTHS,
   parseAbv,
   parseIbu,
+  parseVintage,
   parseQuantity,
   type TextField,
 } from './fieldParsers';
@@ -19,7 +20,9 @@ export type CustomBeerErrorCode =
   | 'textTooLong'
   | 'abvInvalid'
   | 'ibuInvalid'
-  | 'quantityInvalid';
+  | 'vintageInvalid'
+  | 'quantityInvalid'
+  | 'tastingRequired';
 
 const cleanTextSchema = z.string().transform(cleanFieldText);
 
@@ -49,7 +52,7 @@ function createNumberFieldSchema(
     .transform(parseNumber);
 }
 
-export const customBeerFormSchema = z.object({
+const beerFieldsSchema = z.object({
   name: createTextFieldSchema('name', 'nameTooLong').refine(
     name => name !== '',
     'nameRequired' satisfies CustomBeerErrorCode,
@@ -58,14 +61,52 @@ export const customBeerFormSchema = z.object({
   style: createOptionalTextFieldSchema('style'),
   abv: createNumberFieldSchema(parseAbv, 'abvInvalid'),
   ibu: createNumberFieldSchema(parseIbu, 'ibuInvalid'),
-  quantity: createNumberFieldSchema(parseQuantity, 'quantityInvalid').transform(
-    quantity => quantity ?? MIN_REFILL_QUANTITY,
-  ),
+  vintage: createNumberFieldSchema(parseVintage, 'vintageInvalid'),
   srm: z.number().nullable(),
 });
 
-export type CustomBeerFormInput = z.input<typeof customBeerFormSchema>;
+export const cellarFormSchema = z.object({
+  location: createOptionalTextFieldSchema('location'),
+  drinkByDate: z.string().nullable(),
+});
+
+const stockFieldsSchema = cellarFormSchema.extend({
+  quantity: createNumberFieldSchema(parseQuantity, 'quantityInvalid').transform(
+    quantity => quantity ?? MIN_REFILL_QUANTITY,
+  ),
+});
+
+const tastingFieldsSchema = z.object({
+  rating: z.number().nullable(),
+  tastedDate: z.string().nullable(),
+});
+
+/** Validates and returns only the fields that `mode` shows. */
+export const customBeerFormSchema = z
+  .discriminatedUnion('mode', [
+    beerFieldsSchema.extend({ mode: z.literal('edit') }),
+    beerFieldsSchema
+      .merge(stockFieldsSchema)
+      .extend({ mode: z.literal('stock') }),
+    beerFieldsSchema
+      .merge(tastingFieldsSchema)
+      .extend({ mode: z.literal('tasted') }),
+  ])
+  .refine(
+    fields =>
+      fields.mode !== 'tasted' || (fields.rating ?? fields.tastedDate) !== null,
+    {
+      path: ['tastedDate'],
+      message: 'tastingRequired' satisfies CustomBeerErrorCode,
+    },
+  );
+
+export type CellarFormInput = z.input<typeof cellarFormSchema>;
 export type CustomBeerFormOutput = z.output<typeof customBeerFormSchema>;
+export type CustomBeerFormInput = z.input<typeof beerFieldsSchema> &
+  z.input<typeof stockFieldsSchema> &
+  z.input<typeof tastingFieldsSchema> &
+  Pick<CustomBeerFormOutput, 'mode'>;
 
 /** `stock` saves a new beer as a stock entry, and `tasted` as a note. */
 export type AddMode = 'stock' | 'tasted';

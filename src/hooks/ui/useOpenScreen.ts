@@ -11,6 +11,7 @@ type ScreenOpeners = {
   openBeer: (beer: BeerSummary) => void;
   openFilteredList: (filter: RootRoutes['FilteredList']) => void;
   openCustomBeerForm: (options?: RootRoutes['CustomBeerForm']) => void;
+  openCellarForm: (options: RootRoutes['CellarForm']) => void;
   openNoteForm: (beer: BeerSummary) => void;
   openMyBeers: () => void;
 };
@@ -28,6 +29,7 @@ export function useOpenScreen(): ScreenOpeners {
       openFilteredList: filter => pushScreen('FilteredList', filter),
       openCustomBeerForm: (options = {}) =>
         pushScreen('CustomBeerForm', options),
+      openCellarForm: options => pushScreen('CellarForm', options),
       openNoteForm: beer => pushScreen('NoteForm', { beer }),
       openMyBeers: () => pushScreen('MyBeers'),
     };

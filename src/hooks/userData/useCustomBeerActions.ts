@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useStores } from '../../context/appContext';
+import { getBeerTitle } from '../../domain/beerTitle';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import type { TastingFields } from '../../domain/userData/beerNote';
 import {
@@ -34,7 +35,7 @@ export function useCustomBeerActions(): CustomBeerActions {
     saveBeer: (summary: BeerSummary) => Promise<ChangeResult<unknown>>,
   ): NewBeerId {
     const summary = createCustomSummary(createCustomBeerId(), beer);
-    const message = t(`stock.toast.${toastKind}`, { name: beer.name });
+    const message = t(`stock.toast.${toastKind}`, { name: getBeerTitle(beer) });
     return (await reportResult(saveBeer(summary), message)) ? summary.id : null;
   }
 
@@ -48,12 +49,12 @@ export function useCustomBeerActions(): CustomBeerActions {
     editBeer: (beerId, beer) =>
       reportResult(
         userBeerActions.editCustomBeer(createCustomSummary(beerId, beer)),
-        t('stock.toast.edited', { name: beer.name }),
+        t('stock.toast.edited', { name: getBeerTitle(beer) }),
       ),
-    deleteBeer: ({ id, name }) =>
+    deleteBeer: beer =>
       reportResult(
-        userBeerActions.deleteCustomBeer(id),
-        t('stock.toast.deleted', { name }),
+        userBeerActions.deleteCustomBeer(beer.id),
+        t('stock.toast.deleted', { name: getBeerTitle(beer) }),
       ),
   };
 }

@@ -1,75 +1,116 @@
-import { type Control, type ResolverResult, useForm } from 'react-hook-form';
+import { useState } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
+import { Keyboard } from 'react-native';
 
 import { MIN_REFILL_QUANTITY } from '../../constants/userData';
-import type { BeerSummary } from '../../domain/catalog/beer';
+import { getCurrentCalendarDate } from '../../domain/calendarDate';
 import {
   type CustomBeerFormInput,
+  type CustomBeerFormOptions,
   type CustomBeerFormOutput,
   customBeerFormSchema,
 } from '../../domain/userData/customBeerForm';
 import { useFormatters } from '../ui/useFormatters';
-import { useCustomBeerActions } from './useCustomBeerActions';
+import { useValidatedForm } from '../ui/useValidatedForm';
+import { type DuplicatePrompt, useSaveCustomBeer } from './useSaveCustomBeer';
+import { useUserBeer } from './useUserBeers';
 
-export type CustomBeerControl = Control<
-  CustomBeerFormInput,
-  unknown,
-  CustomBeerFormOutput
->;
+export type SavedBeer = { beerId: string; mode: CustomBeerFormInput['mode'] };
 
 type CustomBeerForm = {
-  control: CustomBeerControl;
+  form: UseFormReturn<CustomBeerFormInput, unknown, CustomBeerFormOutput>;
   hasChanges: boolean;
-  /** Resolves to false if a field is invalid or the write fails. */
-  save: () => Promise<boolean>;
+  /** The number of beers that `saveAndAddAnother` has saved. */
+  savedCount: number;
+  duplicatePrompt: DuplicatePrompt | null;
+  /** Resolves to null if a field is invalid, or if nothing was written. */
+  saveAndFinish: () => Promise<SavedBeer | null>;
+  saveAndAddAnother: () => Promise<void>;
 };
 
-// @hookform/resolvers would bundle a second copy of react-hook-form.
-function validateForm(
-  input: CustomBeerFormInput,
-): ResolverResult<CustomBeerFormInput, CustomBeerFormOutput> {
-  const result = customBeerFormSchema.safeParse(input);
-  if (result.success) return { values: result.data, errors: {} };
-  const errors = result.error.issues.map(({ path, code, message }) => [
-    path[0],
-    { type: code, message },
-  ]);
-  return { values: {}, errors: Object.fromEntries(errors) };
-}
+const BLANK_FIELDS = {
+  name: '',
+  style: '',
+  abv: '',
+  ibu: '',
+  vintage: '',
+  srm: null,
+  quantity: String(MIN_REFILL_QUANTITY),
+  drinkByDate: null,
+  rating: null,
+};
 
-/** Edits `beer`, or without one adds a beer that starts as `initialName`. */
-export function useCustomBeerForm(
-  beer: BeerSummary | undefined,
-  initialName = '',
-): CustomBeerForm {
-  const { addStockedBeer, editBeer } = useCustomBeerActions();
+function useInitialFields({
+  beer,
+  template,
+  name = '',
+  mode = 'stock',
+}: CustomBeerFormOptions): CustomBeerFormInput {
   const { formatEditableNumber } = useFormatters();
+  const source = beer ?? template;
+  const entry = useUserBeer(source?.id ?? '')?.entry;
   const formatField = (value: number | null = null) =>
     value === null ? '' : formatEditableNumber(value);
+  return {
+    ...BLANK_FIELDS,
+    mode: beer ? 'edit' : mode,
+    name: source?.name ?? name,
+    breweryName: source?.breweryName ?? '',
+    style: source?.style ?? '',
+    abv: formatField(source?.abv),
+    ibu: formatField(source?.ibu),
+    vintage: formatField(beer?.vintage),
+    srm: source?.srm ?? null,
+    location: entry?.location ?? '',
+    tastedDate: getCurrentCalendarDate(),
+  };
+}
 
-  const { control, formState, handleSubmit } = useForm({
-    resolver: validateForm,
-    defaultValues: {
-      name: beer?.name ?? initialName,
-      breweryName: beer?.breweryName ?? '',
-      style: beer?.style ?? '',
-      abv: formatField(beer?.abv),
-      ibu: formatField(beer?.ibu),
-      quantity: formatField(MIN_REFILL_QUANTITY),
-      srm: beer?.srm ?? null,
-    },
-  });
+export function useCustomBeerForm(
+  options: CustomBeerFormOptions,
+): CustomBeerForm {
+  const { form, validateFields } = useValidatedForm(
+    customBeerFormSchema,
+    useInitialFields(options),
+  );
+  const { saveBeer, duplicatePrompt } = useSaveCustomBeer(options.beer);
+  const [savedBeers, setSavedBeers] = useState<SavedBeer[]>([]);
+  const hasChanges = Object.entries(form.formState.dirtyFields).some(
+    ([field, isDirty]) => isDirty && field !== 'mode',
+  );
 
-  async function save(): Promise<boolean> {
-    let isSaved = false;
-    await handleSubmit(async ({ quantity, ...fields }) => {
-      const customBeer = { ...fields, vintage: beer?.vintage ?? null };
-      const stockFields = { quantity, location: null, drinkByDate: null };
-      isSaved = beer
-        ? await editBeer(beer.id, customBeer)
-        : (await addStockedBeer(customBeer, stockFields)) !== null;
-    })();
-    return isSaved;
+  async function saveFields(): Promise<SavedBeer | null> {
+    const fields = await validateFields();
+    if (!fields) return null;
+    const beerId = await saveBeer(fields);
+    // The keyboard would hide the toast that reports a failure.
+    if (beerId === null) Keyboard.dismiss();
+    return beerId === null ? null : { beerId, mode: fields.mode };
   }
 
-  return { control, hasChanges: formState.isDirty, save };
+  async function saveAndFinish(): Promise<SavedBeer | null> {
+    // An untouched form after "Save and add another" has nothing to save.
+    return (!hasChanges && savedBeers.at(-1)) || saveFields();
+  }
+
+  async function saveAndAddAnother(): Promise<void> {
+    const savedBeer = await saveFields();
+    if (!savedBeer) return;
+    setSavedBeers([...savedBeers, savedBeer]);
+    // Without `keepFieldsRef`, `setFocus` finds no field after a reset.
+    form.reset(
+      { ...form.getValues(), ...BLANK_FIELDS },
+      { keepFieldsRef: true },
+    );
+    form.setFocus('name');
+  }
+
+  return {
+    form,
+    hasChanges,
+    savedCount: savedBeers.length,
+    duplicatePrompt,
+    saveAndFinish,
+    saveAndAddAnother,
+  };
 }

@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { useDependencies, useStores } from '../../context/appContext';
 import { getBeerTitle } from '../../domain/beerTitle';
 import type { BeerSummary } from '../../domain/catalog/beer';
-import type { CellarFields, StockEntry } from '../../domain/userData/stock';
+import type {
+  CellarFields,
+  StockEntry,
+  StockFields,
+} from '../../domain/userData/stock';
 import { isFailure } from '../../stores/userData/entryChanges';
 import type { StockResult } from '../../stores/userData/stockStore';
 import { type UndoOffer, useChangeFeedback } from './useChangeFeedback';
@@ -14,7 +18,7 @@ type QuantityChangeKind =
 
 /** Each resolves to false, after a toast, if its change was not saved. */
 export type StockActions = {
-  addBeer: (beer: BeerSummary) => Promise<boolean>;
+  addBeer: (beer: BeerSummary, fields?: StockFields) => Promise<boolean>;
   increment: (beerId: string) => Promise<boolean>;
   decrement: (beerId: string) => Promise<boolean>;
   markEmpty: (beerId: string) => Promise<boolean>;
@@ -80,9 +84,9 @@ export function useStockActions(): StockActions {
     }
 
     return {
-      addBeer: beer =>
+      addBeer: (beer, fields) =>
         reportResult(
-          stockStore.addBeer(beer),
+          stockStore.addBeer(beer, fields),
           t('stock.toast.added', { name: beer.name }),
         ),
       increment: beerId =>

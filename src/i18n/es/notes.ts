@@ -2,14 +2,21 @@ import type { notes as english } from '../en/notes';
 
 export const notes: typeof english = {
   notes: {
-    title: 'Mis notas',
     favorite: 'Favorita',
     stars_one: '{{count}} estrella',
     stars_other: '{{count}} estrellas',
     rating: 'Tu valoración',
+    ratingValue: '{{rating}} de 5',
+    notRated: 'Aún sin valorar',
+    decreaseRating: 'Bajar la valoración',
+    increaseRating: 'Subir la valoración',
+    tastedDate: 'Probada el',
+    tastedOn: 'Probada el {{date}}',
+    lastConsumedOn: 'Última servida el {{date}}',
+    noTastedDate: 'Sin fecha de cata',
+    clear: 'Borrar',
     clearRating: 'Borrar la valoración',
     add: 'Añadir una nota',
-    edit: 'Editar la nota',
     field: 'Nota',
     placeholder: '¿A qué sabía? ¿La volverías a comprar?',
     length: '{{length, number}} / {{limit, number}}',

@@ -2,14 +2,21 @@ import type { notes as english } from '../en/notes';
 
 export const notes: typeof english = {
   notes: {
-    title: 'Mes notes',
     favorite: 'Favori',
     stars_one: '{{count}} étoile',
     stars_other: '{{count}} étoiles',
     rating: 'Votre évaluation',
+    ratingValue: '{{rating}} sur 5',
+    notRated: 'Pas encore évaluée',
+    decreaseRating: 'Baisser l’évaluation',
+    increaseRating: 'Augmenter l’évaluation',
+    tastedDate: 'Goûtée le',
+    tastedOn: 'Goûtée le {{date}}',
+    lastConsumedOn: 'Dernière servie le {{date}}',
+    noTastedDate: 'Pas de date de dégustation',
+    clear: 'Effacer',
     clearRating: 'Effacer l’évaluation',
     add: 'Ajouter une note',
-    edit: 'Modifier la note',
     field: 'Note',
     placeholder: 'Quel goût avait-elle\u00a0? En rachèteriez-vous\u00a0?',
     length: '{{length, number}} / {{limit, number}}',
