@@ -22,6 +22,7 @@ describe('parseBeerRecords', () => {
     expect(parseRecord({})).toEqual({
       id: 'beer-7',
       name: 'Lantern Alt',
+      vintage: null,
       tagline: 'Copper in the glass.',
       description: 'Dry and toasty.',
       breweryId: 'brewery-4',
