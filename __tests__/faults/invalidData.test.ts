@@ -136,6 +136,10 @@ describe('a storage read', () => {
           language: expect.stringMatching(/^(system|en|fr|es)$/),
           ageNoticeAccepted: expect.any(Boolean),
           stockSort: expect.stringMatching(STOCK_SORTS.join('|')),
+          lastBackup: null,
+          backupReminderDismissedAt: null,
+          isUnreadableNoticeVisible: false,
+          reportedValueHashes: [],
         });
       }),
       400,

@@ -12,6 +12,10 @@ const DEFAULTS = {
   language: 'system',
   ageNoticeAccepted: false,
   stockSort: 'recentlyAdded',
+  lastBackup: null,
+  backupReminderDismissedAt: null,
+  isUnreadableNoticeVisible: false,
+  reportedValueHashes: [],
 };
 
 const createStorage = value => createMemoryStorage({ [SETTINGS_KEY]: value });

@@ -1,2 +1,6 @@
 export const MAX_IMPORT_MEGABYTES = 30;
 export const MAX_IMPORT_ROW_COUNT = 30_000;
+
+export const BACKUP_REMINDER_MIN_BEER_COUNT = 10;
+export const BACKUP_REMINDER_DELAY_DAYS = 30;
+export const BACKUP_REMINDER_SNOOZE_DAYS = 90;

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect, useState } from 'react';
 
 import { createAppStores, loadAppStores } from '../stores/appStores';
+import { watchUnreadableData } from '../stores/transfer/watchUnreadableData';
 import { AppContext } from './appContext';
 import type { AppDependencies } from './AppDependencies';
 
@@ -23,6 +24,8 @@ export function StoresProvider({ dependencies, children }: Props): ReactNode {
       ),
     [networkMonitor, stores],
   );
+
+  useEffect(() => watchUnreadableData(stores), [stores]);
 
   useEffect(() => {
     void loadAppStores(stores).then(() => setIsLoaded(true));

@@ -1,5 +1,7 @@
 import { z } from 'zod/v3';
 
+import { countSchema, timestampSchema, withNullFallback } from './schemas';
+
 const LANGUAGES = ['en', 'fr', 'es'] as const;
 const DEFAULT_LANGUAGE = 'en';
 
@@ -20,6 +22,14 @@ export const settingsSchema = z.object({
   language: z.enum(LANGUAGE_SETTINGS).catch('system'),
   ageNoticeAccepted: z.boolean().catch(false),
   stockSort: z.enum(STOCK_SORTS).catch('recentlyAdded'),
+  /** `recordCount` is the number of stock entries and notes in the file. */
+  lastBackup: withNullFallback(
+    z.object({ createdAt: timestampSchema, recordCount: countSchema }),
+  ),
+  backupReminderDismissedAt: withNullFallback(timestampSchema),
+  isUnreadableNoticeVisible: z.boolean().catch(false),
+  /** A hash of each unreadable value that has already shown the notice. */
+  reportedValueHashes: z.array(z.number()).catch([]),
 });
 
 export type Settings = z.infer<typeof settingsSchema>;

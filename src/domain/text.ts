@@ -92,3 +92,12 @@ export function getInitials(name: string): string {
     .join('')
     .toUpperCase();
 }
+
+/** Not cryptographic. Label art depends on its values staying the same. */
+export function hashText(text: string): number {
+  let hash = 0;
+  for (const character of text) {
+    hash = (hash * 37 + character.charCodeAt(0)) % 1_000_003;
+  }
+  return hash;
+}

@@ -1,9 +1,7 @@
 import { getCurrentTimestamp } from '../domain/timestamp';
+import type { RecoveryCopy } from '../domain/transfer/backup';
 import { RECOVERY_KEY_PREFIX } from './keys';
 import { type KeyValueStorage, readItems } from './KeyValueStorage';
-
-/** `name` is the copy's storage key without the recovery prefix. */
-export type RecoveryCopy = { name: string; value: string };
 
 function createCopyName(sourceKey: string): string {
   return `${getCurrentTimestamp()}:${sourceKey}`;
@@ -33,4 +31,22 @@ export async function readRecoveryCopies(
     ([key, value]) => ({ name: key.slice(RECOVERY_KEY_PREFIX.length), value }),
   );
   return [...storedCopies, ...unstoredCopies];
+}
+
+export async function addRecoveryCopies(
+  storage: KeyValueStorage,
+  copies: readonly RecoveryCopy[],
+): Promise<void> {
+  for (const { name, value } of copies) {
+    await storage.setItem(RECOVERY_KEY_PREFIX + name, value);
+  }
+}
+
+export async function removeRecoveryCopies(
+  storage: KeyValueStorage,
+  copies: readonly RecoveryCopy[],
+): Promise<void> {
+  for (const { name } of copies) {
+    await storage.removeItem(RECOVERY_KEY_PREFIX + name);
+  }
 }

@@ -2,36 +2,27 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { CatalogApi } from '../api/CatalogApi';
 import type { KeyValueStorage } from '../storage/KeyValueStorage';
-import {
-  readRecoveryCopies,
-  type RecoveryCopy,
-} from '../storage/recoveryStorage';
+import { readRecoveryCopies } from '../storage/recoveryStorage';
 import { type CacheStore, createCacheStore } from './catalog/cacheStore';
 import {
   type CatalogPassStore,
   createCatalogPassStore,
 } from './catalog/catalogPassStore';
 import { type CatalogSync, createCatalogSync } from './catalog/catalogSync';
-import { createNoteStore, type NoteStore } from './userData/noteStore';
-import { createSettingsStore, type SettingsStore } from './settingsStore';
-import { createStockStore, type StockStore } from './userData/stockStore';
-import {
-  createUserBeerActions,
-  type UserBeerActions,
-} from './userData/userBeerActions';
-import {
-  createUserBeerSelectors,
-  type UserBeerSelectors,
-} from './userData/userBeerSelectors';
+import { createNoteStore } from './userData/noteStore';
+import { createSettingsStore } from './settingsStore';
+import { createStockStore } from './userData/stockStore';
+import { createUserBeerActions } from './userData/userBeerActions';
+import { createUserBeerSelectors } from './userData/userBeerSelectors';
 import { createToastStore, type ToastStore } from './toastStore';
+import { createExportStore, type ExportStore } from './transfer/exportStore';
+import { createImportActions } from './transfer/importActions';
+import { createImportStore, type ImportStore } from './transfer/importStore';
+import type { UserDataStores } from './userData/UserDataStores';
 
-export type AppStores = {
-  settingsStore: SettingsStore;
-  stockStore: StockStore;
-  noteStore: NoteStore;
-  userBeerSelectors: UserBeerSelectors;
-  userBeerActions: UserBeerActions;
-  readRecoveryCopies: () => Promise<RecoveryCopy[]>;
+export type AppStores = UserDataStores & {
+  importStore: ImportStore;
+  exportStore: ExportStore;
   cacheStore: CacheStore;
   catalogSync: CatalogSync;
   catalogPassStore: CatalogPassStore;
@@ -59,7 +50,7 @@ export function createAppStores({
     noteStore,
     cacheStore,
   );
-  return {
+  const userDataStores: UserDataStores = {
     settingsStore: createSettingsStore(storage),
     stockStore,
     noteStore,
@@ -74,6 +65,13 @@ export function createAppStores({
         storage,
         [stockStore, noteStore].map(store => store.getUnreadableValues()),
       ),
+  };
+  return {
+    ...userDataStores,
+    importStore: createImportStore(
+      createImportActions(userDataStores, storage),
+    ),
+    exportStore: createExportStore(userDataStores),
     cacheStore,
     catalogSync: createCatalogSync(catalogApi, cacheStore),
     catalogPassStore: createCatalogPassStore({

@@ -1,4 +1,4 @@
-import { normalizeText } from '../domain/text';
+import { hashText, normalizeText } from '../domain/text';
 
 export const LABEL_WIDTH = 64;
 export const LABEL_HEIGHT = 80;
@@ -63,10 +63,7 @@ function selectByHash<Item>(
   items: readonly [Item, ...Item[]],
   text: string,
 ): Item {
-  const hash = Array.from(normalizeText(text)).reduce(
-    (sum, character) => (sum * 37 + character.charCodeAt(0)) % 1_000_003,
-    0,
-  );
+  const hash = hashText(normalizeText(text));
   return items[hash % items.length] ?? items[0];
 }
 

@@ -15,7 +15,10 @@ export type ImportRefusal =
   /** `count` is the total that the import would reach. */
   | { kind: 'stockLimit' | 'noteLimit'; count: number; maxCount: number }
   /** The stock would be larger than its storage key can hold. */
-  | { kind: 'stockSizeLimit' };
+  | { kind: 'stockSizeLimit' }
+  /** The system could not read the file. */
+  | { kind: 'readFailed' }
+  | { kind: 'userDataNotLoaded' };
 
 export class ImportError extends Error {
   constructor(readonly refusal: ImportRefusal) {

@@ -35,6 +35,7 @@ export async function planBackupImport(
   const entriesById = indexByBeerId(source.entries);
   const notesById = indexByBeerId(source.notes);
   const beerIds = [...new Set([...entriesById.keys(), ...notesById.keys()])];
+  const { createdAt } = source;
 
   const changes = createImportChanges();
   await forEachInChunks(beerIds, task, beerId => {
@@ -55,5 +56,9 @@ export async function planBackupImport(
     problems: source.problems,
     ignoredColumns: [],
     recoveryCopies: [...source.recoveryCopies],
+    restoredBackup:
+      createdAt !== null && userBeers.length === 0
+        ? { createdAt, recordCount: entriesById.size + notesById.size }
+        : null,
   };
 }

@@ -1,6 +1,6 @@
 import { z } from 'zod/v3';
 
-import { imageUrlSchema } from '../schemas';
+import { imageUrlSchema, timestampSchema, withNullFallback } from '../schemas';
 import type { BeerNote } from '../userData/beerNote';
 import {
   getFormatVersion,
@@ -24,6 +24,7 @@ const sectionSchema = versionSchema.extend({
 });
 
 const backupFileSchema = versionSchema.extend({
+  createdAt: withNullFallback(timestampSchema),
   stock: sectionSchema,
   notes: sectionSchema,
   recoveryCopies: z.array(z.object({ name: z.string(), value: z.string() })),
@@ -34,6 +35,7 @@ type BackupFile = z.infer<typeof backupFileSchema>;
 /** The valid records of a backup, and a problem for each of the others. */
 export type BackupSource = Backup & {
   format: 'backup';
+  createdAt: string | null;
   dateQuestion: null;
   problems: ImportProblem[];
 };
@@ -66,7 +68,7 @@ export async function createBackupSource(
   json: unknown,
   task: TaskOptions,
 ): Promise<BackupSource> {
-  const { stock, notes, recoveryCopies } = parseBackupFile(json);
+  const { createdAt, stock, notes, recoveryCopies } = parseBackupFile(json);
   const recordCount = stock.records.length + notes.records.length;
   checkRowCount(recordCount);
   const problems: ImportProblem[] = [];
@@ -104,6 +106,7 @@ export async function createBackupSource(
   }
   return {
     format: 'backup',
+    createdAt,
     dateQuestion: null,
     entries: validEntries.map(checkImageUrl),
     notes: validNotes.map(note => ({

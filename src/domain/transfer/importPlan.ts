@@ -3,6 +3,7 @@ import {
   MAX_STOCK_ENTRY_COUNT,
   MAX_STORED_VALUE_BYTES,
 } from '../../constants/userData';
+import type { Settings } from '../settings';
 import type { BeerNote } from '../userData/beerNote';
 import type { StockEntry } from '../userData/stock';
 import { createUserBeer, type UserBeer } from '../userData/userBeer';
@@ -45,6 +46,8 @@ export type ImportPlan = ImportChanges & {
   ignoredColumns: string[];
   /** From a backup, to be stored as they are. */
   recoveryCopies: RecoveryCopy[];
+  /** Set if the file is a backup and will hold all of the user's data. */
+  restoredBackup: Settings['lastBackup'];
 };
 
 /** The records to write for one beer. An undefined one stays as it is. */

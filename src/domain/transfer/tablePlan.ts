@@ -108,5 +108,6 @@ export async function planTableImport(
     problems: [...source.columnProblems, ...rowProblems],
     ignoredColumns: source.ignoredColumns,
     recoveryCopies: [],
+    restoredBackup: null,
   };
 }

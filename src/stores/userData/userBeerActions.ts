@@ -18,6 +18,8 @@ type Result = Promise<ChangeResult<StockEntry | BeerNote>>;
 
 /** The actions that need both stores. Each can be repeated after a failure. */
 export type UserBeerActions = {
+  /** Waits for queued writes and repeats a failed read. False if one fails. */
+  loadStores: () => Promise<boolean>;
   addTastedBeer: (beer: BeerSummary, fields: TastingFields) => Result;
   editCustomBeer: (beer: BeerSummary) => Result;
   deleteCustomBeer: (beerId: string) => Result;
@@ -29,7 +31,6 @@ export function createUserBeerActions(
   noteStore: NoteStore,
   selectors: UserBeerSelectors,
 ): UserBeerActions {
-  /** Waits for queued writes, and repeats a failed read. */
   async function loadStores(): Promise<boolean> {
     await stockStore.loadEntries();
     await noteStore.loadEntries();
@@ -102,5 +103,11 @@ export function createUserBeerActions(
     );
   }
 
-  return { addTastedBeer, editCustomBeer, deleteCustomBeer, removeFromStock };
+  return {
+    loadStores,
+    addTastedBeer,
+    editCustomBeer,
+    deleteCustomBeer,
+    removeFromStock,
+  };
 }
