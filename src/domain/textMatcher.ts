@@ -22,6 +22,12 @@ type SearchFields<Item> = {
 
 type Predicate<Item> = (item: Item) => boolean;
 
+type TextMatcher<Item> = {
+  (text: string): Predicate<Item>;
+  /** Folds an item's required fields ahead of the first search. */
+  indexItem: (item: Item) => void;
+};
+
 /** Folded fields, one per line. `compact` has no spaces or punctuation. */
 type IndexedText = { folded: string; compact: string };
 
@@ -70,11 +76,11 @@ function createWordPredicate(word: string): Predicate<IndexedText> {
 export function defineTextMatcher<Item extends object>({
   required,
   optional,
-}: SearchFields<Item>): (text: string) => Predicate<Item> {
+}: SearchFields<Item>): TextMatcher<Item> {
   const getRequiredText = createIndex(required);
   const getOptionalText = optional && createIndex(optional);
 
-  return text => {
+  function createPredicate(text: string): Predicate<Item> {
     const cleanText = cleanSearchText(text);
     if (cleanText === '') return () => true;
     if (splitWords(cleanText.replaceAll('&', '')).length === 0) {
@@ -94,7 +100,9 @@ export function defineTextMatcher<Item extends object>({
         )
       );
     };
-  };
+  }
+
+  return Object.assign(createPredicate, { indexItem: getRequiredText });
 }
 
 export const createNameMatcher = defineTextMatcher<{ name: string }>({

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { findStyleFamily } from '../../domain/catalog/styleGuide';
 import type { CategoryEntry } from '../../hooks/catalog/useCategoryRows';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
-import { createThemedStyles } from '../../theme/themeContext';
-import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
+import { GroupedCardCell } from '../ui/Card';
 import { GlassPanel } from '../beer/GlassPanel';
 import { Icon } from '../ui/Icon';
 import { ChevronRightIcon } from '../ui/icons';
@@ -31,7 +31,6 @@ export const CategoryRow = memo(function CategoryRow({
   onPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isVeryNarrow } = useScreenLayout();
   const { type, name, beerCount } = entry;
   const family = type === 'style' ? findStyleFamily(name) : undefined;
@@ -44,61 +43,53 @@ export const CategoryRow = memo(function CategoryRow({
     </AppText>
   );
   return (
-    <Touchable
-      testID="category-row"
-      aria-label={[name, caption, countText].filter(Boolean).join(', ')}
-      onPress={() => onPress(entry)}
-      style={[styles.row, isFirst && styles.firstRow, isLast && styles.lastRow]}
-    >
-      {type === 'style' ? (
-        <GlassPanel
-          beerStyle={name}
-          srm={null}
-          glassHeight={AVATAR_SIZE - SPACING.sm}
-          style={styles.glass}
-        />
-      ) : (
-        <BreweryMonogram name={name} size={AVATAR_SIZE} />
-      )}
-      <View style={styles.lines}>
-        <AppText variant="beerName" numberOfLines={2}>
-          {name}
-        </AppText>
-        {caption !== null && (
-          <AppText variant="caption" color="onSurfaceVariant">
-            {caption}
-          </AppText>
+    <GroupedCardCell isFirst={isFirst} isLast={isLast}>
+      <Touchable
+        testID="category-row"
+        aria-label={[name, caption, countText].filter(Boolean).join(', ')}
+        onPress={() => onPress(entry)}
+        style={styles.row}
+      >
+        {type === 'style' ? (
+          <GlassPanel
+            beerStyle={name}
+            srm={null}
+            glassHeight={AVATAR_SIZE - SPACING.sm}
+            style={styles.glass}
+          />
+        ) : (
+          <BreweryMonogram name={name} size={AVATAR_SIZE} />
         )}
-        {isVeryNarrow && countLabel}
-      </View>
-      <View style={styles.trailing}>
-        {!isVeryNarrow && countLabel}
-        <Icon icon={ChevronRightIcon} color="onSurfaceVariant" size="medium" />
-      </View>
-    </Touchable>
+        <View style={styles.lines}>
+          <AppText variant="beerName" numberOfLines={2}>
+            {name}
+          </AppText>
+          {caption !== null && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {caption}
+            </AppText>
+          )}
+          {isVeryNarrow && countLabel}
+        </View>
+        <View style={styles.trailing}>
+          {!isVeryNarrow && countLabel}
+          <Icon
+            icon={ChevronRightIcon}
+            color="onSurfaceVariant"
+            size="medium"
+          />
+        </View>
+      </Touchable>
+    </GroupedCardCell>
   );
 });
 
-// The rows of a virtualized list draw one grouped card between them.
-const useStyles = createThemedStyles(colors => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     padding: ROW_PADDING,
-    backgroundColor: colors.surface,
-    borderColor: colors.outlineVariant,
-    borderWidth: BORDER_WIDTH,
-    borderTopWidth: 0,
-  },
-  firstRow: {
-    borderTopWidth: BORDER_WIDTH,
-    borderTopLeftRadius: RADIUS.card,
-    borderTopRightRadius: RADIUS.card,
-  },
-  lastRow: {
-    borderBottomLeftRadius: RADIUS.card,
-    borderBottomRightRadius: RADIUS.card,
   },
   glass: {
     width: AVATAR_SIZE,
@@ -107,4 +98,4 @@ const useStyles = createThemedStyles(colors => ({
   },
   lines: { flex: 1 },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-}));
+});

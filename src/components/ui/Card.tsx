@@ -24,6 +24,28 @@ export function GroupedCard({ children, ...viewProps }: ViewProps): ReactNode {
   );
 }
 
+type CellProps = { isFirst: boolean; isLast: boolean; children: ReactNode };
+
+/** One row's part of a grouped card, for a virtualized list. */
+export function GroupedCardCell({
+  isFirst,
+  isLast,
+  children,
+}: CellProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <View
+      style={[
+        styles.cell,
+        isFirst && styles.firstCell,
+        isLast && styles.lastCell,
+      ]}
+    >
+      {children}
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   card: {
     backgroundColor: colors.surface,
@@ -31,6 +53,21 @@ const useStyles = createThemedStyles(colors => ({
     borderWidth: BORDER_WIDTH,
     borderRadius: RADIUS.card,
     overflow: 'hidden',
+  },
+  cell: {
+    backgroundColor: colors.surface,
+    borderColor: colors.outlineVariant,
+    borderWidth: BORDER_WIDTH,
+    borderTopWidth: 0,
+  },
+  firstCell: {
+    borderTopWidth: BORDER_WIDTH,
+    borderTopLeftRadius: RADIUS.card,
+    borderTopRightRadius: RADIUS.card,
+  },
+  lastCell: {
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
   },
   tile: {
     backgroundColor: colors.surfaceContainer,

@@ -19,9 +19,15 @@ type Props = {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 };
 
-export function SearchField({ label, value, onChangeText }: Props): ReactNode {
+export function SearchField({
+  label,
+  value,
+  onChangeText,
+  onFocus,
+}: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
   const selectionColors = useSelectionColors();
@@ -36,6 +42,7 @@ export function SearchField({ label, value, onChangeText }: Props): ReactNode {
         {...selectionColors}
         value={value}
         onChangeText={onChangeText}
+        onFocus={onFocus}
         maxLength={MAX_SEARCH_LENGTH}
         maxFontSizeMultiplier={MAX_FONT_SCALE.control}
         autoCapitalize="none"
