@@ -39,7 +39,7 @@ export const NEWER_STOCK_VALUES = {
 };
 
 /** Shows the date as text, and ignores a date after `maximumDate`. */
-export const TEXT_DATE_PICKER: DatePicker = {
+const TEXT_DATE_PICKER: DatePicker = {
   kind: 'inline',
   Calendar: ({ value, maximumDate, onChange }) => (
     <TextInput
