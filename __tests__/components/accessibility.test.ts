@@ -58,7 +58,7 @@ describe('announcements', () => {
   });
 
   test('a field error is announced', async () => {
-    await launchStock();
+    await launchStock({ stock: [buildStockEntry({ quantity: 1 })] });
     await chooseRowAction('Harbor Stout', 'Refill');
 
     await enterText('Quantity', '0');

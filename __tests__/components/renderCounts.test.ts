@@ -1,5 +1,7 @@
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
 
+import { createSampleCellar } from '../../dev/sampleUserData';
 import { layOutGrid, scrollToCard } from '../support/beerGrid';
 import { buildBeers, buildStockEntry } from '../support/builders';
 import { launchApp, launchStock } from '../support/launchApp';
@@ -8,6 +10,7 @@ import {
   enterText,
   openItem,
   pressButton,
+  pressElement,
 } from '../support/userActions';
 
 // Each card and row renders one image, so its URL identifies what rendered.
@@ -39,6 +42,33 @@ describe('render counts', () => {
     });
 
     expect(urls).toEqual([records[2].imageUrl]);
+  });
+
+  test('a stock action makes one write', async () => {
+    const app = await launchStock(createSampleCellar(80));
+    await advanceTime(10_000);
+    jest.clearAllMocks();
+
+    await pressElement(screen.getAllByRole('button', { name: /^Increase/ })[0]);
+    await advanceTime(10_000);
+
+    expect(app.storage.setItem).toHaveBeenCalledTimes(1);
+    expect(app.storage.multiSet).not.toHaveBeenCalled();
+  });
+
+  test('a stock of 1,000 entries mounts at most 60 rows', async () => {
+    await launchStock(createSampleCellar(1000));
+    const list = screen.getByTestId('stock-list');
+
+    await fireEventAsync(list, 'layout', {
+      nativeEvent: { layout: { width: 390, height: 750 } },
+    });
+    await fireEventAsync(list, 'contentSizeChange', 390, 110_000);
+    await advanceTime(10_000);
+
+    const rowCount = screen.getAllByTestId('stock-row').length;
+    expect(rowCount).toBeGreaterThan(10);
+    expect(rowCount).toBeLessThanOrEqual(60);
   });
 
   test('a new page renders only its own cards', async () => {

@@ -19,6 +19,7 @@ import {
 const DECREMENT_BUTTON = 'Decrease Harbor Stout by 1';
 
 const decrement = () => pressButton(DECREMENT_BUTTON);
+const increment = () => pressButton('Increase Harbor Stout by 1');
 const markEmpty = () => chooseRowAction('Harbor Stout', 'Mark empty');
 
 async function refill() {
@@ -33,6 +34,7 @@ async function remove() {
 
 const UNDOABLE_ACTIONS = [
   { name: 'a decrement', run: decrement, toast: 'Harbor Stout: 5 left' },
+  { name: 'an increment', run: increment, toast: 'Harbor Stout: 7 on tap' },
   { name: 'Mark empty', run: markEmpty, toast: 'Harbor Stout marked empty' },
   { name: 'Refill', run: refill, toast: 'Harbor Stout refilled: 12 on tap' },
 ];
@@ -221,6 +223,7 @@ describe('Refill sheet', () => {
     ['5', 'Decrease quantity', '4'],
     ['99', 'Increase quantity', '99'],
     ['1', 'Decrease quantity', '1'],
+    ['100', 'Decrease quantity', '99'],
     ['', 'Increase quantity', '1'],
   ])('from "%s", %s gives %s', async (text, buttonName, expectedText) => {
     await launchSheet();
@@ -229,6 +232,23 @@ describe('Refill sheet', () => {
     await pressButton(buttonName);
 
     expect(getQuantityField()).toHaveDisplayValue(expectedText);
+  });
+
+  test('shows the current quantity, and that the default lowers it', async () => {
+    await launchSheet();
+
+    expect(screen.getByText(/^You have 6\./)).toBeOnTheScreen();
+    expect(
+      screen.getByText('This lowers your count from 6 to 1.'),
+    ).toBeOnTheScreen();
+  });
+
+  test('has no warning for the current quantity', async () => {
+    await launchSheet();
+
+    await pressRadio('6');
+
+    expect(screen.queryByText(/lowers your count/)).not.toBeOnTheScreen();
   });
 
   test('a pack size fills in the quantity', async () => {

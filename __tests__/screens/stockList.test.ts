@@ -1,6 +1,7 @@
 import { fireEventAsync, screen } from '@testing-library/react-native';
 
-import { buildStockEntry } from '../support/builders';
+import { myBeers } from '../../src/i18n/en/myBeers';
+import { buildNote, buildStockEntry } from '../support/builders';
 import { dragElement } from '../support/gestures';
 import {
   installApp,
@@ -61,7 +62,7 @@ describe('My stock', () => {
     });
 
     expect(screen.getByTestId('stock-row')).toHaveTextContent(
-      /Harbor Stout.*On tap.*Jan 5, 2027.*99/,
+      /Harbor Stout.*On tap · Jan 5.*99/,
     );
   });
 
@@ -95,6 +96,17 @@ describe('My stock', () => {
       expect(getHeading(title)).toBeOnTheScreen();
     },
   );
+
+  test.each([
+    ['Add your own beer', 'Add your own beer'],
+    [myBeers.myBeers.open, 'My beers'],
+  ])('with no entry, "%s" opens %s', async (buttonName, expectedHeading) => {
+    await launchStock({ stock: [] });
+
+    await pressButton(buttonName);
+
+    expect(getHeading(expectedHeading)).toBeOnTheScreen();
+  });
 
   test('sends no request when it opens', async () => {
     const app = await launchStock({ records: [] });
@@ -178,6 +190,24 @@ describe('stock row actions', () => {
 
     expect(getStockRowNames()).toEqual(expectedNames);
   });
+
+  test.each([
+    { notes: [], expectedText: /it will be deleted/ },
+    {
+      notes: [buildNote({ beer: { id: 'custom:1' }, rating: 4 })],
+      expectedText: /Your rating and notes stay/,
+    },
+  ])(
+    'the Remove dialog of a custom beer says $expectedText',
+    async ({ notes, expectedText }) => {
+      const stock = [buildStockEntry({ beerId: 'custom:1' })];
+      await launchStock({ stock, notes });
+
+      await chooseRowAction('Harbor Stout', 'Remove');
+
+      expect(screen.getByText(expectedText)).toBeOnTheScreen();
+    },
+  );
 });
 
 describe('My stock with unreadable data', () => {

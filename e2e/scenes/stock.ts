@@ -1,7 +1,11 @@
 import { STOCK_KEY } from '../../src/storage/keys';
 import { LONGEST_NAME } from '../support/beers';
-import { swipeLeft } from '../support/gestures';
-import { buildStock, injectStorageFault } from '../support/storedData';
+import { scrollToCenter, swipeLeft } from '../support/gestures';
+import {
+  buildCellar,
+  buildStock,
+  injectStorageFault,
+} from '../support/storedData';
 import type { Scene, Scenes } from './scene';
 
 const BEER_NAME = 'Harbor Stout';
@@ -15,6 +19,11 @@ const QUANTITIES = {
   'Polar Night Imperial Stout': 0,
 };
 const STOCK = buildStock(QUANTITIES);
+
+const openCellar: Scene = async app => {
+  await app.launchOnStock(buildCellar(80));
+  return app.stockRows.first();
+};
 
 const openRefillSheet: Scene = async app => {
   await app.launchOnStock(STOCK);
@@ -39,14 +48,42 @@ export const openDelistedBeer: Scene = async app => {
 };
 
 export const stockScenes: Scenes = {
-  stock: async app => {
+  stock: openCellar,
+  'stock-scrolled': async app => {
+    await openCellar(app);
+    return scrollToCenter(app.stockRows.nth(7));
+  },
+  'stock-sort-sheet': async app => {
+    await openCellar(app);
+    await app.getButton(app.t('stock.sort')).click();
+    return app.dialog;
+  },
+  'stock-drink-soon': async app => {
+    await openCellar(app);
+    await app.getByRole('checkbox').first().click();
+    return app.stockRows.first();
+  },
+  'stock-search': async app => {
+    await openCellar(app);
+    await app.searchStock('stout');
+    return app.stockRows.first();
+  },
+  'stock-no-match': async app => {
+    await openCellar(app);
+    await app.searchStock('Westmalle');
+    return app.getHeading(app.t('stock.noMatch'));
+  },
+  'stock-catalog-beers': async app => {
     await app.launchOnStock(STOCK);
     return app.getStockRow(BEER_NAME);
   },
   'stock-empty-filter': async app => {
-    await app.launchOnStock(STOCK);
+    await openCellar(app);
     await app.getSegment(app.t('stock.filter.empty')).click();
-    return app.getStockRow('Night Ferry');
+    return app
+      .getButton()
+      .filter({ hasText: app.t('stock.refill') })
+      .first();
   },
   'stock-nothing-tracked': async app => {
     await app.launchOnStock();

@@ -125,6 +125,10 @@ export class AppDriver extends ScreenLocators {
     await this.getByRole('searchbox', this.t('catalog.search')).fill(text);
   }
 
+  async searchStock(text: string): Promise<void> {
+    await this.getByRole('searchbox', this.t('stock.search')).fill(text);
+  }
+
   /** Sets the DateField named `label` to `date`, given as `YYYY-MM-DD`. */
   async pickDate(label: string, date: string): Promise<void> {
     const calendar = this.page.getByLabel('Calendar', { exact: true });

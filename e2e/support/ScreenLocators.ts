@@ -48,10 +48,12 @@ export class ScreenLocators {
 
   /** Its accessible name has the beer's name, status, quantity and date. */
   getStockRow(name: string): Locator {
-    return this.page
-      .getByTestId('stock-row')
-      .getByRole('button')
-      .filter({ hasText: name });
+    return this.stockRows.getByRole('button').filter({ hasText: name });
+  }
+
+  /** Only the mounted rows: the list is virtualized. */
+  get stockRows(): Locator {
+    return this.page.getByTestId('stock-row');
   }
 
   /** Only the mounted cards: the grid is virtualized. */

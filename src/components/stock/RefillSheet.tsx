@@ -3,9 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
 import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
+import { getBeerTitle } from '../../domain/beerTitle';
 import { parseQuantity } from '../../domain/userData/fieldParsers';
-import type { StockEntry } from '../../domain/userData/stock';
+import { stepQuantityText } from '../../domain/userData/quantityText';
+import { getEntrySummary, type StockEntry } from '../../domain/userData/stock';
 import { useStockActions } from '../../hooks/userData/useStockActions';
+import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import {
   createThemedStyles,
   useSelectionColors,
@@ -15,9 +18,9 @@ import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Chip, ChipRow } from '../ui/Chip';
-import { FieldError } from '../ui/FieldError';
 import { MinusIcon, PlusIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
+import { RefillHint } from './RefillHint';
 
 const PACK_SIZES = [1, 4, 6, 12, 24];
 const INPUT_SIZE = { width: 104, height: 72 };
@@ -29,12 +32,11 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
   const selectionColors = useSelectionColors();
   const styles = useStyles();
   const { refill } = useStockActions();
+  const beer = useUserBeer(entry.beerId)?.beer ?? getEntrySummary(entry);
+  // Kept from opening, so that the text stays the same while the sheet closes.
+  const [currentQuantity] = useState(entry.quantity);
   const [text, setText] = useState(String(MIN_REFILL_QUANTITY));
   const quantity = parseQuantity(text);
-
-  function stepQuantity(step: number): void {
-    setText(String(quantity === null ? MIN_REFILL_QUANTITY : quantity + step));
-  }
 
   function confirm(): void {
     if (quantity !== null) void refill(entry.beerId, quantity);
@@ -42,7 +44,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
 
   return (
     <BottomSheet
-      title={t('stock.refillBeer', { name: entry.beerName })}
+      title={t('stock.refillBeer', { name: getBeerTitle(beer) })}
       confirmButton={{
         label: t('common.confirm'),
         isDisabled: quantity === null,
@@ -50,14 +52,18 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
       }}
       onClosed={onClosed}
     >
-      <AppText color="onSurfaceVariant">{t('refill.question')}</AppText>
+      <AppText color="onSurfaceVariant">
+        {currentQuantity > 0
+          ? t('refill.question', { quantity: currentQuantity })
+          : t('refill.questionWhenEmpty')}
+      </AppText>
       <View style={styles.picker}>
         <View style={styles.stepper}>
           <RoundButton
             icon={MinusIcon}
             label={t('refill.decrease')}
             disabled={quantity === MIN_REFILL_QUANTITY}
-            onPress={() => stepQuantity(-1)}
+            onPress={() => setText(stepQuantityText(text, -1))}
           />
           <TextInput
             aria-label={t('customBeer.quantity')}
@@ -73,12 +79,9 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
             icon={PlusIcon}
             label={t('refill.increase')}
             disabled={quantity === MAX_QUANTITY}
-            onPress={() => stepQuantity(1)}
+            onPress={() => setText(stepQuantityText(text, 1))}
           />
         </View>
-        {quantity === null && (
-          <FieldError message={t('customBeer.errors.quantityInvalid')} />
-        )}
         <ChipRow>
           {PACK_SIZES.map(size => (
             <Chip
@@ -91,6 +94,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
             />
           ))}
         </ChipRow>
+        <RefillHint currentQuantity={currentQuantity} newQuantity={quantity} />
       </View>
     </BottomSheet>
   );

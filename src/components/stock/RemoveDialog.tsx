@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import type { StockEntry } from '../../domain/userData/stock';
+import { getBeerTitle } from '../../domain/beerTitle';
+import { getEntrySummary, type StockEntry } from '../../domain/userData/stock';
 import { isDeletedByRemoval } from '../../domain/userData/userBeer';
 import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import { useStockActions } from '../../hooks/userData/useStockActions';
@@ -17,7 +18,7 @@ export function RemoveDialog({ entry, onClose }: Props): ReactNode {
   return (
     <ConfirmDialog
       title={t('stock.removeTitle', {
-        name: userBeer?.beer.name ?? entry.beerName,
+        name: getBeerTitle(userBeer?.beer ?? getEntrySummary(entry)),
       })}
       message={t(
         isDeleted ? 'stock.removeCustomMessage' : 'stock.removeMessage',

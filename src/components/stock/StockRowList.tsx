@@ -1,4 +1,10 @@
-import { type ReactElement, type ReactNode, useCallback } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useCallback,
+  useMemo,
+  useState,
+} from 'react';
 import {
   type FlatList,
   type ListRenderItem,
@@ -7,67 +13,108 @@ import {
 } from 'react-native';
 import Animated, { FadeOut, LinearTransition } from 'react-native-reanimated';
 
-import type { BeerSummary } from '../../domain/catalog/beer';
-import type { StockEntry, StockStatus } from '../../domain/userData/stock';
+import type { StockBeer } from '../../domain/userData/userBeer';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
-import type { StockRowAction } from '../../hooks/userData/useStockList';
+import { useScrollToRow } from '../../hooks/ui/useScrollToRow';
 import { DURATION_MS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { StockRow } from './StockRow';
+import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
+import { createRowMetrics } from './rowMetrics';
+import { StockRow, type StockRowProps } from './StockRow';
+import { SwipeGroup } from './SwipeActions';
 
 const ROW_EXIT = FadeOut.duration(DURATION_MS.short);
 const ROW_TRANSITION = LinearTransition.duration(DURATION_MS.medium);
+/** In viewport heights. Each row has gestures and vector art to mount. */
+const WINDOW_SIZE = 7;
 
-type Props = {
-  entries: StockEntry[];
-  filter: StockStatus;
+type Props = Pick<StockRowProps, 'currentDate' | 'onPress' | 'onAction'> & {
+  rows: StockBeer[];
+  /** Scrolls with the rows. */
+  header: ReactNode;
   emptyState: ReactElement;
-  onBeerPress: (beer: BeerSummary) => void;
-  onAction: (action: StockRowAction, entry: StockEntry) => void;
+  /** Its row is highlighted and kept in view until `onNewBeerShown`. */
+  newBeerId: string | undefined;
+  onNewBeerShown: () => void;
 };
 
 export function StockRowList({
-  entries,
-  filter,
+  rows,
+  header,
   emptyState,
-  onBeerPress,
+  newBeerId,
+  onNewBeerShown,
+  currentDate,
+  onPress,
   onAction,
 }: Props): ReactNode {
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<StockEntry>>();
-  const renderRow: ListRenderItem<StockEntry> = useCallback(
+    useScrollingContent<FlatList<StockBeer>>();
+  const [metrics] = useState(createRowMetrics);
+  const rowKeys = useMemo(() => rows.map(getRowKey), [rows]);
+  const newRowIndex = newBeerId ? rowKeys.indexOf(newBeerId) : -1;
+  const scrollToNewRow = useScrollToRow(ref, newRowIndex, onNewBeerShown);
+
+  const renderRow: ListRenderItem<StockBeer> = useCallback(
     ({ item }) => (
-      <Animated.View exiting={ROW_EXIT} style={styles.row}>
+      <Animated.View
+        exiting={ROW_EXIT}
+        onLayout={({ nativeEvent }) => {
+          metrics.setRowHeight(getRowKey(item), nativeEvent.layout.height);
+          scrollToNewRow();
+        }}
+        style={styles.row}
+      >
         <StockRow
-          entry={item}
-          filter={filter}
-          onPress={onBeerPress}
+          item={item}
+          isHighlighted={item.beer.id === newBeerId}
+          currentDate={currentDate}
+          onPress={onPress}
           onAction={onAction}
         />
       </Animated.View>
     ),
-    [filter, onAction, onBeerPress],
+    [currentDate, metrics, newBeerId, onAction, onPress, scrollToNewRow],
   );
+
   return (
-    <Animated.FlatList
-      testID="stock-list"
-      data={entries}
-      keyExtractor={getRowKey}
-      renderItem={renderRow}
-      ListEmptyComponent={emptyState}
-      itemLayoutAnimation={ROW_TRANSITION}
-      skipEnteringExitingAnimations
-      ref={ref}
-      contentContainerStyle={contentContainerStyle}
-      // Lets the last row scroll above the toast.
-      ListFooterComponent={
-        entries.length > 0 ? <View style={styles.footer} /> : null
-      }
-    />
+    <SwipeGroup>
+      <Animated.FlatList
+        ref={ref}
+        testID="stock-list"
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        getItemLayout={(_rows, index) => metrics.getRowLayout(rowKeys, index)}
+        windowSize={WINDOW_SIZE}
+        // On Android, clipping the header would blur its search field.
+        removeClippedSubviews={false}
+        itemLayoutAnimation={ROW_TRANSITION}
+        skipEnteringExitingAnimations
+        contentContainerStyle={contentContainerStyle}
+        onContentSizeChange={scrollToNewRow}
+        onTouchStart={newBeerId ? onNewBeerShown : undefined}
+        {...KEYBOARD_SCROLL_PROPS}
+        ListHeaderComponent={
+          <View
+            onLayout={({ nativeEvent }) =>
+              metrics.setHeaderHeight(nativeEvent.layout.height)
+            }
+          >
+            {header}
+          </View>
+        }
+        ListEmptyComponent={emptyState}
+        // Lets the last row scroll above the toast.
+        ListFooterComponent={
+          rows.length > 0 ? <View style={styles.footer} /> : null
+        }
+      />
+    </SwipeGroup>
   );
 }
 
-function getRowKey(entry: StockEntry): string {
-  return entry.beerId;
+function getRowKey(item: StockBeer): string {
+  return item.beer.id;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,12 @@
-import { type ReactNode, useState } from 'react';
+import {
+  createContext,
+  type ReactNode,
+  type RefObject,
+  useCallback,
+  useContext,
+  useRef,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Swipeable, {
@@ -6,7 +14,7 @@ import Swipeable, {
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import type { StockEntry } from '../../domain/userData/stock';
-import type { StockRowAction } from '../../hooks/userData/useStockList';
+import type { StockRowAction } from '../../hooks/userData/useStockRowActions';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
@@ -16,6 +24,26 @@ import { Touchable } from '../ui/Touchable';
 import { getRowActions } from './stockRowActions';
 
 const ACTION_WIDTH = 72;
+
+type SwipeableRef = RefObject<SwipeableMethods | null>;
+
+const CloseOtherRowContext = createContext<
+  ((row: SwipeableRef) => void) | null
+>(null);
+
+/** Of the `SwipeActions` inside it, only one is open at a time. */
+export function SwipeGroup({ children }: { children: ReactNode }): ReactNode {
+  const lastSwipedRow = useRef<SwipeableRef>(null);
+  const closeOtherRow = useCallback((row: SwipeableRef) => {
+    if (lastSwipedRow.current !== row) lastSwipedRow.current?.current?.close();
+    lastSwipedRow.current = row;
+  }, []);
+  return (
+    <CloseOtherRowContext value={closeOtherRow}>
+      {children}
+    </CloseOtherRowContext>
+  );
+}
 
 type Props = {
   entry: StockEntry;
@@ -29,7 +57,14 @@ export function SwipeActions({ entry, onAction, children }: Props): ReactNode {
   // A closed row mounts no buttons: they cost time, and a screen reader would
   // find them behind the row.
   const [isRevealed, setIsRevealed] = useState(false);
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  const closeOtherRow = useContext(CloseOtherRowContext);
   const actions = getRowActions(entry);
+
+  function revealActions(): void {
+    closeOtherRow?.(swipeableRef);
+    setIsRevealed(true);
+  }
 
   function renderActions(swipeable: SwipeableMethods): ReactNode {
     const width = actions.length * (ACTION_WIDTH + SPACING.sm);
@@ -66,10 +101,11 @@ export function SwipeActions({ entry, onAction, children }: Props): ReactNode {
 
   return (
     <Swipeable
+      ref={swipeableRef}
       renderRightActions={(_progress, _translation, swipeable) =>
         renderActions(swipeable)
       }
-      onSwipeableOpenStartDrag={() => setIsRevealed(true)}
+      onSwipeableOpenStartDrag={revealActions}
       onSwipeableClose={() => setIsRevealed(false)}
       overshootRight={false}
       containerStyle={styles.container}

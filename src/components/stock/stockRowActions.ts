@@ -1,10 +1,11 @@
 import type { StockEntry } from '../../domain/userData/stock';
+import type { StockRowAction } from '../../hooks/userData/useStockRowActions';
 import type { Tone } from '../../theme/tones';
 import type { IconComponent } from '../ui/Icon';
 import { CircleSlashIcon, RotateCwIcon, TrashIcon } from '../ui/icons';
 
 type RowAction = {
-  name: 'markEmpty' | 'refill' | 'remove';
+  name: StockRowAction;
   icon: IconComponent;
   tone: Tone;
 };

@@ -7,10 +7,12 @@ import { type Tone, TONES } from '../../theme/tones';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 
-type Props = {
+export type BadgeProps = {
   label: string;
   tone?: Tone;
   icon?: IconComponent;
+  isIconFilled?: boolean;
+  numberOfLines?: number;
   style?: StyleProp<ViewStyle>;
 };
 
@@ -18,14 +20,28 @@ export function Badge({
   label,
   tone = 'neutral',
   icon,
+  isIconFilled,
+  numberOfLines,
   style,
-}: Props): ReactNode {
+}: BadgeProps): ReactNode {
   const { background, foreground } = TONES[tone];
   const backgroundColor = useColors()[background];
   return (
     <View style={[styles.badge, { backgroundColor }, style]}>
-      {icon && <Icon icon={icon} color={foreground} size="small" />}
-      <AppText variant="label" color={foreground} style={styles.label}>
+      {icon && (
+        <Icon
+          icon={icon}
+          color={foreground}
+          size="small"
+          isFilled={isIconFilled}
+        />
+      )}
+      <AppText
+        variant="label"
+        color={foreground}
+        numberOfLines={numberOfLines}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </View>

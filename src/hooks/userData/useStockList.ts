@@ -1,64 +1,68 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useStore } from 'zustand';
+import { useMemo, useState } from 'react';
 
-import { useStores } from '../../context/appContext';
-import type { StockEntry, StockStatus } from '../../domain/userData/stock';
-import { sortNewestFirst } from '../../domain/timestamp';
-import type { LoadStatus } from '../../stores/userData/userDataStore';
-import { useStockActions } from './useStockActions';
+import type { CalendarDate } from '../../domain/calendarDate';
+import type { StockStatus } from '../../domain/userData/stock';
+import {
+  type ChipSelection,
+  type FilteredStock,
+  filterStock,
+  getStockTotals,
+  NO_CHIP_SELECTION,
+  type StockFilter,
+  type StockTotals,
+} from '../../domain/userData/stockFilter';
+import { createStockSorter } from '../../domain/userData/stockSort';
+import { useSettings } from '../settings/useSettings';
+import { useCurrentDate } from '../ui/useCurrentDate';
+import { useStockBeers } from './useUserBeers';
 
-export type StockRowAction = 'decrement' | 'markEmpty' | 'refill' | 'remove';
-type StockPrompt = { action: 'refill' | 'remove'; entry: StockEntry };
-
-type StockList = {
-  status: LoadStatus;
-  hasUnreadableData: boolean;
-  reload: () => void;
-  /** The entries under the chosen filter, newest first. */
-  entries: StockEntry[];
-  entryCounts: Record<StockStatus, number>;
-  totalQuantity: number;
-  runAction: (action: StockRowAction, entry: StockEntry) => void;
-  /** The action that is waiting for its sheet or dialog. */
-  prompt: StockPrompt | null;
-  closePrompt: () => void;
+export type StockList = FilteredStock & {
+  filter: StockFilter;
+  totals: StockTotals;
+  currentDate: CalendarDate;
+  setSearchText: (text: string) => void;
+  selectChips: (changes: Partial<ChipSelection>) => void;
+  /** Clears the search text and the chips. */
+  clearFilter: () => void;
 };
 
-export function useStockList(filter: StockStatus): StockList {
-  const { stockStore } = useStores();
-  const { entries, status, hasUnreadableData } = useStore(stockStore);
-  const actions = useStockActions();
-  const [prompt, setPrompt] = useState<StockPrompt | null>(null);
+/** A new `status` clears the chips, and a `newBeerId` also the search text. */
+export function useStockList(
+  status: StockStatus,
+  newBeerId: string | undefined,
+): StockList {
+  const beers = useStockBeers();
+  const currentDate = useCurrentDate();
+  const { stockSort } = useSettings().settings;
+  const clearedFilter = { ...NO_CHIP_SELECTION, status, searchText: '' };
+  const [filter, setFilter] = useState<StockFilter>(clearedFilter);
+  const [previousNewBeerId, setPreviousNewBeerId] = useState(newBeerId);
 
-  const list = useMemo(() => {
-    const allEntries = sortNewestFirst(entries.values());
-    const onTapCount = allEntries.filter(entry => entry.quantity > 0).length;
-    return {
-      entries: allEntries.filter(entry => entry.status === filter),
-      entryCounts: { on_tap: onTapCount, empty: entries.size - onTapCount },
-      totalQuantity: allEntries.reduce((sum, entry) => sum + entry.quantity, 0),
-    };
-  }, [entries, filter]);
+  const changeFilter = (changes: Partial<StockFilter>) =>
+    setFilter(currentFilter => ({ ...currentFilter, ...changes }));
 
-  const runAction = useCallback(
-    (action: StockRowAction, entry: StockEntry) => {
-      const { beerId } = entry;
-      if (action === 'refill' || action === 'remove') {
-        setPrompt({ action, entry });
-        return;
-      }
-      void actions[action](beerId);
-    },
-    [actions],
+  // Adjusted while rendering, so that no frame shows the outdated rows.
+  if (status !== filter.status) changeFilter({ ...NO_CHIP_SELECTION, status });
+  if (newBeerId !== previousNewBeerId) {
+    setPreviousNewBeerId(newBeerId);
+    if (newBeerId) setFilter(clearedFilter);
+  }
+
+  const sortBeers = useMemo(() => createStockSorter(stockSort), [stockSort]);
+  const sortedBeers = useMemo(() => sortBeers(beers), [beers, sortBeers]);
+  const totals = useMemo(() => getStockTotals(beers), [beers]);
+  const filteredStock = useMemo(
+    () => filterStock(sortedBeers, filter, currentDate),
+    [currentDate, filter, sortedBeers],
   );
 
   return {
-    ...list,
-    status,
-    hasUnreadableData,
-    reload: stockStore.loadEntries,
-    runAction,
-    prompt,
-    closePrompt: () => setPrompt(null),
+    ...filteredStock,
+    filter,
+    totals,
+    currentDate,
+    setSearchText: searchText => changeFilter({ searchText }),
+    selectChips: changeFilter,
+    clearFilter: () => setFilter(clearedFilter),
   };
 }

@@ -23,6 +23,23 @@ export const stock = {
     incrementBeer: 'Increase {{name}} by 1',
     refillBeer: 'Refill {{name}}',
     moreActions: 'More actions for {{name}}',
+    search: 'Search your stock',
+    sort: 'Sort your stock',
+    drinkSoon: 'Drink soon',
+    drinkBy: {
+      soon: 'Drink by {{date}}',
+      past: 'Was due {{date}}',
+    },
+    ratingValue: 'rated {{rating}} out of 5',
+    noMatch: 'No match here',
+    showMatches: {
+      on_tap_one: 'Show {{count, number}} beer on tap',
+      on_tap_other: 'Show {{count, number}} beers on tap',
+      empty_one: 'Show {{count, number}} empty beer',
+      empty_other: 'Show {{count, number}} empty beers',
+    },
+    showAll: 'Show all',
+    addSearchedBeer: 'Add this beer',
     nothingTracked: 'Nothing tracked yet – add beers from their detail page',
     noEntries: {
       on_tap: {
@@ -63,7 +80,10 @@ export const stock = {
     strongest: 'Strongest',
   },
   refill: {
-    question: 'How many do you have in total now?',
+    question: 'You have {{quantity}}. How many do you have in total now?',
+    questionWhenEmpty: 'You have none left. How many do you have in total now?',
+    lowersQuantity:
+      'This lowers your count from {{currentQuantity}} to {{newQuantity}}.',
     decrease: 'Decrease quantity',
     increase: 'Increase quantity',
   },

@@ -25,6 +25,23 @@ export const stock: typeof english = {
     incrementBeer: 'Sumar una unidad de {{name}}',
     refillBeer: 'Reponer {{name}}',
     moreActions: 'Más acciones para {{name}}',
+    search: 'Busca en tu reserva',
+    sort: 'Ordena tu reserva',
+    drinkSoon: 'Beber pronto',
+    drinkBy: {
+      soon: 'Antes del {{date}}',
+      past: 'Venció el {{date}}',
+    },
+    ratingValue: 'valorada con {{rating}} de 5',
+    noMatch: 'Aquí no hay resultados',
+    showMatches: {
+      on_tap_one: 'Ver {{count, number}} disponible',
+      on_tap_other: 'Ver {{count, number}} disponibles',
+      empty_one: 'Ver {{count, number}} agotada',
+      empty_other: 'Ver {{count, number}} agotadas',
+    },
+    showAll: 'Ver todas',
+    addSearchedBeer: 'Añadir esta cerveza',
     nothingTracked: 'Aún no hay nada – añade cervezas desde su ficha',
     noEntries: {
       on_tap: {
@@ -66,7 +83,10 @@ export const stock: typeof english = {
     strongest: 'Más fuertes',
   },
   refill: {
-    question: '¿Cuántas tienes ahora en total?',
+    question: 'Tenías {{quantity}}. ¿Cuántas tienes ahora en total?',
+    questionWhenEmpty: 'No te quedaba ninguna. ¿Cuántas tienes ahora en total?',
+    lowersQuantity:
+      'La cantidad bajará de {{currentQuantity}} a {{newQuantity}}.',
     decrease: 'Reducir la cantidad',
     increase: 'Aumentar la cantidad',
   },

@@ -25,6 +25,23 @@ export const stock: typeof english = {
     incrementBeer: 'Ajouter une unité de {{name}}',
     refillBeer: 'Réassortir {{name}}',
     moreActions: 'Plus d’actions pour {{name}}',
+    search: 'Chercher en stock',
+    sort: 'Trier votre stock',
+    drinkSoon: 'À boire bientôt',
+    drinkBy: {
+      soon: 'Avant le {{date}}',
+      past: 'Échue le {{date}}',
+    },
+    ratingValue: 'notée {{rating}} sur 5',
+    noMatch: 'Aucun résultat ici',
+    showMatches: {
+      on_tap_one: 'Voir {{count, number}} bière en stock',
+      on_tap_other: 'Voir {{count, number}} bières en stock',
+      empty_one: 'Voir {{count, number}} bière épuisée',
+      empty_other: 'Voir {{count, number}} bières épuisées',
+    },
+    showAll: 'Tout afficher',
+    addSearchedBeer: 'Ajouter cette bière',
     nothingTracked:
       'Rien pour l’instant – ajoutez des bières depuis leur fiche',
     noEntries: {
@@ -67,7 +84,12 @@ export const stock: typeof english = {
     strongest: 'Plus fortes',
   },
   refill: {
-    question: 'Combien en avez-vous au total\u00a0?',
+    question:
+      'Vous en aviez {{quantity}}. Combien en avez-vous au total\u00a0?',
+    questionWhenEmpty:
+      'Vous n’en aviez plus. Combien en avez-vous au total\u00a0?',
+    lowersQuantity:
+      'Votre stock baissera de {{currentQuantity}} à {{newQuantity}}.',
     decrease: 'Diminuer la quantité',
     increase: 'Augmenter la quantité',
   },
