@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
-import { type Beer, beerSchema } from '../domain/catalog/beer';
+import type { Beer } from '../domain/catalog/beer';
+import { cachedBeerSchema } from '../domain/catalog/cachedBeer';
 import {
   beerCountsSchema,
   type CatalogCache,
@@ -87,7 +88,7 @@ export async function readCache(
   const lastPass = parseField('lastPass', lastPassSchema);
   const pages = parseRecords(PAGE_KEY_PREFIX, catalogPageSchema);
   const beers = sortInCatalogOrder(
-    parseRecords(BEER_KEY_PREFIX, beerSchema),
+    parseRecords(BEER_KEY_PREFIX, cachedBeerSchema),
     lastPass?.beerIds ?? getPagedBeerIds(pages),
   );
   return {

@@ -88,7 +88,9 @@ export async function openCollection<Entry extends UserEntry>(
     await forEachChunk(beerIds, chunk => {
       for (const beerId of chunk) {
         // An invalid entry would be confirmed now and dropped by the next read.
-        if (entries.has(beerId)) format.schema.parse(entries.get(beerId));
+        if (entries.has(beerId) && !parseRecord(format, entries.get(beerId))) {
+          throw new TypeError(`The entry with beerId ${beerId} is invalid`);
+        }
         const key = getKey(beerId);
         const value = keys.has(key) ? null : encodeKey(key, entries);
         if (value !== null) values.set(key, value);

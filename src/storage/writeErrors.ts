@@ -1,7 +1,7 @@
 import { MAX_STORED_VALUE_BYTES } from '../constants/userData';
 
 /** SQLite on Android; Cocoa's error 640, ENOSPC and EDQUOT on iOS. */
-const STORAGE_FULL_PATTERN = /full|Code=640|no space|quota/i;
+const STORAGE_FULL_PATTERN = /disk (is )?full|Code=640|no space|quota/i;
 
 /** AsyncStorage passes on only the native error's text. */
 export function isStorageFullError(error: unknown): boolean {

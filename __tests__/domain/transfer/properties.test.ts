@@ -2,8 +2,11 @@ import * as fc from 'fast-check';
 
 import { serializeBackup } from '../../../src/domain/transfer/backup';
 import { serializeSpreadsheet } from '../../../src/domain/transfer/spreadsheetExport';
-import { beerNoteSchema } from '../../../src/domain/userData/beerNote';
-import { stockEntrySchema } from '../../../src/domain/userData/stock';
+import {
+  NOTE_FORMAT,
+  parseRecord,
+  STOCK_FORMAT,
+} from '../../../src/domain/userData/recordFormats';
 import { checkProperty } from '../../faults/properties';
 import {
   applyPlan,
@@ -83,8 +86,12 @@ describe('transfer properties', () => {
       fc.asyncProperty(untidyCsv, async text => {
         const { entries, notes } = getPlannedRecords(await planContent(text));
 
-        expect(stockEntrySchema.array().parse(entries)).toEqual(entries);
-        expect(beerNoteSchema.array().parse(notes)).toEqual(notes);
+        expect(entries.map(entry => parseRecord(STOCK_FORMAT, entry))).toEqual(
+          entries,
+        );
+        expect(notes.map(note => parseRecord(NOTE_FORMAT, note))).toEqual(
+          notes,
+        );
       }),
       200,
     );

@@ -18,6 +18,14 @@ import {
 
 export const INGREDIENT_KINDS = ['malt', 'hops', 'yeast', 'other'] as const;
 
+export const FIGURE_SCHEMAS = {
+  abv: z.number().min(0).max(MAX_ABV),
+  ibu: z.number().min(0).max(MAX_IBU),
+  srm: z.number().min(0).max(MAX_SRM),
+  year: z.number().int().min(1).max(9999),
+  servingTempC: z.number().min(-20).max(100),
+};
+
 const optionalTextSchema = withNullFallback(shortTextSchema);
 
 const ingredientSchema = z.object({
@@ -52,15 +60,15 @@ export const beerSchema = z.object({
   breweryId: withNullFallback<string>(idSchema),
   breweryName: optionalTextSchema,
   style: optionalTextSchema,
-  abv: withNullFallback(z.number().min(0).max(MAX_ABV)),
-  ibu: withNullFallback(z.number().min(0).max(MAX_IBU)),
-  srm: withNullFallback(z.number().min(0).max(MAX_SRM)),
+  abv: withNullFallback(FIGURE_SCHEMAS.abv),
+  ibu: withNullFallback(FIGURE_SCHEMAS.ibu),
+  srm: withNullFallback(FIGURE_SCHEMAS.srm),
   imageUrl: withNullFallback(urlSchema),
   vintage: z.unknown().transform(() => null),
   tagline: optionalTextSchema,
   description: withNullFallback(longTextSchema),
-  releaseYear: withNullFallback(z.number().int().min(1).max(9999)),
-  servingTempC: withNullFallback(z.number().min(-20).max(100)),
+  releaseYear: withNullFallback(FIGURE_SCHEMAS.year),
+  servingTempC: withNullFallback(FIGURE_SCHEMAS.servingTempC),
   fermentation: optionalTextSchema,
   ingredients: createListSchema(ingredientSchema).transform(truncateList),
   foodPairings: createListSchema(shortTextSchema).transform(truncateList),

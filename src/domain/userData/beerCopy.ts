@@ -1,8 +1,7 @@
 import { z } from 'zod/v3';
 
-import { MAX_ABV, MAX_IBU, MAX_SRM } from '../../constants/catalog';
 import { MAX_NAME_LENGTH } from '../../constants/userData';
-import type { BeerSummary } from '../catalog/beer';
+import { type BeerSummary, FIGURE_SCHEMAS } from '../catalog/beer';
 import { urlSchema } from '../schemas';
 
 /** A code point takes up to two UTF-16 units, which is what zod counts. */
@@ -16,10 +15,10 @@ export const beerDetailsSchema = z.object({
   breweryId: storedTextSchema.nullable(),
   breweryName: storedTextSchema.nullable(),
   style: storedTextSchema.nullable(),
-  abv: z.number().min(0).max(MAX_ABV).nullable(),
-  ibu: z.number().min(0).max(MAX_IBU).nullable(),
-  srm: z.number().min(0).max(MAX_SRM).nullable(),
-  vintage: z.number().int().min(1).max(9999).nullable(),
+  abv: FIGURE_SCHEMAS.abv.nullable(),
+  ibu: FIGURE_SCHEMAS.ibu.nullable(),
+  srm: FIGURE_SCHEMAS.srm.nullable(),
+  vintage: FIGURE_SCHEMAS.year.nullable(),
 });
 
 /** Unlike the provider's records, a stored copy is never repaired or cut. */

@@ -13,28 +13,27 @@ import { isCustomBeerId } from './customBeer';
 import { isWithinLength } from './fieldParsers';
 import type { StockEntry } from './stock';
 
-export const beerNoteSchema = z
-  .object({
-    beerId: storedTextSchema,
-    /** A copy, so that the note is whole without the cache and the entry. */
-    beer: beerCopySchema,
-    isFavorite: z.boolean(),
-    rating: z.number().positive().max(MAX_RATING).nullable(),
-    tastedDate: calendarDateSchema.nullable(),
-    text: z.string(),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  })
-  .refine(
-    ({ beerId, beer, text }) =>
-      beerId === beer.id && isWithinLength(text, MAX_NOTE_LENGTH),
-  );
+export const beerNoteSchema = z.object({
+  beerId: storedTextSchema,
+  /** A copy, so that the note is whole without the cache and the entry. */
+  beer: beerCopySchema,
+  isFavorite: z.boolean(),
+  rating: z.number().positive().max(MAX_RATING).nullable(),
+  tastedDate: calendarDateSchema.nullable(),
+  text: z.string(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
 
 export type BeerNote = z.infer<typeof beerNoteSchema>;
 export type TastingFields = Pick<BeerNote, 'rating' | 'tastedDate'>;
 export type BeerNoteChanges = Partial<
   TastingFields & Pick<BeerNote, 'isFavorite' | 'text'>
 >;
+
+export function isConsistentNote({ beerId, beer, text }: BeerNote): boolean {
+  return beerId === beer.id && isWithinLength(text, MAX_NOTE_LENGTH);
+}
 
 export function createBeerNote(
   beer: BeerSummary,

@@ -1,14 +1,16 @@
 import { MAX_STORED_VALUE_BYTES } from '../../constants/userData';
 import type { Schema } from '../schemas';
 import { UNKNOWN_DETAILS } from './beerCopy';
-import { type BeerNote, beerNoteSchema } from './beerNote';
-import { type StockEntry, stockEntrySchema } from './stock';
+import { type BeerNote, beerNoteSchema, isConsistentNote } from './beerNote';
+import { isConsistentEntry, type StockEntry, stockEntrySchema } from './stock';
 
 type RawRecord = Record<string, unknown>;
 
 export type RecordFormat<Entry> = {
   /** Validates a record of the current version. */
   schema: Schema<Entry>;
+  /** The other rules. As a `refine`, they would slow a load by a sixth. */
+  isConsistent: (entry: Entry) => boolean;
   /** The first converts version 1 to 2, and so on. Each is a pure function. */
   migrations: readonly ((record: RawRecord) => RawRecord)[];
 };
@@ -41,28 +43,31 @@ function migrateNoteToVersion2(note: RawRecord): RawRecord {
 
 export const STOCK_FORMAT: RecordFormat<StockEntry> = {
   schema: stockEntrySchema,
+  isConsistent: isConsistentEntry,
   migrations: [migrateEntryToVersion2],
 };
 
 export const NOTE_FORMAT: RecordFormat<BeerNote> = {
   schema: beerNoteSchema,
+  isConsistent: isConsistentNote,
   migrations: [migrateNoteToVersion2],
 };
 
-export function getFormatVersion(format: RecordFormat<unknown>): number {
+export function getFormatVersion<Entry>(format: RecordFormat<Entry>): number {
   return format.migrations.length + 1;
 }
 
 /** Migrates `record` from `version`. Returns undefined if it is invalid. */
 export function parseRecord<Entry>(
-  { schema, migrations }: RecordFormat<Entry>,
+  { schema, isConsistent, migrations }: RecordFormat<Entry>,
   record: unknown,
-  version: number,
+  version = migrations.length + 1,
 ): Entry | undefined {
   const migratedRecord = migrations
     .slice(version - 1)
     .reduce((value, migrate) => migrate(toRawRecord(value)), record);
-  return schema.safeParse(migratedRecord).data;
+  const entry = schema.safeParse(migratedRecord).data;
+  return entry && isConsistent(entry) ? entry : undefined;
 }
 
 export function isTooLargeToStore(json: string): boolean {

@@ -10,22 +10,20 @@ import {
   storedTextSchema,
 } from './beerCopy';
 
-export const stockEntrySchema = z
-  .object({
-    beerId: storedTextSchema,
-    beerName: storedTextSchema,
-    imageUrl: urlSchema.nullable(),
-    /** A copy, so that the entry is whole without the cache and the note. */
-    details: beerDetailsSchema,
-    status: z.enum(['on_tap', 'empty']),
-    quantity: z.number().int().min(0).max(MAX_QUANTITY),
-    location: storedTextSchema.nullable(),
-    drinkByDate: calendarDateSchema.nullable(),
-    lastConsumedDate: calendarDateSchema.nullable(),
-    createdAt: timestampSchema,
-    updatedAt: timestampSchema,
-  })
-  .refine(entry => entry.status === getStockStatus(entry.quantity));
+export const stockEntrySchema = z.object({
+  beerId: storedTextSchema,
+  beerName: storedTextSchema,
+  imageUrl: urlSchema.nullable(),
+  /** A copy, so that the entry is whole without the cache and the note. */
+  details: beerDetailsSchema,
+  status: z.enum(['on_tap', 'empty']),
+  quantity: z.number().int().min(0).max(MAX_QUANTITY),
+  location: storedTextSchema.nullable(),
+  drinkByDate: calendarDateSchema.nullable(),
+  lastConsumedDate: calendarDateSchema.nullable(),
+  createdAt: timestampSchema,
+  updatedAt: timestampSchema,
+});
 
 export type StockEntry = z.infer<typeof stockEntrySchema>;
 export type StockStatus = 'on_tap' | 'empty';
@@ -34,6 +32,10 @@ export type StockFields = CellarFields & Pick<StockEntry, 'quantity'>;
 
 function getStockStatus(quantity: number): StockStatus {
   return quantity > 0 ? 'on_tap' : 'empty';
+}
+
+export function isConsistentEntry({ status, quantity }: StockEntry): boolean {
+  return status === getStockStatus(quantity);
 }
 
 export function createStockEntry(

@@ -1,0 +1,40 @@
+import { z } from 'zod/v3';
+
+import { type Schema, timestampSchema } from '../schemas';
+import { type Beer, FIGURE_SCHEMAS, INGREDIENT_KINDS } from './beer';
+
+const textSchema = z.string().trim().min(1);
+const nullableTextSchema = textSchema.nullable();
+
+/**
+ * A cached beer has been through `beerSchema`, so an invalid one is rejected,
+ * not repaired. Without the fallbacks, a launch parses it in half the time.
+ */
+export const cachedBeerSchema: Schema<Beer> = z.object({
+  id: textSchema,
+  name: textSchema,
+  breweryId: nullableTextSchema,
+  breweryName: nullableTextSchema,
+  style: nullableTextSchema,
+  abv: FIGURE_SCHEMAS.abv.nullable(),
+  ibu: FIGURE_SCHEMAS.ibu.nullable(),
+  srm: FIGURE_SCHEMAS.srm.nullable(),
+  imageUrl: nullableTextSchema,
+  vintage: z.null().default(null),
+  tagline: nullableTextSchema,
+  description: nullableTextSchema,
+  releaseYear: FIGURE_SCHEMAS.year.nullable(),
+  servingTempC: FIGURE_SCHEMAS.servingTempC.nullable(),
+  fermentation: nullableTextSchema,
+  ingredients: z.array(
+    z.object({
+      kind: z.enum(INGREDIENT_KINDS),
+      name: textSchema,
+      amount: nullableTextSchema,
+    }),
+  ),
+  foodPairings: z.array(textSchema),
+  glassware: nullableTextSchema,
+  cachedAt: timestampSchema,
+  lastViewedAt: timestampSchema.nullable(),
+});
