@@ -7,7 +7,8 @@ import { FacetSuggestions } from '../components/catalog/FacetSuggestions';
 import { FilterButton } from '../components/catalog/FilterButton';
 import { NoMatchState } from '../components/catalog/NoMatchState';
 import { PagedBeerGrid } from '../components/catalog/PagedBeerGrid';
-import { HeartIcon } from '../components/ui/icons';
+import { OwnMatchesSection } from '../components/myBeers/OwnMatchesSection';
+import { BookHeartIcon } from '../components/ui/icons';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Screen } from '../components/ui/Screen';
 import { SearchField } from '../components/ui/SearchField';
@@ -17,21 +18,26 @@ import { DEFAULT_FILTERS } from '../domain/catalog/beerFilters';
 import { collapseWhitespace } from '../domain/text';
 import { useCatalog } from '../hooks/catalog/useCatalog';
 import { useOpenScreen } from '../hooks/ui/useOpenScreen';
+import { useOwnMatches } from '../hooks/userData/useOwnMatches';
+import { useSearchIndexer } from '../hooks/userData/useSearchIndexer';
 import { SPACING } from '../theme/tokens';
 
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
   const { list, searchText, setSearchText, filters, setFilters } = useCatalog();
-  const { openBeer, openCustomBeerForm, openMyBeers } = useOpenScreen();
+  const { openBeer, openCustomBeerForm, openMyBeers, openMyBeersSearch } =
+    useOpenScreen();
+  const ownMatches = useOwnMatches(list.query, list.beers);
+  const indexOwnBeers = useSearchIndexer();
 
   const header = (
     <>
       <TitleBar
         title={t('tabs.Catalog')}
-        caption={<BeerCount count={list.totalCount} />}
+        caption={!ownMatches && <BeerCount count={list.totalCount} />}
       >
         <RoundButton
-          icon={HeartIcon}
+          icon={BookHeartIcon}
           label={t('myBeers.open')}
           onPress={openMyBeers}
         />
@@ -42,6 +48,7 @@ export function CatalogScreen(): ReactNode {
             label={t('catalog.search')}
             value={searchText}
             onChangeText={setSearchText}
+            onFocus={indexOwnBeers}
           />
         </View>
         <FilterButton filters={filters} onChange={setFilters} />
@@ -51,14 +58,25 @@ export function CatalogScreen(): ReactNode {
     </>
   );
 
+  const ownMatchesSection = ownMatches ? (
+    <OwnMatchesSection
+      matches={ownMatches}
+      catalogCount={list.totalCount}
+      onBeerPress={openBeer}
+      onShowAll={() => openMyBeersSearch(searchText)}
+    />
+  ) : undefined;
+
   return (
     <Screen isFullWidth avoidsKeyboard header={header}>
       <PagedBeerGrid
         list={list}
+        header={ownMatchesSection}
         onBeerPress={openBeer}
         noMatchState={
           <NoMatchState
             query={list.query}
+            hasOwnMatches={ownMatches !== null}
             onBeerPress={openBeer}
             onClearSearch={() => setSearchText('')}
             onResetFilters={() => setFilters(DEFAULT_FILTERS)}

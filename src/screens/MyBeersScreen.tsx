@@ -1,76 +1,69 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppButton } from '../components/ui/AppButton';
-import { BeerGrid } from '../components/catalog/BeerGrid';
-import { HeartIcon, StarIcon } from '../components/ui/icons';
-import { Screen } from '../components/ui/Screen';
-import { SegmentedControl } from '../components/ui/SegmentedControl';
-import { StateView } from '../components/beer/StateView';
-import { TitleBar } from '../components/ui/TitleBar';
+import { MyBeersControls } from '../components/myBeers/MyBeersControls';
+import { MyBeersEmptyState } from '../components/myBeers/MyBeersEmptyState';
+import { MyBeersList } from '../components/myBeers/MyBeersList';
 import {
   UnreadableDataNotice,
-  UserDataErrorState,
+  UserDataErrorNotice,
 } from '../components/stock/UserDataErrorViews';
-import { type MyBeersSegment, useMyBeers } from '../hooks/userData/useMyBeers';
+import { PlusIcon } from '../components/ui/icons';
+import { RoundButton } from '../components/ui/RoundButton';
+import { Screen } from '../components/ui/Screen';
+import { TitleBar } from '../components/ui/TitleBar';
+import { collapseWhitespace } from '../domain/text';
 import { useOpenScreen } from '../hooks/ui/useOpenScreen';
+import { useMyBeers } from '../hooks/userData/useMyBeers';
 import type { RootScreenProps } from '../navigation/routes';
-
-const SEGMENTS: MyBeersSegment[] = ['favorites', 'tasted'];
 
 export function MyBeersScreen({
   navigation,
+  route,
 }: RootScreenProps<'MyBeers'>): ReactNode {
   const { t } = useTranslation();
-  const { openBeer } = useOpenScreen();
-  const { beersBySegment, status, hasUnreadableData, reload } = useMyBeers();
-  const [segment, setSegment] = useState<MyBeersSegment>('favorites');
+  const { openBeer, openCustomBeerForm } = useOpenScreen();
+  const myBeers = useMyBeers(route.params);
 
   const header = (
     <>
-      <TitleBar title={t('myBeers.title')} onBack={navigation.goBack} />
-      <SegmentedControl
-        label={t('myBeers.title')}
-        segments={SEGMENTS.map(value => ({
-          value,
-          label: t(`myBeers.${value}.title`),
-          count: status === 'ready' ? beersBySegment[value].length : undefined,
-        }))}
-        value={segment}
-        onChange={setSegment}
-      />
-      {hasUnreadableData && <UnreadableDataNotice />}
+      <TitleBar title={t('myBeers.title')} onBack={navigation.goBack}>
+        <RoundButton
+          icon={PlusIcon}
+          label={t('myBeers.add')}
+          onPress={() => openCustomBeerForm({ mode: 'tasted' })}
+        />
+      </TitleBar>
+      <MyBeersControls myBeers={myBeers} />
+      {myBeers.hasUnreadableNotes && <UnreadableDataNotice />}
+      {myBeers.hasStockError && myBeers.noteStatus === 'ready' && (
+        <UserDataErrorNotice
+          title={t('stock.loadFailed')}
+          onRetry={myBeers.retryLoading}
+        />
+      )}
     </>
   );
 
-  const emptyState =
-    status === 'ready' ? (
-      <StateView
-        glassShape="snifter"
-        icon={segment === 'favorites' ? HeartIcon : StarIcon}
-        title={t(`myBeers.${segment}.emptyTitle`)}
-        message={t(`myBeers.${segment}.emptyMessage`)}
-      >
-        <AppButton
-          label={t('common.goToCatalog')}
-          onPress={navigation.goBack}
-        />
-      </StateView>
-    ) : status === 'loading' ? null : (
-      <UserDataErrorState
-        title={t('notes.loadFailed')}
-        status={status}
-        onRetry={reload}
-      />
-    );
+  const emptyState = (
+    <MyBeersEmptyState
+      myBeers={myBeers}
+      onAddBeer={() =>
+        openCustomBeerForm({
+          mode: 'tasted',
+          name: collapseWhitespace(myBeers.query.searchText),
+        })
+      }
+      onOpenCatalog={() => navigation.popTo('Tabs', { screen: 'Catalog' })}
+    />
+  );
 
   return (
-    <Screen isFullWidth header={header}>
-      <BeerGrid
-        beers={beersBySegment[segment]}
-        contentKey={segment}
+    <Screen avoidsKeyboard header={header}>
+      <MyBeersList
+        myBeers={myBeers}
+        emptyState={emptyState}
         onBeerPress={openBeer}
-        ListEmptyComponent={emptyState}
       />
     </Screen>
   );

@@ -1,19 +1,19 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useStore } from 'zustand';
 
 import { CARD_IMAGE_ASPECT_RATIO } from '../../constants/layout';
-import { useStores } from '../../context/appContext';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerValues } from '../../hooks/catalog/useBeerValues';
+import { useUserBeer } from '../../hooks/userData/useUserBeers';
+import { useUserBeerTexts } from '../../hooks/userData/useUserBeerTexts';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Badge } from '../ui/Badge';
 import { BeerImage } from '../beer/BeerImage';
-import { CheckIcon, StarIcon } from '../ui/icons';
+import { BeerIcon, CheckIcon, StarIcon } from '../ui/icons';
 import { Touchable } from '../ui/Touchable';
 
 type Props = {
@@ -29,27 +29,20 @@ export const BeerCard = memo(function BeerCard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { stockStore, noteStore } = useStores();
-  const quantity = useStore(
-    stockStore,
-    state => state.entries.get(beer.id)?.quantity ?? 0,
-  );
-  const rating = useStore(
-    noteStore,
-    state => state.entries.get(beer.id)?.rating ?? null,
+  const { onTap, rating, spokenRating, tasted } = useUserBeerTexts(
+    useUserBeer(beer.id),
   );
   const { abv, ibu } = useBeerValues(beer);
 
   const abvText = t('beer.abvValue', { value: abv ?? MISSING_VALUE });
   const ibuText = t('beer.ibuValue', { value: ibu ?? MISSING_VALUE });
-  const stockText = quantity > 0 && t('stock.onTapQuantity', { quantity });
   const labelParts = [
     beer.name,
     beer.breweryName,
     abv ? abvText : `${t('beer.abv')} ${t('common.notAvailable')}`,
     ibu ? ibuText : `${t('beer.ibu')} ${t('common.notAvailable')}`,
-    stockText,
-    rating !== null && t('notes.stars', { count: rating }),
+    onTap,
+    spokenRating ?? tasted,
   ];
   const imageWidth = width - 2 * BORDER_WIDTH;
 
@@ -65,13 +58,17 @@ export const BeerCard = memo(function BeerCard({
         width={imageWidth}
         height={imageWidth / CARD_IMAGE_ASPECT_RATIO}
       />
-      {(stockText !== false || rating !== null) && (
+      {(onTap !== null || tasted !== null) && (
         <View style={[styles.badges, styles.imageBadges]}>
-          {stockText !== false && (
-            <Badge tone="tertiary" icon={CheckIcon} label={stockText} />
+          {onTap !== null && (
+            <Badge tone="tertiary" icon={CheckIcon} label={onTap} />
           )}
-          {rating !== null && (
-            <Badge tone="surface" icon={StarIcon} label={String(rating)} />
+          {tasted !== null && (
+            <Badge
+              tone="surface"
+              icon={rating === null ? BeerIcon : StarIcon}
+              label={rating ?? tasted}
+            />
           )}
         </View>
       )}

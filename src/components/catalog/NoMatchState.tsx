@@ -8,14 +8,15 @@ import {
   useFacetSuggestions,
   useSpellingSuggestions,
 } from '../../hooks/catalog/useSearchSuggestions';
-import { useCustomBeerMatch } from '../../hooks/userData/useCustomBeerMatch';
 import { AppButton } from '../ui/AppButton';
-import { PlusIcon, RefrigeratorIcon, SearchIcon } from '../ui/icons';
+import { PlusIcon, SearchIcon } from '../ui/icons';
 import { StateView } from '../beer/StateView';
 import { SpellingSuggestions } from './SpellingSuggestions';
 
 type Props = {
   query: CatalogQuery;
+  /** True below matches among the user's beers, which the text must not deny. */
+  hasOwnMatches?: boolean;
   onClearSearch: () => void;
   onResetFilters: () => void;
   onAddCustomBeer: () => void;
@@ -24,21 +25,21 @@ type Props = {
 
 export function NoMatchState({
   query,
+  hasOwnMatches = false,
   onClearSearch,
   onResetFilters,
   onAddCustomBeer,
   onBeerPress,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const customBeer = useCustomBeerMatch(query);
   const [firstFacet] = useFacetSuggestions(query);
   const suggestedBeers = useSpellingSuggestions(query);
   const isSearch = query.type === 'search';
   const hasFilters = countActiveFilters(query.filters) > 0;
 
   function getMessage(): string | undefined {
-    if (customBeer) return t('catalog.customMatch');
     if (hasFilters) return t('catalog.noFilterMatch');
+    if (hasOwnMatches) return undefined;
     if (firstFacet) return t(`search.tryFacet.${firstFacet.type}`);
     if (suggestedBeers.length > 0) return undefined;
     return t(isSearch ? 'catalog.noSearchMatch' : 'catalog.noBeers');
@@ -48,16 +49,13 @@ export function NoMatchState({
     <StateView
       glassShape="pint"
       icon={SearchIcon}
-      title={t('catalog.noMatch')}
+      title={t(
+        hasOwnMatches ? 'myBeers.matches.noOtherMatch' : 'catalog.noMatch',
+      )}
       message={getMessage()}
     >
-      <SpellingSuggestions beers={suggestedBeers} onBeerPress={onBeerPress} />
-      {customBeer && (
-        <AppButton
-          icon={RefrigeratorIcon}
-          label={customBeer.name}
-          onPress={() => onBeerPress(customBeer)}
-        />
+      {!hasOwnMatches && (
+        <SpellingSuggestions beers={suggestedBeers} onBeerPress={onBeerPress} />
       )}
       {hasFilters && (
         <AppButton

@@ -14,6 +14,7 @@ type ScreenOpeners = {
   openCellarForm: (options: RootRoutes['CellarForm']) => void;
   openNoteForm: (beer: BeerSummary) => void;
   openMyBeers: () => void;
+  openMyBeersSearch: (searchText: string) => void;
 };
 
 export function useOpenScreen(): ScreenOpeners {
@@ -32,6 +33,7 @@ export function useOpenScreen(): ScreenOpeners {
       openCellarForm: options => pushScreen('CellarForm', options),
       openNoteForm: beer => pushScreen('NoteForm', { beer }),
       openMyBeers: () => pushScreen('MyBeers'),
+      openMyBeersSearch: searchText => pushScreen('MyBeers', { searchText }),
     };
   }, [navigation]);
 }

@@ -37,7 +37,6 @@ export const catalog = {
     noMatch: 'No beers match',
     noSearchMatch: 'Check the spelling, or try a shorter name.',
     noFilterMatch: 'Try fewer filters.',
-    customMatch: 'One of your own beers has that name.',
     noBeers: 'The catalog lists no beers here yet.',
     keepBrowsing: 'Keep browsing',
     clearSearch: 'Clear search',

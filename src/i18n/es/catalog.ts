@@ -39,7 +39,6 @@ export const catalog: typeof english = {
     noMatch: 'Ninguna cerveza coincide',
     noSearchMatch: 'Revisa la ortografía o prueba con un nombre más corto.',
     noFilterMatch: 'Prueba con menos filtros.',
-    customMatch: 'Una de tus propias cervezas tiene ese nombre.',
     noBeers: 'El catálogo aún no tiene cervezas aquí.',
     keepBrowsing: 'Seguir explorando',
     clearSearch: 'Borrar la búsqueda',

@@ -40,7 +40,6 @@ export const catalog: typeof english = {
     noMatch: 'Aucune bière ne correspond',
     noSearchMatch: 'Vérifiez l’orthographe ou essayez un nom plus court.',
     noFilterMatch: 'Essayez avec moins de filtres.',
-    customMatch: 'L’une de vos propres bières porte ce nom.',
     noBeers: 'Le catalogue ne contient encore aucune bière ici.',
     keepBrowsing: 'Continuer à explorer',
     clearSearch: 'Effacer la recherche',
