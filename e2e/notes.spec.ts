@@ -10,9 +10,10 @@ test('keeps a favorite after a relaunch', async ({ app }) => {
   await expect(app.getByRole('checkbox', 'Favorite')).toBeChecked();
 
   await app.relaunch();
-  await app.getButton('Favorites and tasted beers').click();
+  await app.getButton('Open My beers').click();
+  await app.getSegment('Favorites').click();
 
-  await expect.poll(() => app.getCardNames()).toEqual(['Citrus Parade']);
+  await expect(app.getButton(/^Citrus Parade, .*, Favorite$/)).toBeVisible();
 });
 
 test('keeps a rating after a relaunch', async ({ app }) => {
@@ -20,9 +21,9 @@ test('keeps a rating after a relaunch', async ({ app }) => {
   await expect(app.getRadio('4 stars')).toBeChecked();
 
   await app.relaunch();
-  await app.getButton('Favorites and tasted beers').click();
+  await app.getButton('Open My beers').click();
   await app.getSegment('Tasted').click();
-  await app.openBeer('Citrus Parade');
+  await app.getButton(/^Citrus Parade, /).click();
 
   await expect(app.getRadio('4 stars')).toBeChecked();
 });

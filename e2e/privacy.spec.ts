@@ -39,7 +39,7 @@ async function saveUserData(app: AppDriver): Promise<void> {
   await app.getButton(`Edit note, ${PRIVATE_TEXT}`).waitFor();
 
   await app.page.reload();
-  await app.getButton('Favorites and tasted beers').click();
+  await app.getButton('Open My beers').click();
   await app.goBack();
   await app.openTab('Stock');
   await app.getButton('Add your own beer').click();

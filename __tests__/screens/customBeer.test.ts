@@ -229,7 +229,7 @@ describe('a custom beer', () => {
     await chooseRowAction('Home Brew', 'Remove');
     await pressButton('Remove');
     await openTab('Catalog');
-    await pressButton('Favorites and tasted beers');
+    await pressButton('Open My beers');
 
     expect(getButton(/^Home Brew, Garage/)).toBeOnTheScreen();
   });

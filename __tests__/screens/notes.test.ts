@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { installApp, launchApp, launchDetail } from '../support/launchApp';
-import { getButton, getCardNames, getHeading } from '../support/queries';
+import { getButton, getCompactRowNames, getHeading } from '../support/queries';
 import {
   clearCache,
   enterText,
@@ -25,7 +25,7 @@ async function addNote(text = 'Great with oysters') {
 }
 
 async function openMyBeers(segment: string) {
-  await pressButton('Favorites and tasted beers');
+  await pressButton('Open My beers');
   await pressRadio(new RegExp(`^${segment}`));
 }
 
@@ -160,7 +160,7 @@ describe('My beers', () => {
 
       await openMyBeers(segment);
 
-      expect(getCardNames()).toEqual(['Harbor Stout']);
+      expect(getCompactRowNames()).toEqual(['Harbor Stout']);
       expect(
         screen.getByRole('radio', { name: `${other} 0` }),
       ).toBeOnTheScreen();
@@ -177,7 +177,7 @@ describe('My beers', () => {
     expect(getHeading('Nothing tasted yet')).toBeOnTheScreen();
   });
 
-  test('keeps the card and the note offline after Clear cache', async () => {
+  test('keeps the row and the note offline after Clear cache', async () => {
     const app = await launchDetail();
     await addRating();
     await addNote();
@@ -187,7 +187,7 @@ describe('My beers', () => {
     await app.relaunch();
 
     await openMyBeers('Tasted');
-    await pressButton(/^Harbor Stout, North Quay, 6.2% ABV, 45 IBU/);
+    await pressButton(/^Harbor Stout, North Quay · .* · 6.2%/);
 
     expect(getHeading('Couldn’t load beers')).toBeOnTheScreen();
     expect(screen.getByText('Great with oysters')).toBeOnTheScreen();

@@ -69,6 +69,10 @@ export function getStockRowNames() {
   return getItemNames('stock-row');
 }
 
+export function getCompactRowNames() {
+  return getItemNames('compact-beer-row');
+}
+
 export function getCategoryNames() {
   return getItemNames('category-row');
 }
