@@ -11,6 +11,8 @@ import { BeerDetailScreen } from '../screens/BeerDetailScreen';
 import { CellarFormScreen } from '../screens/CellarFormScreen';
 import { CustomBeerFormScreen } from '../screens/CustomBeerFormScreen';
 import { FilteredListScreen } from '../screens/FilteredListScreen';
+import { ImportProblemsScreen } from '../screens/ImportProblemsScreen';
+import { ImportScreen } from '../screens/ImportScreen';
 import { MyBeersScreen } from '../screens/MyBeersScreen';
 import { NoteFormScreen } from '../screens/NoteFormScreen';
 import { THEME_COLORS, useThemeName } from '../theme/themeContext';
@@ -58,6 +60,11 @@ export function RootNavigator(): ReactNode {
             />
             <Stack.Screen name="CellarForm" component={CellarFormScreen} />
             <Stack.Screen name="NoteForm" component={NoteFormScreen} />
+            <Stack.Screen name="Import" component={ImportScreen} />
+            <Stack.Screen
+              name="ImportProblems"
+              component={ImportProblemsScreen}
+            />
           </>
         ) : (
           <Stack.Screen name="AgeNotice" component={AgeNoticeScreen} />

@@ -29,6 +29,9 @@ export type RootRoutes = {
   CustomBeerForm: CustomBeerFormOptions;
   CellarForm: { beer: BeerSummary; entry: StockEntry };
   NoteForm: { beer: BeerSummary };
+  /** Both show the state of `importStore`. */
+  Import: undefined;
+  ImportProblems: undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootRoutes> =

@@ -9,6 +9,7 @@ import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { AboutCard } from '../components/settings/AboutCard';
 import { ClearCacheCard } from '../components/settings/ClearCacheCard';
 import { LanguagePicker } from '../components/settings/LanguagePicker';
+import { YourDataCard } from '../components/transfer/YourDataCard';
 import { TitleBar } from '../components/ui/TitleBar';
 import { THEME_SETTINGS } from '../domain/settings';
 import { useScrollingContent } from '../hooks/ui/useScrollingContent';
@@ -25,6 +26,9 @@ export function SettingsScreen(): ReactNode {
     <Screen header={<TitleBar title={t('tabs.Settings')} />}>
       <ScrollView {...scrollProps}>
         <View style={styles.groups}>
+          <LabeledGroup label={t('transfer.title')}>
+            <YourDataCard />
+          </LabeledGroup>
           <LabeledGroup label={t('settings.theme')}>
             <SegmentedControl
               label={t('settings.theme')}

@@ -9,13 +9,20 @@ import { TONES } from '../../theme/tones';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
+import { XIcon } from './icons';
+import { RoundButton } from './RoundButton';
 import { Touchable } from './Touchable';
+
+type Action = { label: string; onPress: () => void };
 
 type Props = {
   icon: IconComponent;
   message: string;
   tone?: 'secondary' | 'error';
   onRetry?: () => void;
+  /** Links below the message. */
+  actions?: Action[];
+  dismissAction?: Action;
 };
 
 /** A banner beside content that stays usable. */
@@ -24,6 +31,8 @@ export function Notice({
   message,
   tone = 'secondary',
   onRetry,
+  actions,
+  dismissAction,
 }: Props): ReactNode {
   const { t } = useTranslation();
   const { background, foreground } = TONES[tone];
@@ -34,32 +43,51 @@ export function Notice({
     maxFontSizeMultiplier: MAX_FONT_SCALE.control,
   } as const;
   useAnnouncement(message);
+
+  function renderLink({ label, onPress }: Action, key?: number): ReactNode {
+    return (
+      <Touchable key={key} onPress={() => onPress()} style={styles.link}>
+        <AppText {...textProps} style={styles.linkLabel}>
+          {label}
+        </AppText>
+      </Touchable>
+    );
+  }
+
   return (
     <View style={[styles.notice, { backgroundColor }]}>
-      <Icon icon={icon} color={foreground} size="medium" />
-      <AppText {...textProps} style={styles.message}>
-        {message}
-      </AppText>
-      {onRetry && (
-        <Touchable onPress={() => onRetry()} style={styles.retryButton}>
-          <AppText {...textProps} style={styles.retryLabel}>
-            {t('common.retry')}
-          </AppText>
-        </Touchable>
-      )}
+      <View style={[styles.row, dismissAction && styles.dismissibleRow]}>
+        <Icon icon={icon} color={foreground} size="medium" />
+        <AppText {...textProps} style={styles.message}>
+          {message}
+        </AppText>
+        {onRetry && renderLink({ label: t('common.retry'), onPress: onRetry })}
+        {dismissAction && (
+          <RoundButton icon={XIcon} tone={tone} {...dismissAction} />
+        )}
+      </View>
+      {actions && <View style={styles.actions}>{actions.map(renderLink)}</View>}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  notice: { borderRadius: RADIUS.field },
+  row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
     paddingHorizontal: SPACING.lg,
-    borderRadius: RADIUS.field,
   },
+  dismissibleRow: { paddingRight: 0 },
   message: { flex: 1, paddingVertical: SPACING.sm + 2 },
-  retryButton: { alignItems: 'flex-end', justifyContent: 'center' },
-  retryLabel: { textDecorationLine: 'underline' },
+  actions: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xl,
+    paddingHorizontal: SPACING.lg,
+  },
+  link: { alignItems: 'flex-end', justifyContent: 'center' },
+  linkLabel: { textDecorationLine: 'underline' },
 });

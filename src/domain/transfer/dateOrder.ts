@@ -55,3 +55,9 @@ export function findDateOrders(table: Table, columns: Columns): DateOrders {
   }
   return result;
 }
+
+/** The order in which `locale` writes a numeric date. */
+export function getLocaleDateOrder(locale: string): DateOrder {
+  const text = new Intl.DateTimeFormat(locale).format(new Date(2000, 10, 22));
+  return text.indexOf('22') < text.indexOf('11') ? 'dayFirst' : 'monthFirst';
+}

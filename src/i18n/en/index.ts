@@ -10,6 +10,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { stock } from './stock';
 import { styleGuide } from './styleGuide';
+import { transfer } from './transfer';
 import { userData } from './userData';
 
 export const en = {
@@ -25,5 +26,6 @@ export const en = {
   ...customBeer,
   ...notes,
   ...myBeers,
+  ...transfer,
   styleGuide,
 };

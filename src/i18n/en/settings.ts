@@ -32,7 +32,7 @@ export const settings = {
     title: 'About',
     privacyTitle: 'No data collected',
     privacyText:
-      'No ads, accounts or tracking. The app contacts only the catalog provider and its image host.',
+      'No ads, accounts or tracking. The app contacts only the catalog provider and its image host. Your stock and notes are never sent anywhere and stay out of the phone’s own backups. A backup or spreadsheet exists only where you save it.',
     dataTitle: 'Beer data',
     dataText:
       'Brew Buddy (brewbuddy.dev). A reference for styles and breweries, not shop stock.',

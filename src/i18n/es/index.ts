@@ -11,6 +11,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { stock } from './stock';
 import { styleGuide } from './styleGuide';
+import { transfer } from './transfer';
 import { userData } from './userData';
 
 export const es: Translation = {
@@ -26,5 +27,6 @@ export const es: Translation = {
   ...customBeer,
   ...notes,
   ...myBeers,
+  ...transfer,
   styleGuide,
 };

@@ -35,7 +35,7 @@ export const settings: typeof english = {
     title: 'Acerca de',
     privacyTitle: 'No se recopilan datos',
     privacyText:
-      'Sin anuncios, cuentas ni rastreo. La app solo se conecta al proveedor del catálogo y a su servidor de imágenes.',
+      'Sin anuncios, cuentas ni rastreo. La app solo se conecta al proveedor del catálogo y a su servidor de imágenes. Tu reserva y tus notas no se envían a ningún sitio ni entran en las copias automáticas del teléfono. Una copia o una hoja de cálculo solo existe donde tú la guardes.',
     dataTitle: 'Datos de las cervezas',
     dataText:
       'Brew Buddy (brewbuddy.dev). Una referencia de estilos y cervecerías, no las existencias de una tienda.',

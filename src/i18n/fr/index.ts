@@ -11,6 +11,7 @@ import { search } from './search';
 import { settings } from './settings';
 import { stock } from './stock';
 import { styleGuide } from './styleGuide';
+import { transfer } from './transfer';
 import { userData } from './userData';
 
 export const fr: Translation = {
@@ -26,5 +27,6 @@ export const fr: Translation = {
   ...customBeer,
   ...notes,
   ...myBeers,
+  ...transfer,
   styleGuide,
 };

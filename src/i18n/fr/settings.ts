@@ -35,7 +35,7 @@ export const settings: typeof english = {
     title: 'À propos',
     privacyTitle: 'Aucune donnée collectée',
     privacyText:
-      'Ni publicité, ni compte, ni suivi. L’app ne contacte que le fournisseur du catalogue et son hébergeur d’images.',
+      'Ni publicité, ni compte, ni suivi. L’app ne contacte que le fournisseur du catalogue et son hébergeur d’images. Votre stock et vos notes ne sont envoyés nulle part et sont exclus des sauvegardes du téléphone. Une sauvegarde ou un tableau n’existe que là où vous l’enregistrez.',
     dataTitle: 'Données des bières',
     dataText:
       'Brew Buddy (brewbuddy.dev). Une référence sur les styles et les brasseries, pas le stock d’un magasin.',

@@ -24,24 +24,30 @@ export type ImportPreview = {
 };
 
 export type WriteAction = 'write' | 'undo';
+export type WorkAction = 'read' | WriteAction;
+
+type WriteResult = { outcome: WriteOutcome; plan: ImportPlan };
+
+export type ImportFailure = {
+  action: WriteAction;
+  outcome: Exclude<WriteOutcome, 'saved'>;
+  plan: ImportPlan;
+};
 
 export type ImportState =
   | { step: 'idle' }
-  | { step: 'working'; action: 'read' | WriteAction; progress: number }
+  | { step: 'working'; action: WorkAction; progress: number }
   | { step: 'refused'; refusal: ImportRefusal }
   | ({ step: 'preview' } & ImportPreview)
   | { step: 'imported'; plan: ImportPlan }
-  | {
-      step: 'failed';
-      action: WriteAction;
-      outcome: Exclude<WriteOutcome, 'saved'>;
-      plan: ImportPlan;
-    };
+  | ({ step: 'failed' } & ImportFailure);
+
+type Work = { task: TaskOptions; showState: (state: ImportState) => void };
 
 type ChooseOptions = {
   defaultDateOrder: DateOrder;
   /** Called when there is a state to show, so not if the user cancels. */
-  onStart?: () => void;
+  onStart: () => void;
 };
 
 /** One import at a time, from the file picker to its result. */
@@ -49,7 +55,7 @@ export type ImportStore = StoreApi<ImportState> & {
   chooseFile: (files: FileAccess, options: ChooseOptions) => Promise<void>;
   confirmDateOrder: (dateOrder: DateOrder) => Promise<void>;
   /** Resolves to null if the current step has no plan. */
-  runAction: (action: WriteAction) => Promise<WriteOutcome | null>;
+  runAction: (action: WriteAction) => Promise<WriteResult | null>;
   /** Aborts reading. A write or an undo continues to its end. */
   closeImport: () => void;
 };
@@ -63,13 +69,10 @@ function createRefusedState(error: unknown): ImportState {
 export function createImportStore(actions: ImportActions): ImportStore {
   const store = createStore<ImportState>(() => ({ step: 'idle' }));
   let controller = new AbortController();
-  let isChoosingFile = false;
+  let isPickerOpen = false;
 
-  /** Shows the progress and the result of `work`, until the import is closed. */
-  async function runWork(
-    action: 'read' | WriteAction,
-    work: (task: TaskOptions) => Promise<ImportState>,
-  ): Promise<void> {
+  /** Shows the progress of a task. Its updates stop when the import closes. */
+  function startWork(action: WorkAction): Work {
     const { signal } = controller;
     function showState(state: ImportState): void {
       if (!signal.aborted) store.setState(state, true);
@@ -77,7 +80,7 @@ export function createImportStore(actions: ImportActions): ImportStore {
     const onProgress = (progress: number): void =>
       showState({ step: 'working', action, progress });
     onProgress(0);
-    showState(await work({ signal, onProgress }).catch(createRefusedState));
+    return { task: { signal, onProgress }, showState };
   }
 
   async function createPreview(
@@ -89,32 +92,42 @@ export function createImportStore(actions: ImportActions): ImportStore {
     return { ...input, step: 'preview', plan };
   }
 
-  function readFile(file: PickedFile, dateOrder: DateOrder): Promise<void> {
-    return runWork('read', async task => {
+  async function readFile(
+    file: PickedFile,
+    dateOrder: DateOrder,
+  ): Promise<void> {
+    const { task, showState } = startWork('read');
+    try {
       const source = await readImportFile(file, createSubtask(task, 0, 0.5));
-      return createPreview(
-        { fileName: file.name, source, dateOrder, isDateOrderConfirmed: false },
-        createSubtask(task, 0.5, 1),
-      );
-    });
+      const input = {
+        fileName: file.name,
+        source,
+        dateOrder,
+        isDateOrderConfirmed: false,
+      };
+      showState(await createPreview(input, createSubtask(task, 0.5, 1)));
+    } catch (error) {
+      showState(createRefusedState(error));
+    }
   }
 
   async function chooseFile(
     files: FileAccess,
     { defaultDateOrder, onStart }: ChooseOptions,
   ): Promise<void> {
-    if (isChoosingFile) return;
-    isChoosingFile = true;
+    if (isPickerOpen) return;
+    isPickerOpen = true;
     try {
       await files.openFile(file => {
-        onStart?.();
+        isPickerOpen = false;
+        onStart();
         return readFile(file, defaultDateOrder);
       });
     } catch (error) {
       store.setState(createRefusedState(error), true);
-      onStart?.();
+      onStart();
     } finally {
-      isChoosingFile = false;
+      isPickerOpen = false;
     }
   }
 
@@ -122,23 +135,24 @@ export function createImportStore(actions: ImportActions): ImportStore {
     const state = store.getState();
     if (state.step !== 'preview') return;
     const preview = { ...state, dateOrder, isDateOrderConfirmed: true };
-    if (dateOrder === state.dateOrder) store.setState(preview, true);
-    else await runWork('read', task => createPreview(preview, task));
+    if (dateOrder === state.dateOrder) return store.setState(preview, true);
+    const { task, showState } = startWork('read');
+    showState(await createPreview(preview, task).catch(createRefusedState));
   }
 
-  async function runAction(action: WriteAction): Promise<WriteOutcome | null> {
+  async function runAction(action: WriteAction): Promise<WriteResult | null> {
     const state = store.getState();
     if (!('plan' in state)) return null;
     const { plan } = state;
-    const writeChanges =
-      action === 'write' ? actions.writePlan : actions.undoPlan;
-    let outcome: WriteOutcome | null = null;
-    await runWork(action, async task => {
-      outcome = await writeChanges(plan, task);
-      if (outcome !== 'saved') return { step: 'failed', action, outcome, plan };
-      return action === 'write' ? { step: 'imported', plan } : { step: 'idle' };
-    });
-    return outcome;
+    const { task, showState } = startWork(action);
+    const outcome = await (action === 'write'
+      ? actions.writePlan(plan, task)
+      : actions.undoPlan(plan, task));
+    if (outcome !== 'saved')
+      showState({ step: 'failed', action, outcome, plan });
+    else if (action === 'write') showState({ step: 'imported', plan });
+    else showState({ step: 'idle' });
+    return { outcome, plan };
   }
 
   function closeImport(): void {

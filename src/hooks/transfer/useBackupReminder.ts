@@ -1,0 +1,46 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState } from 'react';
+
+import { useStores } from '../../context/appContext';
+import { getCurrentTimestamp } from '../../domain/timestamp';
+import { isBackupReminderDue } from '../../domain/transfer/backupReminder';
+import { useSettings } from '../settings/useSettings';
+
+type BackupReminder = { isVisible: boolean; dismissReminder: () => void };
+
+/**
+ * Evaluated when the screen gains focus, and after a backup or a dismissal.
+ * It has no subscription to stock or notes, so neither a stock action nor the
+ * end of loading visits the notes or moves the rows below the reminder.
+ */
+export function useBackupReminder(): BackupReminder {
+  const { stockStore, noteStore, userBeerSelectors } = useStores();
+  const { settings, changeSettings } = useSettings();
+  const { lastBackup, backupReminderDismissedAt } = settings;
+
+  const checkIsDue = useCallback(
+    () =>
+      stockStore.getState().status === 'ready' &&
+      noteStore.getState().status === 'ready' &&
+      isBackupReminderDue(userBeerSelectors.getUserBeers(), {
+        lastBackup,
+        backupReminderDismissedAt,
+      }),
+    [
+      backupReminderDismissedAt,
+      lastBackup,
+      noteStore,
+      stockStore,
+      userBeerSelectors,
+    ],
+  );
+  const [isDue, setIsDue] = useState(checkIsDue);
+  useFocusEffect(useCallback(() => setIsDue(checkIsDue()), [checkIsDue]));
+
+  return {
+    // The notice about unreadable data offers a backup too.
+    isVisible: isDue && !settings.isUnreadableNoticeVisible,
+    dismissReminder: () =>
+      changeSettings({ backupReminderDismissedAt: getCurrentTimestamp() }),
+  };
+}
