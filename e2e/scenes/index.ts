@@ -7,6 +7,7 @@ import { myBeersScenes } from './myBeers';
 import type { Scenes } from './scene';
 import { searchSuggestionScenes } from './searchSuggestions';
 import { stockScenes } from './stock';
+import { transferScenes } from './transfer';
 
 /** Every screen and state, for the accessibility tests and the screenshots. */
 export const SCENES: Scenes = {
@@ -18,4 +19,5 @@ export const SCENES: Scenes = {
   ...stockScenes,
   ...formScenes,
   ...myBeersScenes,
+  ...transferScenes,
 };

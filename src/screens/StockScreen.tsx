@@ -8,10 +8,9 @@ import { StockEmptyState } from '../components/stock/StockEmptyState';
 import { StockListHeader } from '../components/stock/StockListHeader';
 import { StockRowList } from '../components/stock/StockRowList';
 import { StockTitleBar } from '../components/stock/StockTitleBar';
-import {
-  UnreadableDataNotice,
-  UserDataErrorState,
-} from '../components/stock/UserDataErrorViews';
+import { UserDataErrorState } from '../components/stock/UserDataErrorViews';
+import { BackupReminder } from '../components/transfer/BackupReminder';
+import { UnreadableDataNotice } from '../components/transfer/UnreadableDataNotice';
 import { Screen } from '../components/ui/Screen';
 import { useStores } from '../context/appContext';
 import type { StockStatus } from '../domain/userData/stock';
@@ -27,7 +26,7 @@ export function StockScreen({
   const { t } = useTranslation();
   const { openBeer } = useOpenScreen();
   const { stockStore } = useStores();
-  const { entries, status, hasUnreadableData } = useStore(stockStore);
+  const { entries, status } = useStore(stockStore);
   const newBeerId = route.params?.newBeerId;
   const list = useStockList(route.params?.filter ?? 'on_tap', newBeerId);
   const { runAction, prompt, closePrompt } = useStockRowActions();
@@ -36,12 +35,19 @@ export function StockScreen({
   const showStatus = (filter: StockStatus) => navigation.setParams({ filter });
 
   const header = (
+    <StockTitleBar
+      totals={hasEntries ? list.totals : null}
+      isLoaded={isLoaded}
+    />
+  );
+
+  const listHeader = (
     <>
-      <StockTitleBar
-        totals={hasEntries ? list.totals : null}
-        isLoaded={isLoaded}
-      />
-      {hasUnreadableData && <UnreadableDataNotice />}
+      <UnreadableDataNotice />
+      <BackupReminder />
+      {hasEntries && (
+        <StockListHeader list={list} onStatusChange={showStatus} />
+      )}
     </>
   );
 
@@ -63,11 +69,7 @@ export function StockScreen({
     <Screen avoidsKeyboard header={header}>
       <StockRowList
         rows={list.rows}
-        header={
-          hasEntries && (
-            <StockListHeader list={list} onStatusChange={showStatus} />
-          )
-        }
+        header={listHeader}
         emptyState={emptyState}
         newBeerId={newBeerId}
         onNewBeerShown={() => navigation.setParams({ newBeerId: undefined })}

@@ -6,6 +6,7 @@ import type { StockStatus } from '../../domain/userData/stock';
 import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import type { StockList } from '../../hooks/userData/useStockList';
 import { StateView } from '../beer/StateView';
+import { ImportButton } from '../transfer/ImportButton';
 import { AppButton } from '../ui/AppButton';
 import { CheckIcon, PlusIcon, SearchIcon } from '../ui/icons';
 
@@ -43,6 +44,7 @@ export function StockEmptyState({
           label={t('customBeer.addTitle')}
           onPress={() => openCustomBeerForm()}
         />
+        <ImportButton />
       </StateView>
     );
   }

@@ -47,6 +47,7 @@ const useStyles = createThemedStyles(colors => ({
   line: {
     flexDirection: 'row',
     alignItems: 'center',
+    marginBottom: SPACING.sm,
     borderRadius: RADIUS.field,
     backgroundColor: colors.surfaceContainer,
   },
