@@ -73,6 +73,16 @@ export const stockScenes: Scenes = {
     await app.searchStock('Westmalle');
     return app.getHeading(app.t('stock.noMatch'));
   },
+  'stock-new-beer': async app => {
+    await openCellar(app);
+    await app.getButton(app.t('stock.sort')).click();
+    await app.getRadio(app.t('sort.name')).click();
+    await app.dialog.waitFor({ state: 'hidden' });
+    await app.getButton(app.t('customBeer.addTitle')).click();
+    await app.getField(app.t('customBeer.name')).fill('Oude Kriek');
+    await app.getButton(app.t('customBeer.save')).click();
+    return app.getStockRow('Oude Kriek');
+  },
   'stock-catalog-beers': async app => {
     await app.launchOnStock(STOCK);
     return app.getStockRow(BEER_NAME);
