@@ -9,7 +9,7 @@ const MAX_MOUNTED_ROW_COUNT = 70;
 async function saveCustomBeer(app: AppDriver, name: string): Promise<void> {
   await app.getButton('Add your own beer').click();
   await app.getField('Name').fill(name);
-  await app.getButton(/^Save( to my stock)?$/).click();
+  await app.getButton('Save').click();
 }
 
 test.describe('a newly saved beer', () => {

@@ -80,7 +80,7 @@ export const stockScenes: Scenes = {
     await app.dialog.waitFor({ state: 'hidden' });
     await app.getButton(app.t('customBeer.addTitle')).click();
     await app.getField(app.t('customBeer.name')).fill('Oude Kriek');
-    await app.getButton(app.t('customBeer.save')).click();
+    await app.getButton(app.t('customBeer.add')).click();
     return app.getStockRow('Oude Kriek');
   },
   'stock-catalog-beers': async app => {

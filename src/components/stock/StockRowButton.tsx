@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import {
+  type AccessibilityActionEvent,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 
 import { getBeerTitle } from '../../domain/beerTitle';
 import type { CalendarDate } from '../../domain/calendarDate';
@@ -24,7 +29,7 @@ const MAX_BADGE_COUNT = 2;
 const MAX_NAME_LINE_COUNT = 3;
 const THUMBNAIL = { width: 64, height: 92, radius: RADIUS.field };
 const SMALL_THUMBNAIL = { width: 52, height: 64, radius: RADIUS.field };
-/** The width that the text leaves free for the stepper or Refill. */
+/** The width that the text leaves free for the control, at a font scale of 1. */
 const CONTROL_WIDTH = 116;
 
 type Props = {
@@ -44,12 +49,17 @@ export function StockRowButton({
   const { t } = useTranslation();
   const { formatDate } = useFormatters();
   const { isNarrow, isLargeText } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
   const { beer, entry, isDelisted } = item;
   const caption = useBeerCaption(beer);
   const badges = useStockBadges(item, currentDate);
   const actions = getRowActions(entry);
   // A drink-by badge needs the text column's whole width.
   const areBadgesBesideControl = !isNarrow && badges[0]?.key !== 'drinkBy';
+  const besideControl = [
+    styles.besideControl,
+    { marginRight: CONTROL_WIDTH * Math.max(1, fontScale) },
+  ];
   const labelParts = [
     getBeerTitle(beer),
     t(`stock.status.${entry.status}`),
@@ -106,7 +116,7 @@ export function StockRowButton({
           )}
           {!areBadgesBesideControl && badgeRow}
           {!isNarrow && (
-            <View style={styles.besideControl}>
+            <View style={besideControl}>
               {areBadgesBesideControl && badgeRow}
               <StockStatusLine entry={entry} />
             </View>
@@ -114,7 +124,7 @@ export function StockRowButton({
         </View>
       </View>
       {isNarrow && (
-        <View style={isLargeText ? styles.aboveControl : styles.besideControl}>
+        <View style={isLargeText ? styles.aboveControl : besideControl}>
           <StockStatusLine entry={entry} />
         </View>
       )}
@@ -132,13 +142,12 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     gap: SPACING.xs,
   },
-  wrapped: { flexWrap: 'wrap', marginTop: SPACING.xs / 2 },
+  wrapped: { flexWrap: 'wrap', marginVertical: SPACING.xs / 2 },
   besideControl: {
     marginTop: 'auto',
     justifyContent: 'center',
     gap: SPACING.xs,
     minHeight: TOUCH_TARGET,
-    marginRight: CONTROL_WIDTH,
   },
   aboveControl: { marginBottom: TOUCH_TARGET + SPACING.xs },
 });

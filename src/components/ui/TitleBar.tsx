@@ -54,7 +54,7 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     minHeight: TOUCH_TARGET,
   },
   title: { flex: 1 },
