@@ -6,7 +6,7 @@ async function addCustomBeer(app: AppDriver, name: string): Promise<void> {
   await app.getButton('Add your own beer').click();
   await app.getField('Name').fill(name);
   await app.getField('ABV %').fill(' 5.4 % ');
-  await app.getButton('Save to my stock').click();
+  await app.getButton('Save').click();
 }
 
 test('starts a custom beer with the text of a search', async ({ app }) => {
@@ -25,7 +25,7 @@ test('shows My stock after saving a custom beer from a search', async ({
   await app.searchBeers('Garden Shed');
   await app.getButton('Add your own beer').click();
 
-  await app.getButton('Save to my stock').click();
+  await app.getButton('Save').click();
 
   await expect(app.getStockRow('Garden Shed')).toBeVisible();
 });
@@ -79,8 +79,8 @@ test.describe('in French and offline', () => {
     await app.decrementBeer(name);
     await app.decrementBeer(name);
     await app.getStockRow(name).click();
-    await app.getRadio('4 étoiles').click();
-    await expect(app.getRadio('4 étoiles')).toBeChecked();
+    await app.rateBeer(4);
+    await expect(app.ratingSlider).toHaveAttribute('aria-valuetext', '4 sur 5');
 
     await app.relaunch({ fault: 'offline' });
     await app.clearCache();
@@ -88,6 +88,6 @@ test.describe('in French and offline', () => {
     await expect(app.getStockRow(name)).toHaveAccessibleName(/quantité 22,/);
     await app.getStockRow(name).click();
     await expect(app.getByRole('group', /5,4\s%/)).toBeVisible();
-    await expect(app.getRadio('4 étoiles')).toBeChecked();
+    await expect(app.ratingSlider).toHaveAttribute('aria-valuetext', '4 sur 5');
   });
 });

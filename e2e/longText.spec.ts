@@ -43,7 +43,9 @@ for (const [textKind, unit] of [
       await app.getRadio('6').click();
       await app.getButton('Confirm').click();
 
-      await expect(app.getText('On tap · 6')).toBeVisible();
+      await expect(app.page.getByTestId('stock-status')).toHaveText(
+        /^On tap.*\D6$/,
+      );
     });
   });
 }

@@ -17,22 +17,28 @@ test('keeps a favorite after a relaunch', async ({ app }) => {
 });
 
 test('keeps a rating after a relaunch', async ({ app }) => {
-  await app.getRadio('4 stars').click();
-  await expect(app.getRadio('4 stars')).toBeChecked();
+  await app.rateBeer(4);
+  await expect(app.ratingSlider).toHaveAttribute(
+    'aria-valuetext',
+    '4 out of 5',
+  );
 
   await app.relaunch();
   await app.getButton('Open My beers').click();
   await app.getSegment('Tasted').click();
   await app.getButton(/^Citrus Parade, /).click();
 
-  await expect(app.getRadio('4 stars')).toBeChecked();
+  await expect(app.ratingSlider).toHaveAttribute(
+    'aria-valuetext',
+    '4 out of 5',
+  );
 });
 
 test('keeps a note after a relaunch', async ({ app }) => {
-  await app.getButton('Add a note').click();
+  await app.openNoteForm();
   await app.getField('Note').fill('All grapefruit.');
   await app.getButton('Save note').click();
-  await expect(app.getButton('Edit note, All grapefruit.')).toBeVisible();
+  await expect(app.getButton(/^All grapefruit/)).toBeVisible();
 
   await app.relaunch();
   await app.openBeer('Citrus Parade');

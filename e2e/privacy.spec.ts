@@ -33,10 +33,10 @@ async function browseCatalog(app: AppDriver): Promise<void> {
 async function saveUserData(app: AppDriver): Promise<void> {
   await app.getButton('Add to stock').click();
   await app.getByRole('checkbox', 'Favorite').click();
-  await app.getButton('Add a note').click();
+  await app.openNoteForm();
   await app.getField('Note').fill(PRIVATE_TEXT);
   await app.getButton('Save note').click();
-  await app.getButton(`Edit note, ${PRIVATE_TEXT}`).waitFor();
+  await app.getButton(new RegExp(`^${PRIVATE_TEXT}`)).waitFor();
 
   await app.page.reload();
   await app.getButton('Open My beers').click();
@@ -44,7 +44,7 @@ async function saveUserData(app: AppDriver): Promise<void> {
   await app.openTab('Stock');
   await app.getButton('Add your own beer').click();
   await app.getField('Name').fill(PRIVATE_TEXT);
-  await app.getButton('Save to my stock').click();
+  await app.getButton('Save').click();
   await app.getStockRow(PRIVATE_TEXT).click();
   await app.goBack();
   await app.clearCache();

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildBeer } from '../support/builders';
+import { getStockCardStatus } from '../support/detailCards';
 import {
   DEFAULT_NAMES,
   launchApp,
@@ -189,7 +190,7 @@ describe('Beer detail offline', () => {
     await pressButton('Mark empty');
 
     expect(getHeading(LOAD_ERROR)).toBeOnTheScreen();
-    expect(screen.getByText('Empty · 0')).toBeOnTheScreen();
+    expect(getStockCardStatus()).toBe('Empty, 0');
   });
 });
 
@@ -200,7 +201,7 @@ describe('a beer that left the catalog', () => {
     await pressButton('Mark empty');
 
     expect(screen.getByText(DELISTED)).toBeOnTheScreen();
-    expect(screen.getByText('Empty · 0')).toBeOnTheScreen();
+    expect(getStockCardStatus()).toBe('Empty, 0');
     expect(queryButton('Retry')).not.toBeOnTheScreen();
   });
 

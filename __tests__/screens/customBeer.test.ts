@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildStockEntry } from '../support/builders';
+import { getStockCardStatus } from '../support/detailCards';
 import { launchApp, launchStock } from '../support/launchApp';
 import {
   getButton,
@@ -20,11 +21,12 @@ import {
   openTab,
   pressButton,
   pressCheckbox,
+  pressRadio,
   pressTwice,
   searchCatalog,
 } from '../support/userActions';
 
-const SAVE_BUTTON = 'Save to my stock';
+const SAVE_BUTTON = 'Save';
 const DISCARD_TITLE = 'Discard your changes?';
 const CUSTOM_ENTRY = buildStockEntry({
   beerId: 'custom:1',
@@ -68,7 +70,7 @@ describe('Add your own beer', () => {
     await enterText('ABV %', ' 5,4 % ');
     await enterText('IBU', '30');
     await enterText('Quantity', '24');
-    await pressCheckbox('SRM 26');
+    await pressRadio('SRM 26');
 
     await pressButton(SAVE_BUTTON);
     await app.relaunch();
@@ -81,7 +83,7 @@ describe('Add your own beer', () => {
       'SRM, 26, 51\u00a0EBC',
     ]);
     expect(screen.getByText('Garage · Stout')).toBeOnTheScreen();
-    expect(screen.getByText('On tap · 24')).toBeOnTheScreen();
+    expect(getStockCardStatus()).toBe('On tap, 24');
   });
 
   test.each([
@@ -89,6 +91,7 @@ describe('Add your own beer', () => {
     ['Name', 'x'.repeat(121), 'Use 120 characters or fewer'],
     ['ABV %', '101', 'Enter a number from 0 to 100'],
     ['IBU', 'many', 'Enter a number from 0 to 1000'],
+    ['Vintage', '21', 'Enter a year from 1800 to 2100'],
     ['Quantity', '0', 'Enter a whole number from 1 to 99'],
   ])(
     '%s "%s" stays in its field, with a message',
@@ -181,11 +184,7 @@ describe('a custom beer', () => {
   test('has only the sections that its form can fill', async () => {
     await launchCustomDetail();
 
-    expect(getHeadingNames()).toEqual([
-      'Home Brew',
-      'About this style',
-      'My notes',
-    ]);
+    expect(getHeadingNames()).toEqual(['Home Brew', 'About this style']);
   });
 
   test('shows its brewery and style as plain text', async () => {
@@ -207,7 +206,7 @@ describe('a custom beer', () => {
     await pressButton('Edit beer');
 
     expect(screen.getByLabelText('ABV %')).toHaveDisplayValue('5.45');
-    expect(screen.getByRole('checkbox', { name: 'SRM 26' })).toBeChecked();
+    expect(screen.getByRole('radio', { name: 'SRM 26' })).toBeChecked();
   });
 
   test('an edit updates the detail and keeps the quantity', async () => {
@@ -218,7 +217,7 @@ describe('a custom beer', () => {
     await pressButton('Save changes');
 
     expect(getHeading('Batch 2')).toBeOnTheScreen();
-    expect(screen.getByText('On tap · 24')).toBeOnTheScreen();
+    expect(getStockCardStatus()).toBe('On tap, 24');
   });
 
   test('Remove keeps it among the favorites', async () => {

@@ -46,7 +46,7 @@ export function getFieldNames() {
 }
 
 export function getHeadingNames() {
-  return screen.getAllByRole('heading').map(({ props }) => props.children);
+  return screen.getAllByRole('heading').map(({ children }) => children[0]);
 }
 
 export function getImageUrls() {

@@ -10,13 +10,26 @@ function parseForm(fields) {
     ibu: ' ',
     quantity: '',
     srm: null,
+    mode: 'stock',
+    vintage: '',
+    location: '',
+    drinkByDate: null,
+    rating: null,
+    tastedDate: '2027-01-10',
     ...fields,
   });
 }
 
 describe('customBeerFormSchema', () => {
   test('requires only the name, and defaults to one bottle', () => {
-    expect(parseForm({}).data).toEqual(buildCustomBeer({ quantity: 1 }));
+    expect(parseForm({}).data).toEqual(
+      buildCustomBeer({
+        mode: 'stock',
+        quantity: 1,
+        location: null,
+        drinkByDate: null,
+      }),
+    );
   });
 
   test.each([
@@ -34,6 +47,7 @@ describe('customBeerFormSchema', () => {
     ['ibu', '0', 0],
     ['ibu', '45 IBU', 45],
     ['ibu', '1000', 1000],
+    ['vintage', ' 2021 ', 2021],
     ['quantity', '24', 24],
   ])('reads the %s %j as %j', (field, text, expectedValue) => {
     expect(parseForm({ [field]: text }).data[field]).toBe(expectedValue);
@@ -53,6 +67,8 @@ describe('customBeerFormSchema', () => {
     ['abv', '1e1', 'abvInvalid'],
     ['ibu', '1001', 'ibuInvalid'],
     ['ibu', '1,000', 'ibuInvalid'],
+    ['vintage', '21', 'vintageInvalid'],
+    ['location', 'a'.repeat(61), 'textTooLong'],
     ['quantity', '0', 'quantityInvalid'],
     ['quantity', '100', 'quantityInvalid'],
     ['quantity', '1,5', 'quantityInvalid'],
@@ -60,6 +76,10 @@ describe('customBeerFormSchema', () => {
     expect(parseForm({ [field]: text }).error.issues).toMatchObject([
       { path: [field], message },
     ]);
+  });
+
+  test.each(['tasted', 'edit'])('ignores the quantity in %s mode', mode => {
+    expect(parseForm({ mode, quantity: '0' }).success).toBe(true);
   });
 
   test('reports every invalid field at once', () => {

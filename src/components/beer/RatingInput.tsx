@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_RATING } from '../../constants/userData';
 import { RATING_STEP, stepRating } from '../../domain/userData/rating';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { MISSING_VALUE } from '../../i18n/formatters';
 import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
@@ -18,6 +17,8 @@ const STAR_NUMBERS = Array.from(
   { length: MAX_RATING },
   (_, index) => index + 1,
 );
+/** The part of the icon's width, on each side, that has nothing to fill. */
+const STAR_MARGIN_PERCENT = 18;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
@@ -69,9 +70,7 @@ export function RatingInput(props: Props): ReactNode {
           }}
         >
           <View style={styles.value}>
-            <StepperValue>
-              {rating === null ? MISSING_VALUE : formatRating(rating)}
-            </StepperValue>
+            <StepperValue>{formatRating(rating ?? 0)}</StepperValue>
           </View>
         </Stepper>
       </View>
@@ -132,11 +131,13 @@ function Stars({ rating, isDisabled, onChange }: Props): ReactNode {
 }
 
 function Star({ fillRatio }: { fillRatio: number }): ReactNode {
+  const fillPercent =
+    STAR_MARGIN_PERCENT + fillRatio * (100 - 2 * STAR_MARGIN_PERCENT);
   return (
     <View>
       <Icon icon={StarIcon} color="primary" size="large" />
       {fillRatio > 0 && (
-        <View style={[styles.fillClip, { width: `${100 * fillRatio}%` }]}>
+        <View style={[styles.fillClip, { width: `${fillPercent}%` }]}>
           <View style={styles.fill}>
             <Icon icon={StarIcon} color="primary" size="large" isFilled />
           </View>

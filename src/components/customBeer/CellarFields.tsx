@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { suggestValues } from '../../domain/userData/knownValues';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { useFormField } from '../../hooks/userData/useFormField';
 import { useKnownLocations } from '../../hooks/userData/useKnownValues';
 import { DateField } from '../ui/DateField';
@@ -17,6 +18,17 @@ export function CellarFields(): ReactNode {
   const { t } = useTranslation();
   const location = useFormField('location');
   const drinkByDate = useFormField('drinkByDate');
+  const { isVeryNarrow } = useScreenLayout();
+  const locations = useKnownLocations();
+  const dateField = (
+    <DateField
+      label={t('cellar.drinkBy')}
+      value={drinkByDate.value}
+      onChange={drinkByDate.onChange}
+      style={useFieldWidth(MIN_FIELD_WIDTH.date)}
+    />
+  );
+  // The suggestions stay directly under the location, also when fields stack.
   return (
     <>
       <FieldRow>
@@ -27,18 +39,14 @@ export function CellarFields(): ReactNode {
           selectTextOnFocus
           style={useFieldWidth(MIN_FIELD_WIDTH.location)}
         />
-        <DateField
-          label={t('cellar.drinkBy')}
-          value={drinkByDate.value}
-          onChange={drinkByDate.onChange}
-          style={useFieldWidth(MIN_FIELD_WIDTH.date)}
-        />
+        {!isVeryNarrow && dateField}
       </FieldRow>
       <SuggestionChips
-        suggestions={suggestValues(useKnownLocations(), location.value)}
+        suggestions={suggestValues(locations, location.value)}
         text={location.value}
         onSelect={location.onChange}
       />
+      {isVeryNarrow && <FieldRow>{dateField}</FieldRow>}
     </>
   );
 }

@@ -13,12 +13,7 @@ import {
   createThemedStyles,
   useSelectionColors,
 } from '../../theme/themeContext';
-import {
-  BORDER_WIDTH,
-  RADIUS,
-  SPACING,
-  TOUCH_TARGET,
-} from '../../theme/tokens';
+import { RADIUS, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { FieldError } from '../ui/FieldError';
@@ -80,10 +75,14 @@ const useStyles = createThemedStyles(colors => ({
     fontSize: TEXT_STYLES.beerName.fontSize,
     textAlign: 'center',
     color: colors.onSurface,
-    backgroundColor: colors.background,
-    borderRadius: RADIUS.field,
-    borderWidth: BORDER_WIDTH,
-    borderColor: colors.outline,
+    backgroundColor: colors.segmentIndicator,
+    borderRadius: RADIUS.tile,
+    // Insets the field in the stepper, and keeps the 48 dp target.
+    borderWidth: SPACING.xs,
+    borderColor: colors.surfaceContainer,
   },
-  invalid: { borderColor: colors.error },
+  invalid: {
+    color: colors.onErrorContainer,
+    backgroundColor: colors.errorContainer,
+  },
 }));

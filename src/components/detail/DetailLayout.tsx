@@ -15,7 +15,7 @@ import { DetailHero } from './DetailHero';
 import { DetailTopBar, TOP_BAR_HEIGHT } from './DetailTopBar';
 
 const IMAGE_HEIGHT = { default: 296, short: 208 };
-/** Label art has no detail to study, so the stock card gets the space. */
+/** Smaller than an image, so that both cards fit on the first screen. */
 const LABEL_ART_HEIGHT = { default: 224, short: 144 };
 
 type Props = {

@@ -6,6 +6,7 @@ import type { CatalogErrorKind } from '../../api/CatalogError';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 import { useCatalogErrorText } from '../../hooks/catalog/useCatalogErrorText';
 import { useIsOffline } from '../../hooks/catalog/useIsOffline';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { SPACING } from '../../theme/tokens';
 import { StateView } from '../beer/StateView';
 import { AppButton } from '../ui/AppButton';
@@ -22,11 +23,12 @@ export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
   const { t } = useTranslation();
   const { title, message } = useCatalogErrorText(kind);
   const isOffline = useIsOffline();
+  const { isShort } = useScreenLayout();
   useAnnouncement(title);
   return (
     <Card style={styles.error}>
       <View style={styles.explanation}>
-        <IconCircle icon={CloudOffIcon} tone="primary" />
+        {!isShort && <IconCircle icon={CloudOffIcon} tone="primary" />}
         <View style={styles.text}>
           <AppText role="heading" variant="beerName">
             {title}

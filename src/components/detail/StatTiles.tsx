@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { type BeerSummary, isFullBeer } from '../../domain/catalog/beer';
 import { convertSrmToEbc } from '../../domain/catalog/units';
@@ -26,7 +26,7 @@ type Props = {
 export function StatTiles({ beer, isLoading = false }: Props): ReactNode {
   const { t } = useTranslation();
   const { formatInteger } = useFormatters();
-  const { isNarrow, isLargeText } = useScreenLayout();
+  const { isNarrow, isVeryNarrow, isLargeText } = useScreenLayout();
   const values = useBeerValues(beer);
   const hasYearTile = !isCustomBeerId(beer.id);
   const isHalfWidth = hasYearTile ? isNarrow : isLargeText;
@@ -37,7 +37,11 @@ export function StatTiles({ beer, isLoading = false }: Props): ReactNode {
       : t('detail.ebcValue', {
           value: formatInteger(convertSrmToEbc(beer.srm)),
         });
-  const tileProps = { isHalfWidth, isLoading };
+  const isEqualWidth = !hasYearTile && !isVeryNarrow;
+  const widthStyle = isHalfWidth
+    ? styles.halfWidthTile
+    : isEqualWidth && styles.equalWidthTile;
+  const tileProps = { style: widthStyle, isLoading };
   const Container = isLoading ? Skeleton : View;
   return (
     <Container style={[styles.tiles, isHalfWidth && styles.wrappingTiles]}>
@@ -66,7 +70,7 @@ type TileProps = {
   label: string;
   value: string | null;
   convertedValue?: string | null;
-  isHalfWidth: boolean;
+  style: StyleProp<ViewStyle>;
   isLoading: boolean;
   children?: ReactNode;
 };
@@ -75,7 +79,7 @@ function StatTile({
   label,
   value,
   convertedValue = null,
-  isHalfWidth,
+  style,
   isLoading,
   children,
 }: TileProps): ReactNode {
@@ -89,7 +93,7 @@ function StatTile({
       style={[
         styles.tile,
         convertedValue !== null && styles.shrinkingTile,
-        isHalfWidth && styles.halfWidthTile,
+        style,
       ]}
     >
       <View
@@ -118,6 +122,7 @@ const styles = StyleSheet.create({
   tile: { flexGrow: 1, padding: SPACING.sm + 2 },
   // When the row is full, the longest caption shrinks and the values do not.
   shrinkingTile: { flexShrink: 1 },
+  equalWidthTile: { flexBasis: 0 },
   halfWidthTile: { width: '45%' },
   value: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   hidden: { opacity: 0 },

@@ -8,6 +8,7 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import type { StockEntry } from '../../domain/userData/stock';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import { SPACING } from '../../theme/tokens';
 import { AppButton } from '../ui/AppButton';
@@ -117,11 +118,18 @@ function CellarRow({ beer, entry }: EntryProps): ReactNode {
 
 type StatusTextProps = { title: string; caption: string };
 
+/** At most text sizes the caption takes one line, so a new date moves no button. */
 function StatusText({ title, caption }: StatusTextProps): ReactNode {
+  const { isLargeText } = useScreenLayout();
   return (
     <View accessible style={styles.statusText}>
       <AppText variant="title">{title}</AppText>
-      <AppText variant="caption" color="onSurfaceVariant">
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        numberOfLines={isLargeText ? undefined : 1}
+        adjustsFontSizeToFit={!isLargeText}
+      >
         {caption}
       </AppText>
     </View>
