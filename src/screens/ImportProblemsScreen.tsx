@@ -1,25 +1,16 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, StyleSheet } from 'react-native';
+import { FlatList } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ProblemRow } from '../components/transfer/ProblemRow';
-import { Card } from '../components/ui/Card';
+import { GroupedCardCell } from '../components/ui/Card';
 import { Screen } from '../components/ui/Screen';
 import { TitleBar } from '../components/ui/TitleBar';
 import { useStores } from '../context/appContext';
 import type { ImportProblem } from '../domain/transfer/importProblem';
 import { useScrollingContent } from '../hooks/ui/useScrollingContent';
 import type { RootScreenProps } from '../navigation/routes';
-import { SPACING } from '../theme/tokens';
-
-function renderProblem({ item }: { item: ImportProblem }): ReactElement {
-  return (
-    <Card style={styles.card}>
-      <ProblemRow problem={item} />
-    </Card>
-  );
-}
 
 /** Every problem of the previewed import, of which there can be thousands. */
 export function ImportProblemsScreen({
@@ -40,10 +31,15 @@ export function ImportProblemsScreen({
         {...scrollProps}
         tabIndex={0}
         data={problems}
-        renderItem={renderProblem}
+        renderItem={({ item, index }) => (
+          <GroupedCardCell
+            isFirst={index === 0}
+            isLast={index + 1 === problems?.length}
+          >
+            <ProblemRow problem={item} />
+          </GroupedCardCell>
+        )}
       />
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ card: { marginBottom: SPACING.sm } });

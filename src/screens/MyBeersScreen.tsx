@@ -4,10 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MyBeersControls } from '../components/myBeers/MyBeersControls';
 import { MyBeersEmptyState } from '../components/myBeers/MyBeersEmptyState';
 import { MyBeersList } from '../components/myBeers/MyBeersList';
-import {
-  UnreadableDataNotice,
-  UserDataErrorNotice,
-} from '../components/stock/UserDataErrorViews';
+import { UserDataErrorNotice } from '../components/stock/UserDataErrorViews';
 import { PlusIcon } from '../components/ui/icons';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Screen } from '../components/ui/Screen';
@@ -35,7 +32,6 @@ export function MyBeersScreen({
         />
       </TitleBar>
       <MyBeersControls myBeers={myBeers} />
-      {myBeers.hasUnreadableNotes && <UnreadableDataNotice />}
       {myBeers.hasStockError && myBeers.noteStatus === 'ready' && (
         <UserDataErrorNotice
           title={t('stock.loadFailed')}

@@ -5,6 +5,7 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import type { UserBeer } from '../../domain/userData/userBeer';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import type { MyBeers } from '../../hooks/userData/useMyBeers';
+import { UnreadableDataNotice } from '../transfer/UnreadableDataNotice';
 import { GroupedCardCell } from '../ui/Card';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { TasteCard } from './TasteCard';
@@ -46,7 +47,12 @@ export function MyBeersList({
           <UserBeerRow item={item} onPress={onBeerPress} />
         </GroupedCardCell>
       )}
-      ListHeaderComponent={tasteSummary && <TasteCard summary={tasteSummary} />}
+      ListHeaderComponent={
+        <>
+          <UnreadableDataNotice />
+          {tasteSummary && <TasteCard summary={tasteSummary} />}
+        </>
+      }
       ListEmptyComponent={emptyState}
       windowSize={WINDOW_SIZE}
       contentContainerStyle={contentContainerStyle}

@@ -33,8 +33,3 @@ export function UserDataErrorNotice({
     />
   );
 }
-
-export function UnreadableDataNotice(): ReactNode {
-  const { t } = useTranslation();
-  return <Notice icon={TriangleAlertIcon} message={t('userData.unreadable')} />;
-}

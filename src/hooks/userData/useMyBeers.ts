@@ -33,7 +33,6 @@ export type MyBeers = {
   /** Null unless the query is the whole of Tasted. */
   tasteSummary: TasteSummary | null;
   noteStatus: LoadStatus;
-  hasUnreadableNotes: boolean;
   hasStockError: boolean;
   retryLoading: () => void;
 };
@@ -46,10 +45,6 @@ function createQuery(params: RootRoutes['MyBeers']): MyBeersQuery {
 export function useMyBeers(params: RootRoutes['MyBeers']): MyBeers {
   const { noteStore, stockStore } = useStores();
   const noteStatus = useStore(noteStore, state => state.status);
-  const hasUnreadableNotes = useStore(
-    noteStore,
-    state => state.hasUnreadableData,
-  );
   const stockStatus = useStore(stockStore, state => state.status);
   const items = useFocusedUserBeers(noteStatus === 'ready');
 
@@ -85,7 +80,6 @@ export function useMyBeers(params: RootRoutes['MyBeers']): MyBeers {
     isSearching,
     tasteSummary: isSearching ? null : tasteSummary,
     noteStatus,
-    hasUnreadableNotes,
     hasStockError: stockStatus !== 'ready',
     retryLoading,
   };
