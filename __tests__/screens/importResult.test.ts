@@ -77,7 +77,7 @@ describe('importing', () => {
 
   test('is offered by the empty My beers', async () => {
     const app = await launchApp();
-    await pressButton(/^My beers/);
+    await pressButton('Open My beers');
 
     await chooseImportFile(app, CHECKINS);
 
@@ -99,7 +99,7 @@ describe('a failed import', () => {
 
   test('says when storage is full', async () => {
     const { storage } = await launchImport();
-    storage.setItem.mockRejectedValue(new Error('Database is full'));
+    storage.setItem.mockRejectedValue(new Error('database or disk is full'));
 
     await pressButton('Import 4 beers');
 

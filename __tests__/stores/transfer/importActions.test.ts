@@ -138,7 +138,9 @@ describe('writePlan', () => {
 
   test('reports full storage', async () => {
     const app = await launchStores();
-    app.storage.setItem.mockRejectedValue(new Error('Database is full'));
+    app.storage.setItem.mockRejectedValue(
+      new Error('database or disk is full'),
+    );
 
     expect(await importContent(app, RATED_STOCK)).toBe('storageFull');
   });
