@@ -1,4 +1,3 @@
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
@@ -17,9 +16,4 @@ export function toLocalDate(calendarDate: CalendarDate): Date {
 
 export function getCurrentCalendarDate(): CalendarDate {
   return toCalendarDate(new Date());
-}
-
-/** Negative for a date in the past. */
-export function countDaysUntil(calendarDate: CalendarDate): number {
-  return differenceInCalendarDays(toLocalDate(calendarDate), new Date());
 }

@@ -6,12 +6,3 @@ export function getCurrentTimestamp(): string {
 export function compareTimestamps(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
-
-/** Of two items created in the same millisecond, the later one comes first. */
-export function sortNewestFirst<Item extends { createdAt: string }>(
-  items: Iterable<Item>,
-): Item[] {
-  return [...items]
-    .reverse()
-    .sort((left, right) => compareTimestamps(right.createdAt, left.createdAt));
-}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import { BeerListNotice } from '../components/catalog/BeerListNotice';
 import { FacetSuggestions } from '../components/catalog/FacetSuggestions';
@@ -11,7 +10,7 @@ import { OwnMatchesSection } from '../components/myBeers/OwnMatchesSection';
 import { BookHeartIcon } from '../components/ui/icons';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Screen } from '../components/ui/Screen';
-import { SearchField } from '../components/ui/SearchField';
+import { SearchRow } from '../components/ui/SearchRow';
 import { BeerCount } from '../components/beer/BeerCount';
 import { TitleBar } from '../components/ui/TitleBar';
 import { DEFAULT_FILTERS } from '../domain/catalog/beerFilters';
@@ -20,7 +19,6 @@ import { useCatalog } from '../hooks/catalog/useCatalog';
 import { useOpenScreen } from '../hooks/ui/useOpenScreen';
 import { useOwnMatches } from '../hooks/userData/useOwnMatches';
 import { useSearchIndexer } from '../hooks/userData/useSearchIndexer';
-import { SPACING } from '../theme/tokens';
 
 export function CatalogScreen(): ReactNode {
   const { t } = useTranslation();
@@ -42,17 +40,14 @@ export function CatalogScreen(): ReactNode {
           onPress={openMyBeers}
         />
       </TitleBar>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField
-            label={t('catalog.search')}
-            value={searchText}
-            onChangeText={setSearchText}
-            onFocus={indexOwnBeers}
-          />
-        </View>
+      <SearchRow
+        label={t('catalog.search')}
+        value={searchText}
+        onChangeText={setSearchText}
+        onFocus={indexOwnBeers}
+      >
         <FilterButton filters={filters} onChange={setFilters} />
-      </View>
+      </SearchRow>
       <FacetSuggestions query={list.query} />
       <BeerListNotice list={list} />
     </>
@@ -89,8 +84,3 @@ export function CatalogScreen(): ReactNode {
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  searchField: { flex: 1 },
-});

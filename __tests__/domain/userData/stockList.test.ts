@@ -53,6 +53,17 @@ describe('createStockSorter', () => {
     expect(getNames(createStockSorter(sort)(BEERS))).toEqual(expectedNames);
   });
 
+  test('recentlyAdded orders by createdAt and not by updatedAt', () => {
+    const olderBeer = buildStockBeer('Older', {
+      createdAt: '2026-01-01T00:00:00.000Z',
+      updatedAt: '2028-01-01T00:00:00.000Z',
+    });
+
+    const sortedBeers = createStockSorter('recentlyAdded')([AMBER, olderBeer]);
+
+    expect(sortedBeers).toEqual([AMBER, olderBeer]);
+  });
+
   test('orders the vintages of one name from the oldest', () => {
     const beers = [2019, 2023, 2021].map(vintage =>
       buildStockBeer('Geuze', { details: { vintage } }),

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
 import {
   MY_BEERS_SEGMENTS,
@@ -8,11 +7,10 @@ import {
 } from '../../domain/userData/myBeers';
 import type { MyBeers } from '../../hooks/userData/useMyBeers';
 import { useSearchIndexer } from '../../hooks/userData/useSearchIndexer';
-import { SPACING } from '../../theme/tokens';
 import { useSortOptions } from '../beer/useSortOptions';
 import { ClockIcon } from '../ui/icons';
 import type { Option } from '../ui/OptionList';
-import { SearchField } from '../ui/SearchField';
+import { SearchRow } from '../ui/SearchRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SortButton } from '../ui/SortButton';
 
@@ -27,22 +25,19 @@ export function MyBeersControls({ myBeers }: { myBeers: MyBeers }): ReactNode {
   ];
   return (
     <>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField
-            label={t('myBeers.search')}
-            value={query.searchText}
-            onChangeText={searchText => changeQuery({ searchText })}
-            onFocus={indexBeers}
-          />
-        </View>
+      <SearchRow
+        label={t('myBeers.search')}
+        value={query.searchText}
+        onChangeText={searchText => changeQuery({ searchText })}
+        onFocus={indexBeers}
+      >
         <SortButton
           title={t('myBeers.sort')}
           options={sortOptions}
           value={query.sort}
           onChange={sort => changeQuery({ sort })}
         />
-      </View>
+      </SearchRow>
       <SegmentedControl
         label={t('myBeers.title')}
         segments={MY_BEERS_SEGMENTS.map(value => ({
@@ -57,8 +52,3 @@ export function MyBeersControls({ myBeers }: { myBeers: MyBeers }): ReactNode {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  searchField: { flex: 1 },
-});

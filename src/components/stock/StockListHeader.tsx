@@ -8,7 +8,7 @@ import { useSettings } from '../../hooks/settings/useSettings';
 import type { StockList } from '../../hooks/userData/useStockList';
 import { SPACING } from '../../theme/tokens';
 import { useSortOptions } from '../beer/useSortOptions';
-import { SearchField } from '../ui/SearchField';
+import { SearchRow } from '../ui/SearchRow';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { SortButton } from '../ui/SortButton';
 import { StockChipRow } from './StockChipRow';
@@ -24,21 +24,18 @@ export function StockListHeader({ list, onStatusChange }: Props): ReactNode {
   const sortOptions = useSortOptions(STOCK_SORTS);
   return (
     <View style={styles.header}>
-      <View style={styles.searchRow}>
-        <View style={styles.searchField}>
-          <SearchField
-            label={t('stock.search')}
-            value={list.filter.searchText}
-            onChangeText={list.setSearchText}
-          />
-        </View>
+      <SearchRow
+        label={t('stock.search')}
+        value={list.filter.searchText}
+        onChangeText={list.setSearchText}
+      >
         <SortButton
           title={t('stock.sort')}
           options={sortOptions}
           value={settings.stockSort}
           onChange={stockSort => changeSettings({ stockSort })}
         />
-      </View>
+      </SearchRow>
       <View style={styles.filters}>
         <SegmentedControl
           label={t('tabs.Stock')}
@@ -58,7 +55,5 @@ export function StockListHeader({ list, onStatusChange }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   header: { gap: SPACING.sm, paddingBottom: SPACING.sm },
-  searchRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  searchField: { flex: 1 },
   filters: { gap: SPACING.xs },
 });

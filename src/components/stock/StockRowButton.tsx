@@ -27,7 +27,7 @@ import { useStockBadges } from './useStockBadges';
 
 const MAX_BADGE_COUNT = 2;
 const MAX_NAME_LINE_COUNT = 3;
-const THUMBNAIL = { width: 64, height: 92, radius: RADIUS.field };
+const THUMBNAIL = { width: 60, height: 92, radius: RADIUS.field };
 const SMALL_THUMBNAIL = { width: 52, height: 64, radius: RADIUS.field };
 /** The width that the text leaves free for the control, at a font scale of 1. */
 const CONTROL_WIDTH = 116;
@@ -96,12 +96,15 @@ export function StockRowButton({
       style={styles.button}
     >
       <View style={styles.columns}>
-        <View style={entry.status === 'empty' && styles.faded}>
-          <BeerImage
-            beer={beer}
-            {...(isNarrow ? SMALL_THUMBNAIL : THUMBNAIL)}
-          />
-        </View>
+        {/* Large text needs the image's width to keep words whole. */}
+        {!isLargeText && (
+          <View style={entry.status === 'empty' && styles.faded}>
+            <BeerImage
+              beer={beer}
+              {...(isNarrow ? SMALL_THUMBNAIL : THUMBNAIL)}
+            />
+          </View>
+        )}
         <View style={styles.textColumn}>
           <BeerName
             beer={beer}
