@@ -22,6 +22,11 @@ function startFixedProvider(beers, headers) {
   );
 }
 
+function capPageSize(request, _response, next) {
+  request.query._limit = '20';
+  next();
+}
+
 function waitForResponse(list) {
   return new Promise(resolve => {
     list.subscribe(state => state.request === null && resolve());
@@ -175,6 +180,23 @@ describe('createBrewBuddyApi', () => {
         hasMore: true,
         totalCount: null,
       });
+    },
+  );
+
+  test.each([45, 60, 208])(
+    'pages through %i beers when the provider caps a page at 20',
+    async beerCount => {
+      const beers = buildBeers(beerCount);
+      const { api } = await startProvider(
+        createProviderDatabase(beers),
+        capPageSize,
+      );
+      const pages = [];
+
+      do pages.push(await api.listBeers(pages.length + 1));
+      while (pages.at(-1).hasMore);
+
+      expect(getIds(pages.flatMap(page => page.beers))).toEqual(getIds(beers));
     },
   );
 

@@ -143,6 +143,17 @@ describe('the pass behind a search', () => {
     expect(app.catalogApi.listBeers).not.toHaveBeenCalled();
   });
 
+  test('is repeated by Retry', async () => {
+    const app = await launchApp({ records: buildBeers(206) });
+    app.catalog.fault = 'rateLimit';
+    await searchCatalog('206 beer');
+    app.catalog.fault = undefined;
+
+    await pressButton('Retry');
+
+    expect(getCardNames()).toEqual(['Beer 206']);
+  });
+
   test('labels a removed beer in My stock, with no request by id', async () => {
     const stock = [buildStockEntry({ beerId: 'removed', beerName: 'Old Ale' })];
     const app = await launchCompleteCatalog({ stock });

@@ -42,6 +42,7 @@ export function createBrewBuddyApi(baseUrl: string): CatalogApi {
     paramsSerializer: { indexes: null },
   });
   let styleRecords: unknown[] = [];
+  let isPageSizeCapped = false;
 
   async function sendRequest(
     path: string,
@@ -88,10 +89,25 @@ export function createBrewBuddyApi(baseUrl: string): CatalogApi {
       : findStyleIds(await fetchStyleRecords(signal), name);
   }
 
+  function hasNextPage(
+    { page, perPage }: PageRequest,
+    { records: { length: recordCount }, totalCount }: RecordList,
+  ): boolean {
+    if (totalCount === null) return recordCount >= perPage;
+    if (recordCount === 0) return false;
+    // Unless the provider caps `_limit`, a short page ends at the total.
+    const endIndex = (page - 1) * perPage + recordCount;
+    isPageSizeCapped ||= recordCount < perPage && endIndex !== totalCount;
+    return (
+      (isPageSizeCapped ? page * recordCount : page * perPage) < totalCount
+    );
+  }
+
   async function fetchPage(
-    { query, page, perPage }: PageRequest,
+    request: PageRequest,
     signal: AbortSignal,
   ): Promise<BeerPage> {
+    const { query, page, perPage } = request;
     const isStyle = query.type === 'style';
     const styleIds = isStyle ? await resolveStyleIds(query.value, signal) : [];
     if (isStyle && styleIds.length === 0) {
@@ -106,14 +122,10 @@ export function createBrewBuddyApi(baseUrl: string): CatalogApi {
     // The provider ignores a filter that it does not know. Its total then
     // counts beers that do not match.
     const beers = validBeers.filter(createProviderPredicate(query));
-    const hasMore =
-      totalCount === null
-        ? records.length >= perPage
-        : records.length > 0 && page * perPage < totalCount;
     return {
       beers,
       recordCount: records.length,
-      hasMore,
+      hasMore: hasNextPage(request, { records, totalCount }),
       totalCount: beers.length === validBeers.length ? totalCount : null,
     };
   }

@@ -47,6 +47,17 @@ describe('useBeerList for an ingredient', () => {
     expect(result.current).toMatchObject({ listError: null, totalCount: 2 });
   });
 
+  test('drops its failure when another screen’s pass succeeds', async () => {
+    const { result, catalog, catalogPassStore } = await renderIngredientList({
+      fault: 'rateLimit',
+    });
+    catalog.fault = undefined;
+
+    await act(async () => catalogPassStore.startPass());
+
+    expect(result.current).toMatchObject({ listError: null, totalCount: 2 });
+  });
+
   test('is unavailable offline with no saved match, until a reconnect', async () => {
     const { result, networkStore } = await renderIngredientList({
       isOffline: true,

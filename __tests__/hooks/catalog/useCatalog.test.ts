@@ -61,6 +61,7 @@ const EVENTS = {
     result.current.setFilters(buildFilters({ sort })),
   toggleNetwork: ({ stores }) =>
     stores.networkStore.setState(state => ({ isOffline: !state.isOffline })),
+  openFilterSheet: ({ stores }) => stores.catalogPassStore.startPass(),
   expire: () => advanceClock(ONE_DAY_MS + 1),
 };
 
@@ -98,7 +99,7 @@ function checkEachEvent(types, createChecker) {
   return checkProperty(
     fc.asyncProperty(createEventsArbitrary(types), async events => {
       const session = await startSession();
-      const checkList = createChecker(session);
+      const checkList = await createChecker(session);
       try {
         for (const event of events) {
           await applyEvent(session, event);
@@ -110,6 +111,17 @@ function checkEachEvent(types, createChecker) {
     }),
     RUN_COUNT,
   );
+}
+
+/** Asserts that a list, apart from a search, starts with its previous cards. */
+function createPrefixChecker({ result }) {
+  let previousIds = getIds(result.current.list.beers);
+  return list => {
+    if (list.query.type === 'search') return;
+    const ids = getIds(list.beers);
+    expect(ids.slice(0, previousIds.length)).toEqual(previousIds);
+    previousIds = ids;
+  };
 }
 
 describe('useCatalog, in any order of responses, failures, reconnects and expiry', () => {
@@ -124,14 +136,19 @@ describe('useCatalog, in any order of responses, failures, reconnects and expiry
       type => type !== 'refresh' && type !== 'sort',
     );
 
-    await checkEachEvent(types, () => {
-      let previousIds = [];
-      return list => {
-        if (list.query.type === 'search') return;
-        const ids = getIds(list.beers);
-        expect(ids.slice(0, previousIds.length)).toEqual(previousIds);
-        previousIds = ids;
-      };
+    await checkEachEvent(types, createPrefixChecker);
+  });
+
+  test('moves and removes no card of a sorted paged list without a refresh', async () => {
+    const types = ALL_TYPES.filter(
+      type => !['refresh', 'sort', 'search'].includes(type),
+    );
+
+    await checkEachEvent(types, async session => {
+      await applyEvent(session, { type: 'respond', index: 0, shift: 0 });
+      await applyEvent(session, { type: 'sort', sort: 'abvDescending' });
+      await applyEvent(session, { type: 'respond', index: 0, shift: 0 });
+      return createPrefixChecker(session);
     });
   });
 

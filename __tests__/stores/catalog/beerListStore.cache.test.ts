@@ -130,10 +130,55 @@ describe('a list that expires while scrolled to card 120', () => {
 });
 
 describe('a sorted list of an incomplete catalog', () => {
-  test('shows the beers without a value after the last page', async () => {
-    const filters = buildFilters({ sort: 'abvDescending' });
-    const list = await openList(app, createQuery('all', '', filters));
+  const filters = buildFilters({ sort: 'abvDescending' });
+  let list;
 
+  async function completeCatalog() {
+    app.catalogPassStore.startPass();
+    await requests.at(-1).respond(records, false, records.length);
+  }
+
+  function goOffline() {
+    setOffline(true);
+    list.openList();
+  }
+
+  beforeEach(async () => {
+    list = await openList(app, createQuery('all', '', filters));
+  });
+
+  test('shows the completed catalog while its first page is pending', async () => {
+    await completeCatalog();
+
+    expect(getShownIds(list)).toHaveLength(60);
+  });
+
+  test('drops the failure of its first page once the catalog is complete', async () => {
+    await requests[0].fail();
+
+    await completeCatalog();
+
+    expect(list.getState().failure).toBeNull();
+  });
+
+  test('appends no saved beer offline, as a later page could precede it', async () => {
+    await requests[0].respond([records[59]]);
+
+    goOffline();
+
+    expect(getShownIds(list)).toEqual(['b60']);
+  });
+
+  test('appends the rest of the completed catalog offline', async () => {
+    await requests[0].respond([records[59]]);
+    await completeCatalog();
+
+    goOffline();
+
+    expect(getShownIds(list)).toEqual(getIds(records).reverse());
+  });
+
+  test('shows the beers without a value after the last page', async () => {
     await requests[0].respond([records[0], records[3], records[2]]);
     expect(getShownIds(list)).toEqual(['b4', 'b3']);
     await requests[1].respond([records[1]], false);

@@ -4,6 +4,7 @@ import {
 } from '../../../src/domain/catalog/catalogCache';
 import { createQuery } from '../../../src/domain/catalog/catalogQuery';
 import {
+  buildBeerPage,
   buildBeers,
   buildFilters,
   getIds,
@@ -130,6 +131,17 @@ describe('a search response without a cached beer', () => {
     ],
   ])('keeps the beer when the search %s', async (_description, query) => {
     const app = await searchWithoutSecondBeer(query);
+
+    expect(await readListedIds(app)).toContain('b2');
+  });
+
+  test('keeps the beer when the response has no total', async () => {
+    const app = await launchStores({ records });
+    await cachePage(app);
+    app.catalogApi.searchByName = async () =>
+      buildBeerPage([records[0]], { hasMore: false, totalCount: null });
+
+    await cachePage(app, createQuery('search', 'beer'));
 
     expect(await readListedIds(app)).toContain('b2');
   });

@@ -15,7 +15,6 @@ import { isCatalogComplete, isPassDue } from '../../domain/catalog/catalogPass';
 import {
   type CatalogQuery,
   isProviderQuery,
-  isStorableQuery,
   type ProviderQuery,
 } from '../../domain/catalog/catalogQuery';
 import type { AppStores } from '../appStores';
@@ -86,12 +85,13 @@ export function createBeerListStore(
   function showCachedBeers(): void {
     const { kind, beers } = store.getState();
     if (kind === 'selected') return;
-    // Appending to a sorted list would put a second ordering below the first.
-    store.setState(
-      isStorableQuery(query)
-        ? { beers: appendBeers(beers, selectBeers(getCache(), query)) }
-        : { kind: 'selected' },
-    );
+    if (beers.length === 0 && getListKind(query, true) === 'selected') {
+      return store.setState({ kind: 'selected' });
+    }
+    // In a sorted list, a later page could belong above the appended beers.
+    if (query.filters.sort !== 'default' && !isComplete()) return;
+    const cachedBeers = selectBeers(getCache(), query);
+    store.setState({ beers: appendBeers(beers, cachedBeers) });
   }
 
   /** Continues past pages that add no beer, up to a limit. */
@@ -184,12 +184,20 @@ export function createBeerListStore(
     store.setState(createInitialState());
   }
 
-  function selectWhenComplete(): void {
-    const isPaged = store.getState().kind === 'paged';
-    if (isPaged && getListKind(query, isComplete()) === 'selected') {
-      abortRequest();
-      store.setState({ kind: 'selected', failure: null });
+  /** A paged list with cards stays paged, so that none of them moves. */
+  function applyFinishedPass(): void {
+    if (store.getState().beers.length === 0 && isComplete()) {
+      store.setState({ kind: getListKind(query, true) });
     }
+    if (getPageQuery()) return;
+    abortRequest();
+    store.setState({ failure: null });
+  }
+
+  /** A selected list also needs the pass, which may have failed silently. */
+  function startUserRequest(request: ListRequest): void {
+    if (store.getState().kind === 'selected') catalogPassStore.startPass();
+    void startRequest(request);
   }
 
   return {
@@ -199,17 +207,20 @@ export function createBeerListStore(
     connectList: () => {
       const cleanups = [
         cacheStore.subscribeToClear(resetList),
-        cacheStore.subscribe(selectWhenComplete),
+        cacheStore.subscribe(({ lastPass }, previousCache) => {
+          if (lastPass && lastPass !== previousCache.lastPass)
+            applyFinishedPass();
+        }),
         abortRequest,
       ];
       return () => cleanups.forEach(cleanUp => cleanUp());
     },
     refreshList: () => {
-      if (store.getState().request !== 'refresh') void startRequest('refresh');
+      if (store.getState().request !== 'refresh') startUserRequest('refresh');
     },
     retryRequest: () => {
       const { request, failure } = store.getState();
-      if (!request) void startRequest(failure?.request ?? 'firstPage');
+      if (!request) startUserRequest(failure?.request ?? 'firstPage');
     },
     setLastVisibleIndex: index => {
       lastVisibleIndex = index;

@@ -53,7 +53,7 @@ export function createCatalogPassStore({
     );
   }
 
-  // Counts records, because `hasMore` assumes that `perPage` is honored.
+  // Counts records, because without a total `hasMore` misses a capped page.
   async function fetchAllPages(signal: AbortSignal): Promise<void> {
     const beerIds = new Set<string>();
     const totalCounts = new Set<number | null>();

@@ -53,11 +53,11 @@ function storePage(
   cache: CatalogCache,
   query: ProviderQuery,
   page: number,
-  { beers, hasMore, recordCount, totalCount }: BeerPage,
+  { beers, hasMore, totalCount }: BeerPage,
 ): CatalogCache {
   const cacheWithBeers = upsertBeers(cache, beers);
-  const isWholeResult =
-    page === 1 && beers.length === (totalCount ?? recordCount) && !hasMore;
+  // Without a total, a short page may be the provider's page size limit.
+  const isWholeResult = page === 1 && beers.length === totalCount;
   // With a range, a beer can also be absent because its values have changed.
   const hasRanges = getActiveRanges(query.filters).length > 0;
   if (query.type === 'search' && isWholeResult && !hasRanges) {
