@@ -75,23 +75,25 @@ export function useBeerList(store: BeerListStore): BeerList {
   const isEmpty = beers.length === 0;
   const hasPages = pages.pageCount > 0;
   const hasEveryMatch = isSelected && isComplete;
-  // An empty search result also waits for its response in a complete catalog.
-  const isSettled = hasEveryMatch && !(isEmpty && query.type === 'search');
-  const hasResponse = isProviderQuery(query) ? hasPages : !isPassDue(cache);
-  const isAwaitingResponse =
-    !hasResponse && !failure && (!isOffline || request !== null);
-  const isAwaitingPass = isSelected && isEmpty && isPassRunning;
-  // Offline, only a search or filter over saved beers can prove "no match".
-  const isUnavailableOffline =
-    isOffline &&
-    isEmpty &&
-    !hasPages &&
-    !isComplete &&
-    (cache.beers.size === 0 || isStorableQuery(query));
-  const errorKind = isUnavailableOffline
-    ? 'unavailable'
-    : (failure?.kind ?? null);
   const isNextPageFailure = failure?.request === 'nextPage';
+
+  function isLoading(): boolean {
+    // "No beers match" waits for the search response in a complete catalog too.
+    const isEmptySearch = isEmpty && query.type === 'search';
+    if (hasEveryMatch && !isEmptySearch) return false;
+    if (request === 'nextPage') return true;
+    if (isSelected && isEmpty && isPassRunning) return true;
+    if (failure || (isOffline && !request)) return false;
+    return isProviderQuery(query) ? !hasPages : isPassDue(cache);
+  }
+
+  function getListError(): CatalogErrorKind | null {
+    if (failure) return isNextPageFailure ? null : failure.kind;
+    if (!isOffline || !isEmpty || hasPages || isComplete) return null;
+    // Offline, only a search or filter over saved beers can prove "no match".
+    const isNoMatch = cache.beers.size > 0 && !isStorableQuery(query);
+    return isNoMatch ? null : 'unavailable';
+  }
 
   function getTotalCount(): number | null {
     if (hasEveryMatch) return beers.length;
@@ -107,11 +109,9 @@ export function useBeerList(store: BeerListStore): BeerList {
     beers,
     totalCount: getTotalCount(),
     isOffline,
-    isLoading:
-      !isSettled &&
-      (isAwaitingResponse || isAwaitingPass || request === 'nextPage'),
+    isLoading: isLoading(),
     isRefreshing: request === 'refresh',
-    listError: isNextPageFailure ? null : errorKind,
-    nextPageError: isNextPageFailure ? errorKind : null,
+    listError: getListError(),
+    nextPageError: isNextPageFailure ? failure.kind : null,
   };
 }

@@ -59,18 +59,16 @@ export function createBeerListStore(
   const store = createStore(() => createInitialState(search?.loadedBeers));
   let abortController = new AbortController();
   let lastVisibleIndex = 0;
+  if (isOffline()) showCachedBeers();
 
-  function createInitialState(loadedBeers?: readonly Beer[]): BeerListState {
+  function createInitialState(
+    loadedBeers: readonly Beer[] = [],
+  ): BeerListState {
     const pages =
       (search && findCoveringPages(search.responses, query.value)) ??
       restorePages(getCache(), query);
-    const kind = getListKind(query, isOffline() || isComplete());
-    const cachedBeers =
-      kind === 'paged' && isOffline() ? selectBeers(getCache(), query) : [];
-    const beers = appendBeers(loadedBeers ?? [], [
-      ...pages.beers,
-      ...cachedBeers,
-    ]);
+    const kind = getListKind(query, isComplete());
+    const beers = appendBeers(loadedBeers, pages.beers);
     return { kind, beers, pages, request: null, failure: null };
   }
 
@@ -82,12 +80,16 @@ export function createBeerListStore(
     return isProviderQuery(query) && !isCovered ? query : null;
   }
 
+  /** A paged list with cards stays paged, so that none of them moves. */
+  function preferCacheIfEmpty(): void {
+    if (store.getState().beers.length > 0) return;
+    store.setState({ kind: getListKind(query, true) });
+  }
+
   function showCachedBeers(): void {
+    preferCacheIfEmpty();
     const { kind, beers } = store.getState();
     if (kind === 'selected') return;
-    if (beers.length === 0 && getListKind(query, true) === 'selected') {
-      return store.setState({ kind: 'selected' });
-    }
     // In a sorted list, a later page could belong above the appended beers.
     if (query.filters.sort !== 'default' && !isComplete()) return;
     const cachedBeers = selectBeers(getCache(), query);
@@ -184,11 +186,8 @@ export function createBeerListStore(
     store.setState(createInitialState());
   }
 
-  /** A paged list with cards stays paged, so that none of them moves. */
   function applyFinishedPass(): void {
-    if (store.getState().beers.length === 0 && isComplete()) {
-      store.setState({ kind: getListKind(query, true) });
-    }
+    if (isComplete()) preferCacheIfEmpty();
     if (getPageQuery()) return;
     abortRequest();
     store.setState({ failure: null });
