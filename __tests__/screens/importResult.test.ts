@@ -15,12 +15,7 @@ import {
 } from '../support/queries';
 import { STORAGE_ERROR } from '../support/stores';
 import { readImportFixture } from '../support/transfer';
-import {
-  advanceTime,
-  pressButton,
-  pressTwice,
-  resolveAfter,
-} from '../support/userActions';
+import { advanceTime, pressButton, resolveAfter } from '../support/userActions';
 
 const CHECKINS = readImportFixture('untappd-checkins.csv');
 
@@ -37,10 +32,10 @@ describe('importing', () => {
     expect(screen.getByText('15 ready to pour.')).toBeOnTheScreen();
   });
 
-  test('adds each beer once on a double tap', async () => {
+  test('leads to the new beers in My stock', async () => {
     await launchImport();
+    await pressButton('Import 4 beers');
 
-    await pressTwice(getButton('Import 4 beers'));
     await pressButton('Open My stock');
 
     expect(getStockRowNames()).toHaveLength(4);

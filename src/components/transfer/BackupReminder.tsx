@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBackupReminder } from '../../hooks/transfer/useBackupReminder';
 import { useFileExport } from '../../hooks/transfer/useFileExport';
-import { createThemedStyles } from '../../theme/themeContext';
-import { RADIUS, SPACING } from '../../theme/tokens';
+import { SPACING } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
@@ -16,7 +15,6 @@ import { Touchable } from '../ui/Touchable';
 /** Renders nothing unless a backup is due. */
 export function BackupReminder(): ReactNode {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { isVisible, dismissReminder } = useBackupReminder();
   const { progressText, saveFile } = useFileExport('backup');
   if (!isVisible) return null;
@@ -43,14 +41,8 @@ export function BackupReminder(): ReactNode {
   );
 }
 
-const useStyles = createThemedStyles(colors => ({
-  line: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    marginBottom: SPACING.sm,
-    borderRadius: RADIUS.field,
-    backgroundColor: colors.surfaceContainer,
-  },
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
   saveButton: {
     flex: 1,
     flexDirection: 'row',
@@ -59,4 +51,4 @@ const useStyles = createThemedStyles(colors => ({
     paddingLeft: SPACING.lg,
   },
   label: { flex: 1 },
-}));
+});

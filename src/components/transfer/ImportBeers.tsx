@@ -48,13 +48,22 @@ function BeerRow({ userBeer }: { userBeer: UserBeer }): ReactNode {
     entry?.drinkByDate &&
       t('cellar.drinkByDate', { date: formatCalendarDate(entry.drinkByDate) }),
     tastedDate && t('import.tasted', { date: formatCalendarDate(tastedDate) }),
-  ];
+  ]
+    .filter(Boolean)
+    .join(' · ');
   const rating = note?.rating ? formatRating(note.rating) : null;
   return (
     <CompactBeerRow
       // No URL from a file is fetched before the user has accepted the file.
       beer={{ ...beer, imageUrl: null }}
-      detail={details.filter(Boolean).join(' · ')}
+      // Unlike `detail`, it wraps, so that each date can be checked.
+      footer={
+        details !== '' && (
+          <AppText variant="caption" color="onSurfaceVariant">
+            {details}
+          </AppText>
+        )
+      }
       trailing={
         entry ? (
           <AppText variant="sectionTitle">{entry.quantity}</AppText>

@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import type { ImportPlan } from '../../domain/transfer/importPlan';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { useColors } from '../../theme/themeContext';
 import { SPACING } from '../../theme/tokens';
 import { TONES } from '../../theme/tones';
@@ -33,6 +34,7 @@ export function ImportCounts({ plan }: { plan: ImportPlan }): ReactNode {
 
 function CountTile({ plan, name }: TileProps): ReactNode {
   const { t } = useTranslation();
+  const { isLargeText } = useScreenLayout();
   const label = t(`import.counts.${name}`);
   const value = useFormatters().formatInteger(plan[name]);
   const { background, foreground } =
@@ -43,7 +45,7 @@ function CountTile({ plan, name }: TileProps): ReactNode {
       {...useFieldAccessibility(label, value)}
       style={[
         styles.tile,
-        plan.updatedCount > 0 && styles.halfWidthTile,
+        (plan.updatedCount > 0 || isLargeText) && styles.halfWidthTile,
         { backgroundColor },
       ]}
     >
@@ -59,6 +61,6 @@ function CountTile({ plan, name }: TileProps): ReactNode {
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  tile: { flexGrow: 1, minWidth: '30%' },
-  halfWidthTile: { minWidth: '45%' },
+  tile: { flexGrow: 1, flexBasis: '30%' },
+  halfWidthTile: { flexBasis: '45%' },
 });

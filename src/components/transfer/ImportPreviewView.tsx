@@ -1,10 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
 import type { DateOrder } from '../../domain/transfer/dateCells';
 import { useStartImport } from '../../hooks/transfer/useStartImport';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import type { ImportPreview } from '../../stores/transfer/importStore';
+import { SPACING } from '../../theme/tokens';
 import { StateView } from '../beer/StateView';
 import { Card } from '../ui/Card';
 import { CalendarIcon, CheckIcon, FileTextIcon } from '../ui/icons';
@@ -92,11 +94,17 @@ export function ImportPreviewView({
 function NothingToImport({ isKnown }: { isKnown: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
-    <StateView
-      glassShape="mug"
-      icon={isKnown ? CheckIcon : FileTextIcon}
-      title={t('import.nothing.title')}
-      message={t(`import.nothing.${isKnown ? 'alreadyHere' : 'noBeers'}`)}
-    />
+    <View style={styles.nothing}>
+      <StateView
+        glassShape="mug"
+        icon={isKnown ? CheckIcon : FileTextIcon}
+        title={t('import.nothing.title')}
+        message={t(`import.nothing.${isKnown ? 'alreadyHere' : 'noBeers'}`)}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  nothing: { flexGrow: 1, paddingTop: SPACING.lg },
+});

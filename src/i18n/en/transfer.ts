@@ -80,7 +80,7 @@ export const transfer = {
     dates: {
       question: 'Which date is {{value}}?',
       explanation: 'The dates in “{{column}}” can be read both ways.',
-      reading: '{{value}} is read as {{date}}',
+      reading: '{{value}} is {{date}}',
       dayFirst: 'Day first',
       monthFirst: 'Month first',
       confirm: 'Continue',

@@ -24,7 +24,7 @@ export const transfer: typeof english = {
       failed:
         'Impossible d’enregistrer le fichier. Réessayez ou choisissez un autre dossier.',
     },
-    reminder: 'Pensez à faire une sauvegarde',
+    reminder: 'Faites une sauvegarde',
     dismissReminder: 'Masquer le rappel de sauvegarde',
     dismissNotice: 'Fermer cet avis',
   },

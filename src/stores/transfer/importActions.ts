@@ -29,6 +29,9 @@ import {
 import type { UserDataStore } from '../userData/userDataStore';
 import type { UserDataStores } from '../userData/UserDataStores';
 
+/** The last chunk of stock and the first of notes can run in one task. */
+const CHUNK_RECORD_COUNT = 500;
+
 export type WriteOutcome = 'saved' | 'storageFull' | 'failed';
 
 /**
@@ -76,7 +79,7 @@ function writeInChunks<Entry>(
     if (isFailure(result)) throw new ChunkWriteError(result.outcome);
     onProgress?.((startIndex + chunk.length) / changes.length);
   }
-  return forEachChunk(changes, writeChunk);
+  return forEachChunk(changes, writeChunk, CHUNK_RECORD_COUNT);
 }
 
 function selectNewCopies(
