@@ -94,6 +94,12 @@ async function applyEvent(session, event) {
   await advanceTime(300);
 }
 
+/** A sorted list can become a selected list until it shows a page. */
+async function showFirstSortedPage(session, sort) {
+  await applyEvent(session, { type: 'sort', sort });
+  await act(() => sendResponse(session.requests.pop(), 0));
+}
+
 /** Calls the checker from `createChecker` after each event of each sequence. */
 function checkEachEvent(types, createChecker) {
   return checkProperty(
@@ -113,17 +119,6 @@ function checkEachEvent(types, createChecker) {
   );
 }
 
-/** Asserts that a list, apart from a search, starts with its previous cards. */
-function createPrefixChecker({ result }) {
-  let previousIds = getIds(result.current.list.beers);
-  return list => {
-    if (list.query.type === 'search') return;
-    const ids = getIds(list.beers);
-    expect(ids.slice(0, previousIds.length)).toEqual(previousIds);
-    previousIds = ids;
-  };
-}
-
 describe('useCatalog, in any order of responses, failures, reconnects and expiry', () => {
   test('shows no card twice', async () => {
     await checkEachEvent(ALL_TYPES, () => list => {
@@ -131,26 +126,25 @@ describe('useCatalog, in any order of responses, failures, reconnects and expiry
     });
   });
 
-  test('moves and removes no card of the paged list without a refresh', async () => {
-    const types = ALL_TYPES.filter(
-      type => type !== 'refresh' && type !== 'sort',
-    );
+  test.each(['default', 'abvDescending'])(
+    'moves and removes no card of a paged list in %s order without a refresh',
+    async sort => {
+      const types = ALL_TYPES.filter(
+        type => type !== 'refresh' && type !== 'sort',
+      );
 
-    await checkEachEvent(types, createPrefixChecker);
-  });
-
-  test('moves and removes no card of a sorted paged list without a refresh', async () => {
-    const types = ALL_TYPES.filter(
-      type => !['refresh', 'sort', 'search'].includes(type),
-    );
-
-    await checkEachEvent(types, async session => {
-      await applyEvent(session, { type: 'respond', index: 0, shift: 0 });
-      await applyEvent(session, { type: 'sort', sort: 'abvDescending' });
-      await applyEvent(session, { type: 'respond', index: 0, shift: 0 });
-      return createPrefixChecker(session);
-    });
-  });
+      await checkEachEvent(types, async session => {
+        if (sort !== 'default') await showFirstSortedPage(session, sort);
+        let previousIds = getIds(session.result.current.list.beers);
+        return list => {
+          if (list.query.type === 'search') return;
+          const ids = getIds(list.beers);
+          expect(ids.slice(0, previousIds.length)).toEqual(previousIds);
+          previousIds = ids;
+        };
+      });
+    },
+  );
 
   test('shows no result of another search', async () => {
     await checkEachEvent(ALL_TYPES, () => list => {
