@@ -43,6 +43,24 @@ async function typeIntoFocusedField(
   await app.page.keyboard.type(text);
 }
 
+async function enterPurchases(
+  app: AppDriver,
+  getBrewery: (index: number) => string | undefined,
+): Promise<void> {
+  await app.getButton('Add your own beer').click();
+  for (const [index, quantity] of QUANTITIES.entries()) {
+    await typeIntoFocusedField(app, 'Name', `Purchase ${index + 1}`);
+    if (getBrewery(index) !== getBrewery(index - 1)) {
+      await app.page.keyboard.press('Enter');
+      await typeIntoFocusedField(app, 'Brewery', getBrewery(index) ?? '');
+    }
+    await app.getField('Quantity').click();
+    await typeIntoFocusedField(app, 'Quantity', String(quantity));
+    const isLast = index === QUANTITIES.length - 1;
+    await app.getButton(isLast ? 'Save' : 'Save and add another').click();
+  }
+}
+
 for (const [order, getBrewery] of [
   ['grouped by brewery', (index: number) => BREWERIES[Math.floor(index / 4)]],
   ['alternating breweries', (index: number) => BREWERIES[index % 3]],
@@ -54,18 +72,7 @@ for (const [order, getBrewery] of [
     await app.launchOnStock();
     const getTapCount = await startTapCounter(page);
 
-    await app.getButton('Add your own beer').click();
-    for (const [index, quantity] of QUANTITIES.entries()) {
-      await typeIntoFocusedField(app, 'Name', `Purchase ${index + 1}`);
-      if (getBrewery(index) !== getBrewery(index - 1)) {
-        await page.keyboard.press('Enter');
-        await typeIntoFocusedField(app, 'Brewery', getBrewery(index) ?? '');
-      }
-      await app.getField('Quantity').click();
-      await typeIntoFocusedField(app, 'Quantity', String(quantity));
-      const isLast = index === QUANTITIES.length - 1;
-      await app.getButton(isLast ? 'Save' : 'Save and add another').click();
-    }
+    await enterPurchases(app, getBrewery);
 
     const tapCount = await getTapCount();
     test.info().annotations.push({ type: 'taps', description: `${tapCount}` });
@@ -92,6 +99,21 @@ test('moves through every field with the Next key', async ({ app, page }) => {
     await expect(app.getField(label)).toBeFocused();
     await page.keyboard.press('Enter');
   }
+});
+
+test('scrolls to the top after "Save and add another"', async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.launchOnStock();
+  await app.getButton('Add your own beer').click();
+  await app.getField('Name').fill('Oude Kriek');
+  await app.getField('Location').fill('Cellar');
+
+  await app.getButton('Save and add another').click();
+
+  await expect(app.getRadio('I have it')).toBeInViewport({ ratio: 1 });
 });
 
 for (const [width, expectedCounts] of [

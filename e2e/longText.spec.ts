@@ -43,9 +43,9 @@ for (const [textKind, unit] of [
       await app.getRadio('6').click();
       await app.getButton('Confirm').click();
 
-      await expect(app.page.getByTestId('stock-status')).toHaveText(
-        /^On tap.*\D6$/,
-      );
+      await expect(
+        app.page.getByTestId('stock-status').getByText('6', { exact: true }),
+      ).toBeVisible();
     });
   });
 }

@@ -8,6 +8,7 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import {
   KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
   KeyboardStickyView,
 } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -20,8 +21,8 @@ import { KEYBOARD_SCROLL_PROPS, Screen } from './Screen';
 import { TitleBar } from './TitleBar';
 import { ToastExclusionZone } from './ToastExclusionZone';
 
-/** Space above the keyboard for the button and an error or suggestions. */
-const FIELD_BOTTOM_OFFSET = 140;
+/** Space between the focused field and the footer, for an error or suggestions. */
+const FIELD_BOTTOM_MARGIN = 66;
 
 type Props<Result> = {
   title: string;
@@ -33,7 +34,7 @@ type Props<Result> = {
   onSave: () => Promise<Result | null | false>;
   onSaved: (result: Result) => void;
   /** A second save button, which keeps the form and the keyboard open. */
-  continueButton?: { label: string; onSave: () => Promise<void> };
+  continueButton?: { label: string; onSave: () => Promise<boolean> };
   children: ReactNode;
 };
 
@@ -53,6 +54,8 @@ export function FormScreen<Result>({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const scrollViewRef = useRef<KeyboardAwareScrollViewRef>(null);
   const saveStatus = useRef<'idle' | 'saving' | 'saved'>('idle');
 
   usePreventRemove(hasChanges, ({ data }) => {
@@ -74,8 +77,9 @@ export function FormScreen<Result>({
   async function saveAndContinue(): Promise<void> {
     if (saveStatus.current !== 'idle') return;
     saveStatus.current = 'saving';
-    await continueButton?.onSave();
+    const isSaved = await continueButton?.onSave();
     saveStatus.current = 'idle';
+    if (isSaved) scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }
 
   return (
@@ -87,7 +91,8 @@ export function FormScreen<Result>({
       }
     >
       <KeyboardAwareScrollView
-        bottomOffset={FIELD_BOTTOM_OFFSET}
+        ref={scrollViewRef}
+        bottomOffset={footerHeight + FIELD_BOTTOM_MARGIN}
         {...KEYBOARD_SCROLL_PROPS}
         contentContainerStyle={styles.fields}
       >
@@ -95,6 +100,7 @@ export function FormScreen<Result>({
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ToastExclusionZone
+          onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, { marginBottom: insets.bottom }]}
         >
           {continueButton && (

@@ -25,7 +25,8 @@ type CustomBeerForm = {
   duplicatePrompt: DuplicatePrompt | null;
   /** Resolves to null if a field is invalid, or if nothing was written. */
   saveAndFinish: () => Promise<SavedBeer | null>;
-  saveAndAddAnother: () => Promise<void>;
+  /** After a write, resets all but the mode, brewery, location and tasted date. */
+  saveAndAddAnother: () => Promise<boolean>;
 };
 
 const BLANK_FIELDS = {
@@ -93,9 +94,9 @@ export function useCustomBeerForm(
     return (!hasChanges && savedBeers.at(-1)) || saveFields();
   }
 
-  async function saveAndAddAnother(): Promise<void> {
+  async function saveAndAddAnother(): Promise<boolean> {
     const savedBeer = await saveFields();
-    if (!savedBeer) return;
+    if (!savedBeer) return false;
     setSavedBeers([...savedBeers, savedBeer]);
     // Without `keepFieldsRef`, `setFocus` finds no field after a reset.
     form.reset(
@@ -103,6 +104,7 @@ export function useCustomBeerForm(
       { keepFieldsRef: true },
     );
     form.setFocus('name');
+    return true;
   }
 
   return {
