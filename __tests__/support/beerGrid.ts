@@ -19,7 +19,7 @@ function getContentSize() {
   return { width: VIEWPORT.width, height };
 }
 
-async function sendLayout(element, y: number, height: number) {
+export async function sendLayout(element, y: number, height: number) {
   const layout = { x: 0, y, width: VIEWPORT.width, height };
   await fireEventAsync(element, 'layout', { nativeEvent: { layout } });
 }

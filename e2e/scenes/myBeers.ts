@@ -100,8 +100,9 @@ export const myBeersScenes: Scenes = {
   },
   'yours-above-cards': async app => {
     await app.launch({ storedData: USER_DATA });
-    await app.searchBeers('harbor');
-    return app.getCard('Harbor Stout');
+    await app.searchBeers('copper');
+    await app.getHeading(app.t('myBeers.matches.title')).waitFor();
+    return app.getCard('Copper Kettle');
   },
   'yours-only': async app => {
     await app.launch({ storedData: USER_DATA });

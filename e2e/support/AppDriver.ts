@@ -1,4 +1,4 @@
-import { expect, type Page, test } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 
 import { getStoragePrefix } from '../../dev/prefixedStorage';
@@ -53,14 +53,21 @@ export class AppDriver extends ScreenLocators {
       ...(!isFirstLaunch && { [SETTINGS_KEY]: encodeValue(settings) }),
       ...storedData,
     };
-    const localStorage = Object.entries(items).map(([key, value]) => ({
-      name: getStoragePrefix(parameters.catalogUrl) + key,
+    const prefix = getStoragePrefix(parameters.catalogUrl);
+    const entries = Object.entries(items).map(([key, value]) => [
+      prefix + key,
       value,
-    }));
-    const origin = String(test.info().project.use.baseURL);
-    await this.page
-      .context()
-      .setStorageState({ cookies: [], origins: [{ origin, localStorage }] });
+    ]);
+    // Written from this page: Playwright's storage state is written from
+    // another, and the app can start before all of 1,000 keys have arrived.
+    await this.page.route('/blank', route =>
+      route.fulfill({ contentType: 'text/html' }),
+    );
+    await this.page.goto('/blank');
+    await this.page.evaluate(values => {
+      localStorage.clear();
+      Object.assign(localStorage, values);
+    }, Object.fromEntries(entries));
     await serveImages(this.page);
     await this.relaunch(parameters);
   }

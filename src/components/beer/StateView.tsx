@@ -19,6 +19,8 @@ type Props = {
   icon: IconComponent;
   title: string;
   message?: string;
+  /** Omits the illustration, for a state that follows other content. */
+  isCompact?: boolean;
   /** The buttons that say what to do next. */
   children?: ReactNode;
 };
@@ -29,6 +31,7 @@ export function StateView({
   icon,
   title,
   message,
+  isCompact = false,
   children,
 }: Props): ReactNode {
   const styles = useStyles();
@@ -37,16 +40,18 @@ export function StateView({
   useAnnouncement(title);
   return (
     <View style={styles.state}>
-      <View style={[styles.illustration, { width: size, height: size }]}>
-        <BeerGlass
-          shape={glassShape}
-          srm={null}
-          height={size * GLASS_TO_CIRCLE_RATIO}
-        />
-        <View style={[styles.icon, isShort && styles.shortIcon]}>
-          <IconCircle icon={icon} tone="primary" />
+      {!isCompact && (
+        <View style={[styles.illustration, { width: size, height: size }]}>
+          <BeerGlass
+            shape={glassShape}
+            srm={null}
+            height={size * GLASS_TO_CIRCLE_RATIO}
+          />
+          <View style={[styles.icon, isShort && styles.shortIcon]}>
+            <IconCircle icon={icon} tone="primary" />
+          </View>
         </View>
-      </View>
+      )}
       <AppText role="heading" variant="sectionTitle" style={styles.text}>
         {title}
       </AppText>

@@ -53,6 +53,7 @@ export function NoMatchState({
         hasOwnMatches ? 'myBeers.matches.noOtherMatch' : 'catalog.noMatch',
       )}
       message={getMessage()}
+      isCompact={hasOwnMatches}
     >
       {!hasOwnMatches && (
         <SpellingSuggestions beers={suggestedBeers} onBeerPress={onBeerPress} />

@@ -85,7 +85,7 @@ export function MyBeersEmptyState({
         />
       )}
       <AppButton
-        variant="tonal"
+        variant={matchCount > 0 ? 'text' : 'tonal'}
         label={t('catalog.clearSearch')}
         onPress={() => changeQuery({ searchText: '' })}
       />

@@ -77,9 +77,9 @@ const useStyles = createThemedStyles(colors => ({
     columnGap: SPACING.sm,
   },
   lines: { flexDirection: 'column', alignItems: 'stretch' },
-  name: { flex: 4 },
+  name: { flex: 2 },
   chart: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  chartColumn: { flex: 5 },
+  chartColumn: { flex: 3 },
   bar: {
     height: BAR_HEIGHT,
     minWidth: BAR_HEIGHT,

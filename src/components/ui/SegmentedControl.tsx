@@ -33,10 +33,12 @@ export function SegmentedControl<Value extends string>({
 }: Props<Value>): ReactNode {
   const styles = useStyles();
   const { formatInteger } = useFormatters();
-  const { isLargeText } = useScreenLayout();
+  const { isLargeText, isVeryNarrow } = useScreenLayout();
   const isMotionReduced = useReducedMotion();
   const selectedIndex = segments.findIndex(segment => segment.value === value);
   const segmentPercent = 100 / segments.length;
+  // If only the longest label wrapped, the counts would not align.
+  const countSeparator = isVeryNarrow && segments.length > 2 ? '\n' : '\u2002';
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -74,7 +76,7 @@ export function SegmentedControl<Value extends string>({
               style={styles.label}
             >
               {segment.label}
-              {count !== undefined && `\u2002${formatInteger(count)}`}
+              {count !== undefined && countSeparator + formatInteger(count)}
             </AppText>
           </Touchable>
         );

@@ -1,28 +1,21 @@
 import type { UserBeer } from './userBeer';
-import {
-  compareBy,
-  compareDescending,
-  sortUserBeers,
-  USER_BEER_COMPARATORS,
-  type UserBeerComparator,
-} from './userBeerSort';
+import { sortUserBeers, USER_BEER_COMPARATORS } from './userBeerSort';
 
 export const MY_BEERS_SEGMENTS = ['all', 'tasted', 'favorites'] as const;
 export type MyBeersSegment = (typeof MY_BEERS_SEGMENTS)[number];
 
-// A calendar date is a prefix of a timestamp, so the two compare as text.
-const compareByDate = compareBy(
-  item => item.tastedDate ?? item.createdAt,
-  compareDescending,
-);
-
 const { recentlyAdded, ...sharedComparators } = USER_BEER_COMPARATORS;
 
-const COMPARATORS = {
-  ...sharedComparators,
-  mostRecent: (left, right) =>
-    compareByDate(left, right) || recentlyAdded(left, right),
-} satisfies Record<string, UserBeerComparator>;
+/** Descending by tasted date, or else by the time of adding. */
+function compareRecency(left: UserBeer, right: UserBeer): number {
+  // A calendar date is a prefix of a timestamp, so the two compare as text.
+  const leftDate = left.tastedDate ?? left.createdAt;
+  const rightDate = right.tastedDate ?? right.createdAt;
+  if (leftDate === rightDate) return recentlyAdded(left, right);
+  return leftDate > rightDate ? -1 : 1;
+}
+
+const COMPARATORS = { ...sharedComparators, mostRecent: compareRecency };
 
 export type MyBeersSort = keyof typeof COMPARATORS;
 

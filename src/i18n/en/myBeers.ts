@@ -16,7 +16,8 @@ export const myBeers = {
     all: {
       title: 'All',
       emptyTitle: 'No beers yet',
-      emptyMessage: 'Every beer you stock, rate or favorite appears here.',
+      emptyMessage:
+        'Stock a beer, rate it or tap its heart, and it appears here.',
       noMatch: 'None of your beers match',
     },
     tasted: {

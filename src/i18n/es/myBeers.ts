@@ -5,7 +5,7 @@ export const myBeers: typeof english = {
     title: 'Mis cervezas',
     open: 'Abrir Mis cervezas',
     add: 'Añadir una cerveza probada',
-    search: 'Buscar tus cervezas',
+    search: 'Busca tus cervezas',
     sort: 'Ordenar tus cervezas',
     mostRecent: 'Más recientes',
     tastedBadge: 'Probada',
