@@ -11,8 +11,9 @@ function compareRecency(left: UserBeer, right: UserBeer): number {
   // A calendar date is a prefix of a timestamp, so the two compare as text.
   const leftDate = left.tastedDate ?? left.createdAt;
   const rightDate = right.tastedDate ?? right.createdAt;
-  if (leftDate === rightDate) return recentlyAdded(left, right);
-  return leftDate > rightDate ? -1 : 1;
+  if (leftDate !== rightDate) return leftDate > rightDate ? -1 : 1;
+  // An import gives many notes one timestamp, and storage has no order.
+  return recentlyAdded(left, right) || sharedComparators.name(left, right);
 }
 
 const COMPARATORS = { ...sharedComparators, mostRecent: compareRecency };
