@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { MyBeers } from '../../hooks/userData/useMyBeers';
 import { StateView } from '../beer/StateView';
 import { UserDataErrorState } from '../stock/UserDataErrorViews';
+import { ImportButton } from '../transfer/ImportButton';
 import { AppButton } from '../ui/AppButton';
 import {
   BookHeartIcon,
@@ -66,6 +67,7 @@ export function MyBeersEmptyState({
       >
         <AppButton label={t('common.goToCatalog')} onPress={onOpenCatalog} />
         {segment !== 'favorites' && addButton}
+        {segment !== 'favorites' && <ImportButton />}
       </StateView>
     );
   }
