@@ -3,11 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { createSampleCellar } from '../../dev/sampleUserData';
 import { STOCK_KEY } from '../../src/storage/keys';
 import { buildNote, buildStockEntry } from '../support/builders';
-import {
-  launchApp,
-  launchStock,
-  NEWER_STOCK_VALUES,
-} from '../support/launchApp';
+import { launchStock, NEWER_STOCK_VALUES } from '../support/launchApp';
+import { launchSettings } from '../support/launchImport';
 import { getButton, queryButton } from '../support/queries';
 import { readImportFixture } from '../support/transfer';
 import {
@@ -25,14 +22,12 @@ const REMINDER = 'Time to save a backup';
 const NOTICE = /^Some saved entries couldn’t be read/;
 const NOT_LOADED = /couldn’t be loaded, so no file was saved/;
 
-async function launchSettings(options = {}) {
-  const app = await launchApp({
+function launchWithBeer(options = {}) {
+  return launchSettings({
     stock: [buildStockEntry()],
     notes: [buildNote({ rating: 4 })],
     ...options,
   });
-  await openTab('Settings');
-  return app;
 }
 
 async function reopenStock(app) {
@@ -42,7 +37,7 @@ async function reopenStock(app) {
 
 describe('Save a backup', () => {
   test('saves the stock and the notes in a dated file', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
 
     await pressButton(/^Save a backup/);
 
@@ -55,7 +50,7 @@ describe('Save a backup', () => {
   });
 
   test('reports success only after the file is written', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
     files.saveFile.mockImplementationOnce(resolveAfter(1000, 'saved'));
 
     await pressButton(/^Save a backup/);
@@ -67,7 +62,7 @@ describe('Save a backup', () => {
   });
 
   test('shows the date of the last backup after a relaunch', async () => {
-    const app = await launchSettings();
+    const app = await launchWithBeer();
     await pressButton(/^Save a backup/);
 
     await app.relaunch();
@@ -77,7 +72,7 @@ describe('Save a backup', () => {
   });
 
   test('changes nothing when the user cancels', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
     files.saveFile.mockResolvedValueOnce('cancelled');
 
     await pressButton(/^Save a backup/);
@@ -87,7 +82,7 @@ describe('Save a backup', () => {
   });
 
   test('reports a failed write, and records no backup', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
     files.saveFile.mockRejectedValueOnce(new Error('Write failed'));
 
     await pressButton(/^Save a backup/);
@@ -97,7 +92,7 @@ describe('Save a backup', () => {
   });
 
   test('saves one file on a double tap', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
 
     await pressTwice(getButton(/^Save a backup/));
 
@@ -107,7 +102,7 @@ describe('Save a backup', () => {
 
 describe('Export a spreadsheet', () => {
   test('saves a CSV file in the app’s language', async () => {
-    const { files } = await launchSettings();
+    const { files } = await launchWithBeer();
     await pressRadio('Français');
 
     await pressButton(/^Exporter un tableau/);
@@ -121,7 +116,7 @@ describe('Export a spreadsheet', () => {
   });
 
   test('does not count as a backup', async () => {
-    await launchSettings();
+    await launchWithBeer();
 
     await pressButton(/^Export a spreadsheet/);
 
@@ -144,7 +139,7 @@ describe.each(['Save a backup', 'Export a spreadsheet'])('%s', action => {
     ],
     ['there is no beer', { stock: [], notes: [] }, /^Nothing to save yet/],
   ])('saves no file when %s', async (_description, options, message) => {
-    const { files } = await launchSettings(options);
+    const { files } = await launchWithBeer(options);
 
     await pressButton(new RegExp(`^${action}`));
 

@@ -15,7 +15,13 @@ import {
 } from '../support/queries';
 import { STORAGE_ERROR } from '../support/stores';
 import { readImportFixture } from '../support/transfer';
-import { advanceTime, pressButton, resolveAfter } from '../support/userActions';
+import {
+  advanceTime,
+  finishTransitions,
+  pressButton,
+  pressTwice,
+  resolveAfter,
+} from '../support/userActions';
 
 const CHECKINS = readImportFixture('untappd-checkins.csv');
 
@@ -30,6 +36,18 @@ describe('importing', () => {
 
     expect(getHeading('4 beers imported')).toBeOnTheScreen();
     expect(screen.getByText('15 ready to pour.')).toBeOnTheScreen();
+  });
+
+  test('writes once on a double tap', async () => {
+    const { storage } = await launchImport();
+
+    await pressTwice(getButton('Import 4 beers'));
+    await finishTransitions();
+
+    expect(getHeading('4 beers imported')).toBeOnTheScreen();
+    expect(
+      storage.setItem.mock.calls.filter(([key]) => key === STOCK_KEY),
+    ).toHaveLength(1);
   });
 
   test('leads to the new beers in My stock', async () => {

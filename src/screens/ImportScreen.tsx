@@ -51,7 +51,7 @@ export function ImportScreen({
         <ImportResult
           plan={state.plan}
           onOpenStock={() => openStock(state.plan)}
-          onOpenMyBeers={() => navigation.popTo('MyBeers')}
+          onOpenMyBeers={() => navigation.popTo('MyBeers', { segment: 'all' })}
           onUndo={() => runAction('undo')}
         />
       )}

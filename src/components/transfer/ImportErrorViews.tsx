@@ -73,7 +73,11 @@ export function ImportFailureView({
         glassShape="tulip"
         icon={TriangleAlertIcon}
         title={t(`import.failure.${action}`)}
-        message={t(`import.failure.${outcome}`)}
+        message={
+          outcome === 'storageFull'
+            ? t('import.failure.storageFull')
+            : t(`import.failure.${action}Advice`)
+        }
       />
     </ImportLayout>
   );

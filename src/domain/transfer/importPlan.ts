@@ -12,7 +12,7 @@ import type { TableFormat } from './columnNames';
 import { ImportError } from './ImportError';
 import type { ImportProblem } from './importProblem';
 
-export type ImportFormat = TableFormat | 'backup';
+type ImportFormat = TableFormat | 'backup';
 
 /** Import writes `entry`. Undo writes `previousEntry`, or deletes the record. */
 export type RecordChange<Entry> = {

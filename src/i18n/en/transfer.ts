@@ -112,7 +112,9 @@ export const transfer = {
     failure: {
       write: 'The import didn’t finish',
       undo: 'The undo didn’t finish',
-      failed:
+      undoAdvice:
+        'Some imported beers may still be here. Try again to remove them.',
+      writeAdvice:
         'Your beers are safe. Try again to finish: nothing will be added twice.',
       storageFull:
         'Your phone’s storage is full. Your beers are safe: free up some space, then try again.',

@@ -114,7 +114,9 @@ export const transfer: typeof english = {
     failure: {
       write: 'La importación no terminó',
       undo: 'No se terminó de deshacer',
-      failed:
+      undoAdvice:
+        'Puede que queden cervezas importadas. Reinténtalo para quitarlas.',
+      writeAdvice:
         'Tus cervezas están a salvo. Reinténtalo para terminar: no se añadirá nada dos veces.',
       storageFull:
         'El almacenamiento del teléfono está lleno. Tus cervezas están a salvo: libera espacio y vuelve a intentarlo.',

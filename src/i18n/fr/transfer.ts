@@ -123,7 +123,9 @@ export const transfer: typeof english = {
     failure: {
       write: 'L’import n’a pas abouti',
       undo: 'L’annulation n’a pas abouti',
-      failed:
+      undoAdvice:
+        'Des bières importées sont peut-être encore là. Réessayez pour les retirer.',
+      writeAdvice:
         'Vos bières sont intactes. Réessayez pour terminer\u00a0: rien ne sera ajouté en double.',
       storageFull:
         'Le stockage du téléphone est plein. Vos bières sont intactes\u00a0: libérez de l’espace, puis réessayez.',
