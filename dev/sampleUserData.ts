@@ -80,13 +80,14 @@ function createTastingNote(
 
 /**
  * `count` custom beers in stock, oldest first, about a third of them with a
- * note. Dates are relative to `now`; all else is the same in every run.
+ * note. Dates are relative to `now`; all else depends only on `seed`.
  */
 export function createSampleCellar(
   count: number,
   now = new Date(),
+  seed = CELLAR_SEED,
 ): SampleUserData {
-  const random = createRandom(CELLAR_SEED);
+  const random = createRandom(seed);
   const generateBeer = createBeerGenerator(random, 'cellar', now);
   const stock = Array.from({ length: count }, (_, index) => {
     const beer = generateBeer();
@@ -116,8 +117,9 @@ export function createSampleCellar(
 export function createSampleHistory(
   count: number,
   now = new Date(),
+  seed = HISTORY_SEED,
 ): BeerNote[] {
-  const random = createRandom(HISTORY_SEED);
+  const random = createRandom(seed);
   const generateBeer = createBeerGenerator(random, 'history', now);
   return Array.from({ length: count }, (_, index) =>
     createTastingNote(random, generateBeer(), subHours(now, 9 * (index + 1))),
