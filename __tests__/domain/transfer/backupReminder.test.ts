@@ -2,7 +2,6 @@ import { subDays } from 'date-fns/subDays';
 
 import { isBackupReminderDue } from '../../../src/domain/transfer/backupReminder';
 import { buildNote, buildStockEntry } from '../../support/builders';
-import { joinRecords } from '../../support/transfer';
 
 function getTimestamp(daysAgo) {
   return subDays(new Date(), daysAgo).toISOString();
@@ -30,7 +29,7 @@ function checkIsDue({
     createdAt: timestamp,
     updatedAt: timestamp,
   }));
-  return isBackupReminderDue(joinRecords({ entries, notes }), {
+  return isBackupReminderDue([...entries, ...notes], {
     lastBackup: backupAge
       ? { createdAt: getTimestamp(backupAge), recordCount }
       : null,
@@ -55,6 +54,7 @@ describe('isBackupReminderDue', () => {
 
   test.each([
     ['nine beers', { beerCount: 9 }],
+    ['nine beers, one with a note', { beerCount: 9, noteAge: 200 }],
     ['beers added 29 days ago', { createdAge: 29 }],
     ['no change since an old backup', { backupAge: 100 }],
     ['a change 29 days ago', { updatedAge: 29, backupAge: 60 }],

@@ -6,23 +6,22 @@ import {
   BACKUP_REMINDER_SNOOZE_DAYS,
 } from '../../constants/transfer';
 import type { Settings } from '../settings';
-import type { UserBeer } from '../userData/userBeer';
+
+/** A stock entry or a note. */
+type UserRecord = { beerId: string; createdAt: string; updatedAt: string };
 
 function getTimestampDaysAgo(dayCount: number): string {
   return subDays(new Date(), dayCount).toISOString();
 }
 
 function hasOverdueChanges(
-  userBeers: readonly UserBeer[],
+  records: readonly UserRecord[],
   lastBackup: Settings['lastBackup'],
 ): boolean {
   const cutoff = getTimestampDaysAgo(BACKUP_REMINDER_DELAY_DAYS);
   const backupTimestamp = lastBackup?.createdAt ?? '';
   if (backupTimestamp > cutoff) return false;
 
-  const records = userBeers
-    .flatMap(({ entry, note }) => [entry, note])
-    .filter(record => record !== undefined);
   const isOverdue = (timestamp: string): boolean =>
     timestamp > backupTimestamp && timestamp <= cutoff;
   // A removal leaves no timestamp, so it counts from the date of the backup.
@@ -37,9 +36,9 @@ function hasOverdueChanges(
   );
 }
 
-/** `userBeers` must hold every stock entry and note. */
+/** `records` must hold every stock entry and note. */
 export function isBackupReminderDue(
-  userBeers: readonly UserBeer[],
+  records: readonly UserRecord[],
   {
     lastBackup,
     backupReminderDismissedAt,
@@ -51,7 +50,8 @@ export function isBackupReminderDue(
       getTimestampDaysAgo(BACKUP_REMINDER_SNOOZE_DAYS);
   return (
     !isSnoozed &&
-    userBeers.length >= BACKUP_REMINDER_MIN_BEER_COUNT &&
-    hasOverdueChanges(userBeers, lastBackup)
+    hasOverdueChanges(records, lastBackup) &&
+    new Set(records.map(record => record.beerId)).size >=
+      BACKUP_REMINDER_MIN_BEER_COUNT
   );
 }

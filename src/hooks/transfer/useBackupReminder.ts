@@ -14,26 +14,22 @@ type BackupReminder = { isVisible: boolean; dismissReminder: () => void };
  * end of loading visits the notes or moves the rows below the reminder.
  */
 export function useBackupReminder(): BackupReminder {
-  const { stockStore, noteStore, userBeerSelectors } = useStores();
+  const { stockStore, noteStore } = useStores();
   const { settings, changeSettings } = useSettings();
   const { lastBackup, backupReminderDismissedAt } = settings;
 
-  const checkIsDue = useCallback(
-    () =>
-      stockStore.getState().status === 'ready' &&
-      noteStore.getState().status === 'ready' &&
-      isBackupReminderDue(userBeerSelectors.getUserBeers(), {
-        lastBackup,
-        backupReminderDismissedAt,
-      }),
-    [
-      backupReminderDismissedAt,
-      lastBackup,
-      noteStore,
-      stockStore,
-      userBeerSelectors,
-    ],
-  );
+  const checkIsDue = useCallback(() => {
+    const stock = stockStore.getState();
+    const notes = noteStore.getState();
+    return (
+      stock.status === 'ready' &&
+      notes.status === 'ready' &&
+      isBackupReminderDue(
+        [...stock.entries.values(), ...notes.entries.values()],
+        { lastBackup, backupReminderDismissedAt },
+      )
+    );
+  }, [backupReminderDismissedAt, lastBackup, noteStore, stockStore]);
   const [isDue, setIsDue] = useState(checkIsDue);
   useFocusEffect(useCallback(() => setIsDue(checkIsDue()), [checkIsDue]));
 
