@@ -91,14 +91,14 @@ export function defineTextMatcher<Item extends object>({
     const wordPredicates = splitWords(cleanText).map(createWordPredicate);
     return item => {
       const requiredText = getRequiredText(item);
-      return (
-        wordPredicates.some(hasWord => hasWord(requiredText)) &&
-        wordPredicates.every(
-          hasWord =>
-            hasWord(requiredText) ||
-            (getOptionalText && hasWord(getOptionalText(item))),
-        )
-      );
+      let hasRequiredWord = false;
+      for (const hasWord of wordPredicates) {
+        if (hasWord(requiredText)) hasRequiredWord = true;
+        else if (!getOptionalText || !hasWord(getOptionalText(item))) {
+          return false;
+        }
+      }
+      return hasRequiredWord;
     };
   }
 

@@ -71,5 +71,7 @@ export function parseRecord<Entry>(
 }
 
 export function isTooLargeToStore(json: string): boolean {
+  // A UTF-16 unit takes at most 3 bytes, so most values need no encoding.
+  if (3 * json.length <= MAX_STORED_VALUE_BYTES) return false;
   return new TextEncoder().encode(json).length > MAX_STORED_VALUE_BYTES;
 }
