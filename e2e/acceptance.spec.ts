@@ -161,7 +161,7 @@ test('check 10: leaves the stock unchanged after Clear cache', async ({
   await app.openTab('Stock');
 
   await expect(app.getStockRow(BEER_NAME)).toHaveAccessibleName(
-    'Harbor Stout, On tap, quantity 6, Changed Mar 14, 2026',
+    'Harbor Stout, On tap, quantity 6, North Quay · Stout · 6.2%, Changed Mar 14, 2026',
   );
 });
 

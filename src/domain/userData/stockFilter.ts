@@ -21,7 +21,7 @@ export type StockFilter = ChipSelection & {
 type LocationChip = { name: string; count: number; isSelected: boolean };
 
 /** A chip's count is the number of rows that selecting it would show. */
-export type StockChips = {
+type StockChips = {
   /** Null when no beer is due and the chip is not selected. */
   drinkSoonCount: number | null;
   locations: LocationChip[];
