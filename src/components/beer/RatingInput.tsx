@@ -18,7 +18,7 @@ const STAR_NUMBERS = Array.from(
   (_, index) => index + 1,
 );
 /** The part of the icon's width, on each side, that has nothing to fill. */
-const STAR_MARGIN_PERCENT = 18;
+const STAR_MARGIN_PERCENT = 12;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {

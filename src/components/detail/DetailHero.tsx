@@ -10,6 +10,7 @@ import {
 import { isCustomBeerId } from '../../domain/userData/customBeer';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { getSrmColor, HIGHLIGHT_COLOR } from '../../theme/beerColors';
+import { getLabelDesign } from '../../theme/labelArt';
 import { useColors } from '../../theme/themeContext';
 import { RADIUS, SHADOW, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { BeerGlass } from '../beer/BeerGlass';
@@ -55,7 +56,10 @@ export function DetailHero({
   const { LinearGradient } = useDependencies();
   const colors = useColors();
   const srm = getDrawingSrm(beer);
-  const beerColor = srm === null ? colors.outline : getSrmColor(srm);
+  const fallbackColor = isCustomBeerId(beer.id)
+    ? getLabelDesign(beer.name, beer.breweryName).patternColor
+    : colors.outline;
+  const beerColor = srm === null ? fallbackColor : getSrmColor(srm);
 
   return (
     <View style={[styles.hero, { height }]}>

@@ -11,6 +11,7 @@ import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import { SPACING } from '../../theme/tokens';
+import { TEXT_STYLES } from '../../theme/typography';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { ButtonPair } from '../ui/ButtonPair';
@@ -66,11 +67,15 @@ type EntryProps = { beer: BeerSummary; entry: StockEntry };
 function QuantityControls({ beer, entry }: EntryProps): ReactNode {
   const { t } = useTranslation();
   const { formatShortDate } = useFormatters();
+  const { isVeryNarrow } = useScreenLayout();
   const { markEmpty } = useStockActions();
   const [isRefilling, setIsRefilling] = useState(false);
   return (
     <ToastExclusionZone style={styles.content}>
-      <View testID="stock-status" style={styles.statusRow}>
+      <View
+        testID="stock-status"
+        style={[styles.statusRow, isVeryNarrow && styles.narrowStatusRow]}
+      >
         <StatusText
           title={t(`stock.status.${entry.status}`)}
           caption={t('stock.changedOn', {
@@ -118,18 +123,11 @@ function CellarRow({ beer, entry }: EntryProps): ReactNode {
 
 type StatusTextProps = { title: string; caption: string };
 
-/** At most text sizes the caption takes one line, so a new date moves no button. */
 function StatusText({ title, caption }: StatusTextProps): ReactNode {
-  const { isLargeText } = useScreenLayout();
   return (
     <View accessible style={styles.statusText}>
       <AppText variant="title">{title}</AppText>
-      <AppText
-        variant="caption"
-        color="onSurfaceVariant"
-        numberOfLines={isLargeText ? undefined : 1}
-        adjustsFontSizeToFit={!isLargeText}
-      >
+      <AppText variant="caption" color="onSurfaceVariant">
         {caption}
       </AppText>
     </View>
@@ -145,6 +143,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-start',
     gap: SPACING.sm,
+  },
+  // Reserves two caption lines, so that a shorter date moves no button.
+  narrowStatusRow: {
+    minHeight:
+      SPACING.xs +
+      TEXT_STYLES.title.lineHeight +
+      2 * TEXT_STYLES.caption.lineHeight,
   },
   statusText: { flexGrow: 1, flexShrink: 1, paddingTop: SPACING.xs },
 });
