@@ -88,6 +88,13 @@ export const myBeersScenes: Scenes = {
     await openMyBeers(app, 'favorites');
     return app.getHeading(app.t('myBeers.favorites.emptyTitle'));
   },
+  'my-beers-loading': async app => {
+    // Notes are read 1,000 at a time, and a paused clock holds back the rest.
+    await app.page.clock.install({ time: 0 });
+    await app.page.clock.pauseAt(1000);
+    await openMyBeers(app, 'all', USER_DATA);
+    return app.getByRole('progressbar', app.t('common.loading'));
+  },
   'my-beers-load-error': async app => {
     await injectStorageFault(app.page, 'getItem', NOTE_KEY_PREFIX);
     await openMyBeers(app, 'all', buildHistory(5));
