@@ -68,3 +68,19 @@ export async function injectStorageFault(
     { method, keyPart },
   );
 }
+
+/** From the next launch, a read of a key that has `keyPart` stays pending. */
+export async function blockStorageRead(
+  page: Page,
+  keyPart: string,
+): Promise<void> {
+  await page.addInitScript(blockedKeyPart => {
+    Storage.prototype.getItem = new Proxy(Storage.prototype.getItem, {
+      // AsyncStorage resolves its promise with this return value.
+      apply: (target, storage, [key]) =>
+        key.includes(blockedKeyPart)
+          ? new Promise(() => undefined)
+          : target.call(storage, key),
+    });
+  }, keyPart);
+}

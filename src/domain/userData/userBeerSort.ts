@@ -8,7 +8,7 @@ export function compareAscending<Value>(left: Value, right: Value): number {
   return left < right ? -1 : 1;
 }
 
-export function compareDescending<Value>(left: Value, right: Value): number {
+function compareDescending<Value>(left: Value, right: Value): number {
   return left > right ? -1 : 1;
 }
 
