@@ -61,7 +61,8 @@ export function splitWords(text: string): string[] {
 
 const SORT_KEY_DIGIT_COUNT = 10;
 
-const getSortKey = memoize((name: string) =>
+/** Two keys compare with `<` as their names do with `compareNames`. */
+export const getSortKey = memoize((name: string) =>
   splitWords(name)
     .join(' ')
     .replace(/\d+/g, digits => digits.padStart(SORT_KEY_DIGIT_COUNT, '0')),

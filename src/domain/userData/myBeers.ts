@@ -1,10 +1,14 @@
+import { compareNames } from '../text';
 import type { UserBeer } from './userBeer';
-import { sortUserBeers, USER_BEER_COMPARATORS } from './userBeerSort';
+import {
+  compareNewestFirst,
+  compareVintages,
+  USER_BEER_SORTERS,
+  type UserBeerSorter,
+} from './userBeerSort';
 
 export const MY_BEERS_SEGMENTS = ['all', 'tasted', 'favorites'] as const;
 export type MyBeersSegment = (typeof MY_BEERS_SEGMENTS)[number];
-
-const { recentlyAdded, ...sharedComparators } = USER_BEER_COMPARATORS;
 
 /** Descending by tasted date, or else by the time of adding. */
 function compareRecency(left: UserBeer, right: UserBeer): number {
@@ -13,18 +17,25 @@ function compareRecency(left: UserBeer, right: UserBeer): number {
   const rightDate = right.tastedDate ?? right.createdAt;
   if (leftDate !== rightDate) return leftDate > rightDate ? -1 : 1;
   // An import gives many notes one timestamp, and storage has no order.
-  return recentlyAdded(left, right) || sharedComparators.name(left, right);
+  return (
+    compareNewestFirst(left, right) ||
+    compareNames(left.beer.name, right.beer.name) ||
+    compareVintages(left, right)
+  );
 }
 
-const COMPARATORS = { ...sharedComparators, mostRecent: compareRecency };
+const SORTERS = {
+  ...USER_BEER_SORTERS,
+  mostRecent: items => [...items].reverse().sort(compareRecency),
+} satisfies Record<string, UserBeerSorter>;
 
-export type MyBeersSort = keyof typeof COMPARATORS;
+export type MyBeersSort = keyof typeof SORTERS;
 
 export function sortMyBeers(
   items: readonly UserBeer[],
   sort: MyBeersSort,
 ): UserBeer[] {
-  return sortUserBeers(items, COMPARATORS[sort]);
+  return SORTERS[sort](items);
 }
 
 export function groupBySegment(

@@ -1,20 +1,21 @@
 import type { Settings } from '../settings';
 import type { StockBeer } from './userBeer';
 import {
-  compareAscending,
-  compareBy,
-  sortUserBeers,
-  USER_BEER_COMPARATORS,
+  compareNewestFirst,
+  createValueSorter,
+  USER_BEER_SORTERS,
+  type UserBeerSorter,
 } from './userBeerSort';
 
 type StockSorter = (beers: readonly StockBeer[]) => StockBeer[];
 
-const STOCK_COMPARATORS = {
-  ...USER_BEER_COMPARATORS,
-  drinkFirst: compareBy(item => item.entry?.drinkByDate, compareAscending),
+const SORTERS: Record<Settings['stockSort'], UserBeerSorter> = {
+  ...USER_BEER_SORTERS,
+  recentlyAdded: items => [...items].reverse().sort(compareNewestFirst),
+  drinkFirst: createValueSorter(item => item.entry?.drinkByDate),
 };
 
-/** Covers every field that `STOCK_COMPARATORS` read. */
+/** Covers every field that `SORTERS` read. */
 function hasSameSortFields(left: StockBeer, right?: StockBeer): boolean {
   return (
     left === right ||
@@ -41,7 +42,7 @@ export function createStockSorter(sort: Settings['stockSort']): StockSorter {
       );
     if (!isOrderValid) {
       const indexByItem = new Map(beers.map((item, index) => [item, index]));
-      sortedIndexes = sortUserBeers(beers, STOCK_COMPARATORS[sort]).map(
+      sortedIndexes = SORTERS[sort](beers).map(
         item => indexByItem.get(item) as number,
       );
     }
