@@ -28,7 +28,7 @@ export function createRandom(seed: number): Random {
   };
 }
 
-export function getItem<Item>(items: readonly Item[], index: number): Item {
+function getItem<Item>(items: readonly Item[], index: number): Item {
   const item = items[index];
   if (item === undefined) {
     throw new RangeError(`index ${index} is outside ${items.length} items`);

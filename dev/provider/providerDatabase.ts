@@ -29,9 +29,7 @@ function createStyleRecord({ style }: ProviderBeer): unknown {
 }
 
 /** The inverse of the adapter's mapping. */
-export function createProviderRecord(
-  beer: ProviderBeer,
-): Record<string, unknown> {
+function createProviderRecord(beer: ProviderBeer): Record<string, unknown> {
   return {
     id: beer.id,
     name: beer.name,
