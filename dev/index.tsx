@@ -3,12 +3,14 @@ import { useFonts } from 'expo-font';
 import type { ReactNode } from 'react';
 
 import { App } from '../App';
+import { emulateFontScale } from './browserFontScale';
 import { createDevDependencies } from './devDependencies';
 import { parsePreviewOptions } from './previewOptions';
 
 // `location` is undefined on a phone, which therefore uses the default options.
 const options = parsePreviewOptions(globalThis.location?.search ?? '');
 const dependencies = createDevDependencies(options);
+if (options.fontScale) emulateFontScale(options.fontScale);
 
 function DevApp(): ReactNode {
   // The phone app links these fonts natively.

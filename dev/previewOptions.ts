@@ -6,6 +6,7 @@ const previewOptionsSchema = z.object({
   catalogUrl: z.string().url().optional(),
   delayMs: z.coerce.number().min(0).default(0),
   fault: z.enum(FAULTS).optional(),
+  fontScale: z.coerce.number().positive().optional(),
 });
 
 export type PreviewOptions = z.infer<typeof previewOptionsSchema>;

@@ -1,10 +1,11 @@
 import { defineConfig } from '@playwright/test';
 
 import baseConfig from '../playwright.config';
+import type { DeviceOptions } from './support/fixtures';
 
 const SMALL_PHONE = { width: 320, height: 568 };
 
-export default defineConfig({
+export default defineConfig<DeviceOptions>({
   ...baseConfig,
   testDir: '.',
   testMatch: 'screenshots.ts',
@@ -16,5 +17,6 @@ export default defineConfig({
     { name: 'dark', use: { colorScheme: 'dark' } },
     { name: 'fr-small', use: { locale: 'fr-FR', viewport: SMALL_PHONE } },
     { name: 'es-small', use: { locale: 'es-ES', viewport: SMALL_PHONE } },
+    { name: 'fr-large', use: { locale: 'fr-FR', fontScale: 2 } },
   ],
 });

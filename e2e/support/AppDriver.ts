@@ -37,7 +37,11 @@ export class AppDriver extends ScreenLocators {
   private readonly allowedErrors: RegExp[] = [];
   private provider?: ProviderServer;
 
-  constructor(page: Page, locale = 'en') {
+  constructor(
+    page: Page,
+    locale = 'en',
+    private readonly fontScale?: number,
+  ) {
     super(page);
     this.t = createI18n(locale).t;
   }
@@ -82,6 +86,7 @@ export class AppDriver extends ScreenLocators {
     const query = new URLSearchParams(
       Object.entries(parameters).map(([name, value]) => [name, String(value)]),
     );
+    if (this.fontScale) query.set('fontScale', String(this.fontScale));
     await this.page.goto(`/?${query}`);
   }
 

@@ -5,10 +5,13 @@ import { fixTapIntervals } from './taps';
 
 export { expect };
 
-export const test = baseTest.extend<{ app: AppDriver }>({
+export type DeviceOptions = { fontScale: number | undefined };
+
+export const test = baseTest.extend<DeviceOptions & { app: AppDriver }>({
+  fontScale: [undefined, { option: true }],
   /** Fails the test on an unexpected error or a request outside loopback. */
-  app: async ({ context, page, locale }, runTest) => {
-    const app = new AppDriver(page, locale);
+  app: async ({ context, page, locale, fontScale }, runTest) => {
+    const app = new AppDriver(page, locale, fontScale);
     const errors: string[] = [];
     page.on('pageerror', error => errors.push(String(error)));
     page.on('console', message => {
