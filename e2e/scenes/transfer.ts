@@ -5,7 +5,11 @@ import type { ImportRefusal } from '../../src/domain/transfer/ImportError';
 import { STOCK_KEY } from '../../src/storage/keys';
 import type { AppDriver } from '../support/AppDriver';
 import { scrollToCenter } from '../support/gestures';
-import { buildCellar, injectStorageFault } from '../support/storedData';
+import {
+  buildCellar,
+  buildSettings,
+  injectStorageFault,
+} from '../support/storedData';
 import {
   chooseImportFile,
   confirmImport,
@@ -51,8 +55,10 @@ export const transferScenes: Scenes = {
     return app.toast;
   },
   'backup-reminder': async app => {
-    const cellar = createSampleCellar(80, new Date(2025, 0, 1));
-    await app.launchOnStock(encodeUserData(cellar));
+    await app.launchOnStock({
+      ...buildCellar(80),
+      ...buildSettings({ backupReminderDismissedAt: null }),
+    });
     return app.getButton(app.t('transfer.reminder'));
   },
   'backup-unreadable-stock': async app => {

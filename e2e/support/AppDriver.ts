@@ -12,15 +12,12 @@ import {
   type ProviderServer,
   startProviderServer,
 } from '../../dev/provider/providerServer';
-import { DEFAULT_SETTINGS } from '../../src/domain/settings';
 import { createI18n } from '../../src/i18n/createI18n';
 import type { TabRoutes } from '../../src/navigation/routes';
-import { SETTINGS_KEY } from '../../src/storage/keys';
-import { encodeValue } from '../../src/storage/storedValue';
 import { SAMPLE_BEERS } from './beers';
 import { serveImages } from './images';
 import { ScreenLocators } from './ScreenLocators';
-import type { StoredData } from './storedData';
+import { buildSettings, type StoredData } from './storedData';
 
 type UrlParameters = Partial<PreviewOptions> & { width?: 'full' };
 
@@ -46,15 +43,14 @@ export class AppDriver extends ScreenLocators {
     this.t = createI18n(locale).t;
   }
 
-  /** Starts with only `storedData`, past the age notice by default. */
+  /** Starts with only `storedData` and, by default, `buildSettings()`. */
   async launch({
     isFirstLaunch = false,
     storedData,
     ...parameters
   }: DeviceState & UrlParameters = {}): Promise<void> {
-    const settings = { ...DEFAULT_SETTINGS, ageNoticeAccepted: true };
     const items = {
-      ...(!isFirstLaunch && { [SETTINGS_KEY]: encodeValue(settings) }),
+      ...(!isFirstLaunch && buildSettings()),
       ...storedData,
     };
     const prefix = getStoragePrefix(parameters.catalogUrl);

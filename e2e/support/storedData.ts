@@ -5,6 +5,7 @@ import {
   createSampleHistory,
   encodeUserData,
 } from '../../dev/sampleUserData';
+import { DEFAULT_SETTINGS, type Settings } from '../../src/domain/settings';
 import {
   type BeerNoteChanges,
   createBeerNote,
@@ -13,10 +14,23 @@ import {
   createStockEntry,
   type StockEntry,
 } from '../../src/domain/userData/stock';
+import { SETTINGS_KEY } from '../../src/storage/keys';
+import { encodeValue } from '../../src/storage/storedValue';
 import { getSampleBeer, TIMESTAMP } from './beers';
 
 /** Encoded values by storage key. */
 export type StoredData = Record<string, string>;
+
+/** The age notice is accepted and the backup reminder is dismissed. */
+export function buildSettings(changes?: Partial<Settings>): StoredData {
+  const settings: Settings = {
+    ...DEFAULT_SETTINGS,
+    ageNoticeAccepted: true,
+    backupReminderDismissedAt: new Date().toISOString(),
+    ...changes,
+  };
+  return { [SETTINGS_KEY]: encodeValue(settings) };
+}
 
 /** My stock shows the entries in the order of `quantitiesByName`. */
 export function buildStock(
