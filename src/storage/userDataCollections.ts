@@ -1,5 +1,7 @@
+import { MAX_READABLE_VALUE_BYTES } from '../constants/userData';
 import type { BeerNote } from '../domain/userData/beerNote';
 import {
+  countUtf8Bytes,
   getFormatVersion,
   isTooLargeToStore,
   NOTE_FORMAT,
@@ -20,7 +22,11 @@ export type Collection<Entry> = {
   listKeys: (storage: KeyValueStorage) => Promise<string[]>;
   getKey: (beerId: string) => string;
   /** The value of `key` for `entries`, or null if it holds none of them. */
-  encodeKey: (key: string, entries: EntryMap<Entry>) => string | null;
+  encodeKey: (
+    key: string,
+    entries: EntryMap<Entry>,
+    storedEntries: EntryMap<Entry>,
+  ) => string | null;
 };
 
 export function encodeStock(entries: readonly StockEntry[]): string {
@@ -31,14 +37,27 @@ export function encodeNote(note: BeerNote): string {
   return encodeValue([note], getFormatVersion(NOTE_FORMAT));
 }
 
+/** A migration can take a stock over the limit, and it must be able to shrink. */
+function canReplaceStock(
+  value: string,
+  storedEntries: EntryMap<StockEntry>,
+): boolean {
+  if (!isTooLargeToStore(value)) return true;
+  const storedBytes = countUtf8Bytes(encodeStock([...storedEntries.values()]));
+  return (
+    countUtf8Bytes(value) <= Math.min(storedBytes, MAX_READABLE_VALUE_BYTES)
+  );
+}
+
 export const STOCK_COLLECTION: Collection<StockEntry> = {
   format: STOCK_FORMAT,
   listKeys: async () => [STOCK_KEY],
   getKey: () => STOCK_KEY,
-  encodeKey: (key, entries) => {
+  encodeKey: (key, entries, storedEntries) => {
     if (entries.size === 0) return null;
     const value = encodeStock([...entries.values()]);
-    if (isTooLargeToStore(value)) throw new ValueTooLargeError(key);
+    if (!canReplaceStock(value, storedEntries))
+      throw new ValueTooLargeError(key);
     return value;
   },
 };

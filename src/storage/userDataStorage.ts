@@ -21,6 +21,7 @@ export type OpenCollection<Entry> = {
   writeEntries: (
     entries: EntryMap<Entry>,
     beerIds: readonly string[],
+    storedEntries: EntryMap<Entry>,
   ) => Promise<void>;
 };
 
@@ -66,7 +67,7 @@ export async function openCollection<Entry extends UserEntry>(
   collection: Collection<Entry>,
 ): Promise<OpenCollection<Entry>> {
   const { format, getKey, encodeKey } = collection;
-  const [storedEntries, unreadableValues] = await readCollection(
+  const [initialEntries, unreadableValues] = await readCollection(
     storage,
     collection,
   );
@@ -82,6 +83,7 @@ export async function openCollection<Entry extends UserEntry>(
   async function writeEntries(
     entries: EntryMap<Entry>,
     beerIds: readonly string[],
+    storedEntries: EntryMap<Entry>,
   ): Promise<void> {
     const keys = new Set<string>();
     const values = new Map<string, string>();
@@ -92,7 +94,9 @@ export async function openCollection<Entry extends UserEntry>(
           throw new TypeError(`The entry with beerId ${beerId} is invalid`);
         }
         const key = getKey(beerId);
-        const value = keys.has(key) ? null : encodeKey(key, entries);
+        const value = keys.has(key)
+          ? null
+          : encodeKey(key, entries, storedEntries);
         if (value !== null) values.set(key, value);
         keys.add(key);
       }
@@ -105,7 +109,7 @@ export async function openCollection<Entry extends UserEntry>(
     );
   }
 
-  return { entries: storedEntries, unreadableValues, writeEntries };
+  return { entries: initialEntries, unreadableValues, writeEntries };
 }
 
 async function setItems(

@@ -5,6 +5,7 @@ import {
   buildStockEntry,
   TIMESTAMP,
 } from '../../support/builders';
+import { createFixtureStorage } from '../../support/fixtureStorage';
 import {
   advanceClock,
   cachePage,
@@ -197,6 +198,52 @@ describe('stock limits', () => {
       expect(result.outcome).toBe(outcome);
     },
   );
+});
+
+describe('a stock that the migration takes over 1.9 MB', () => {
+  /** 1,000 entries of version 1, each of about `entryBytes`. */
+  function launchVersion1Stock(entryBytes) {
+    const data = buildBeers(1000).map(({ id }) => ({
+      beerId: id,
+      beerName: '酒'.repeat(200),
+      imageUrl: '酒'.repeat((entryBytes - 755) / 3),
+      status: 'on_tap',
+      quantity: 1,
+      createdAt: '2027-01-04T10:00:00.000Z',
+      updatedAt: '2027-01-04T10:00:00.000Z',
+    }));
+    const fixture = { 'hopshelf:stock': { version: 1, data } };
+    return launchStores({ storage: createFixtureStorage(fixture) });
+  }
+
+  test('can lose an entry', async () => {
+    const { userBeerActions } = await launchVersion1Stock(1850);
+
+    expect((await userBeerActions.removeFromStock('b1')).outcome).toBe('saved');
+  });
+
+  test('can be marked empty', async () => {
+    const { stockStore } = await launchVersion1Stock(1850);
+
+    expect((await stockStore.markEmpty('b1')).outcome).toBe('saved');
+  });
+
+  test('cannot grow', async () => {
+    const { stockStore } = await launchVersion1Stock(1850);
+    const fields = { location: 'Cellar', drinkByDate: null };
+
+    const result = await stockStore.setCellarFields('b1', fields);
+
+    expect(result.outcome).toBe('stockTooLarge');
+  });
+
+  test('is never written at a size that Android cannot read', async () => {
+    const { userBeerActions } = await launchVersion1Stock(2000);
+
+    const result = await userBeerActions.removeFromStock('b1');
+
+    expect(result.outcome).toBe('stockTooLarge');
+  });
 });
 
 describe('full storage', () => {

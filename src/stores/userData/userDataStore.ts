@@ -160,7 +160,9 @@ export function createUserDataStore<Entry extends UserEntry>({
     }
     try {
       const beerIds = changes.map(change => change.beerId);
-      await writeWithRetry(() => writeEntries(entries, beerIds));
+      await writeWithRetry(() =>
+        writeEntries(entries, beerIds, persistedEntries),
+      );
       persistedEntries = entries;
       return { outcome: 'saved', changes };
     } catch (error) {
