@@ -208,6 +208,17 @@ describe('stock row actions', () => {
       expect(screen.getByText(expectedText)).toBeOnTheScreen();
     },
   );
+
+  test('the Remove dialog claims nothing of a note that was not read', async () => {
+    await launchStock({
+      stock: [buildStockEntry({ beerId: 'custom:1' })],
+      storedValues: { 'hopshelf:note:custom:1': '{"version":999}' },
+    });
+
+    await chooseRowAction('Harbor Stout', 'Remove');
+
+    expect(screen.getByText(/deleted unless you have rated/)).toBeOnTheScreen();
+  });
 });
 
 describe('My stock with unreadable data', () => {

@@ -1,5 +1,6 @@
 import {
   buildBeer,
+  buildBeers,
   buildCustomSummary,
   buildNote,
   buildStockEntry,
@@ -153,6 +154,20 @@ describe('removeFromStock', () => {
 
     expect(result).toEqual({ outcome: 'failed' });
     expect((await readUserData(app)).stock).toEqual(stock);
+  });
+
+  test('keeps a consumed beer whose note would exceed the limit', async () => {
+    const app = await launchUserData({
+      stock: [{ ...entry, lastConsumedDate }],
+      notes: buildBeers(10_000).map(other =>
+        buildNote({ beer: other, rating: 3 }),
+      ),
+    });
+
+    const result = await app.userBeerActions.removeFromStock(beer.id);
+
+    expect(result.outcome).toBe('noteLimitReached');
+    expect(app.stockStore.hasEntry(beer.id)).toBe(true);
   });
 
   test('is not reverted by a refill that is queued behind it', async () => {

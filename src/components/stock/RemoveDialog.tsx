@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 
+import { useStores } from '../../context/appContext';
 import { getBeerTitle } from '../../domain/beerTitle';
 import { getEntrySummary, type StockEntry } from '../../domain/userData/stock';
 import { isDeletedByRemoval } from '../../domain/userData/userBeer';
@@ -14,15 +16,24 @@ export function RemoveDialog({ entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const { remove } = useStockActions();
   const userBeer = useUserBeer(entry.beerId);
-  const isDeleted = userBeer && isDeletedByRemoval(userBeer);
+  const noteStatus = useStore(useStores().noteStore, state => state.status);
+
+  function getMessage(): string {
+    if (!userBeer || !isDeletedByRemoval(userBeer)) {
+      return t('stock.removeMessage');
+    }
+    // A note that has not been read may still keep the beer.
+    return noteStatus === 'ready'
+      ? t('stock.removeCustomMessage')
+      : t('stock.removeCustomMessageWithoutNotes');
+  }
+
   return (
     <ConfirmDialog
       title={t('stock.removeTitle', {
         name: getBeerTitle(userBeer?.beer ?? getEntrySummary(entry)),
       })}
-      message={t(
-        isDeleted ? 'stock.removeCustomMessage' : 'stock.removeMessage',
-      )}
+      message={getMessage()}
       confirmLabel={t('stock.remove')}
       onConfirm={() => void remove(entry.beerId)}
       onClose={onClose}

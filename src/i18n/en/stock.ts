@@ -56,6 +56,8 @@ export const stock = {
     removeMessage: 'It leaves your stock. Your rating and notes stay.',
     removeCustomMessage:
       'You added this beer yourself and haven’t tasted or noted it, so it will be deleted.',
+    removeCustomMessageWithoutNotes:
+      'You added this beer yourself, so it will be deleted unless you have rated, noted or liked it.',
     toast: {
       added: '{{name}} added to your stock',
       edited: '{{name}} saved',

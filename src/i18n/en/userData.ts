@@ -11,7 +11,7 @@ export const userData = {
       stockTooLarge:
         'Your stock has no room for more text. Remove a beer or shorten its details.',
       noteLimitReached:
-        'You have reached the limit of {{noteLimit, number}} rated, noted or favorite beers. Clear one to add another.',
+        'My beers is full at {{noteLimit, number}} tasted, noted or favorite beers, so nothing was changed. Delete one of your own beers, or clear a catalog beer’s rating and note.',
       partlySaved:
         'Only part of this change was saved. Try again to finish it.',
     },

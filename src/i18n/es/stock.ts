@@ -59,6 +59,8 @@ export const stock: typeof english = {
       'Saldrá de tu reserva. Tu valoración y tus notas se conservan.',
     removeCustomMessage:
       'Creaste esta cerveza y no la has probado ni anotado, así que se eliminará.',
+    removeCustomMessageWithoutNotes:
+      'Creaste esta cerveza, así que se eliminará salvo que la hayas valorado, anotado o marcado como favorita.',
     toast: {
       added: '{{name}} añadida a tu reserva',
       edited: '{{name}} guardada',

@@ -13,7 +13,7 @@ export const userData: typeof english = {
       stockTooLarge:
         'En tu reserva no cabe más texto. Quita una cerveza o acorta sus datos.',
       noteLimitReached:
-        'Has llegado al límite de {{noteLimit, number}} cervezas valoradas, anotadas o favoritas. Borra una para añadir otra.',
+        'Mis cervezas ha llegado al límite de {{noteLimit, number}} cervezas probadas, anotadas o favoritas. No se ha cambiado nada. Elimina una de las tuyas, o borra la valoración y la nota de una del catálogo.',
       partlySaved:
         'Solo se guardó una parte del cambio. Vuelve a intentarlo para completarlo.',
     },

@@ -60,6 +60,8 @@ export const stock: typeof english = {
       'Elle quitte votre stock. Votre évaluation et vos notes sont conservées.',
     removeCustomMessage:
       'Vous avez créé cette bière sans la goûter ni l’annoter\u00a0: elle sera supprimée.',
+    removeCustomMessageWithoutNotes:
+      'Vous avez créé cette bière\u00a0: elle sera supprimée, sauf si vous l’avez évaluée, annotée ou mise en favori.',
     toast: {
       added: '{{name}} ajoutée à votre stock',
       edited: '{{name}} enregistrée',

@@ -13,7 +13,7 @@ export const userData: typeof english = {
       stockTooLarge:
         'Votre stock ne peut plus contenir de texte. Retirez une bière ou raccourcissez sa fiche.',
       noteLimitReached:
-        'Vous avez atteint la limite de {{noteLimit, number}} bières évaluées, annotées ou favorites. Effacez-en une pour en ajouter une autre.',
+        'Mes bières a atteint la limite de {{noteLimit, number}} bières dégustées, annotées ou favorites. Rien n’a été modifié. Supprimez une de vos bières, ou effacez vos avis sur une bière du catalogue.',
       partlySaved:
         'La modification n’a été enregistrée qu’en partie. Réessayez pour la terminer.',
     },
