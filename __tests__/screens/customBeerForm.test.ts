@@ -193,12 +193,16 @@ describe('Save and add another', () => {
 });
 
 describe('the same name, brewery and vintage', () => {
-  async function saveDuplicate({ vintage = '2021', ...options } = {}) {
+  async function enterDuplicate({ vintage = '2021', ...options } = {}) {
     await launchForm(options);
     await enterText('Name', ' oude  GEUZE');
     await enterText('Brewery', "Brasserie d'Ete");
     await enterText('Vintage', vintage);
     await enterText('Quantity', '2');
+  }
+
+  async function saveDuplicate(options = {}) {
+    await enterDuplicate(options);
     await pressButton('Save');
   }
 
@@ -213,6 +217,39 @@ describe('the same name, brewery and vintage', () => {
     await chooseAction('Add 2 to it');
 
     expect(getStockStatus('Oude Geuze 2021')).toBe('On tap, quantity 5');
+  });
+
+  test.each([
+    [3, null, 'Cellar · Drink by Oct 31, 2041'],
+    [3, '2040-01-31', 'Cellar · Drink by Jan 31, 2040'],
+    [0, '2020-01-31', 'Garage · Drink by Oct 31, 2041'],
+  ])(
+    'adding to %i with the drink-by date %s gives "%s"',
+    async (quantity, drinkByDate, expectedText) => {
+      const status = quantity > 0 ? 'on_tap' : 'empty';
+      await enterDuplicate({
+        stock: [{ ...GEUZE_ENTRY, quantity, status, drinkByDate }],
+      });
+      await enterText('Location', 'Garage');
+      await pickDate('Drink by', '2041-10-31');
+      await pressButton('Save');
+
+      await chooseAction('Add 2 to it');
+      await openItem('Oude Geuze 2021');
+
+      expect(getButton(expectedText)).toBeOnTheScreen();
+    },
+  );
+
+  test('names the vintage of a tasted beer that it stocks', async () => {
+    const beer = { id: 'custom:1', name: 'Oude Geuze', ...GEUZE_DETAILS };
+    await saveDuplicate({ stock: [], notes: [buildNote({ beer, rating: 4 })] });
+
+    await chooseAction('Add 2 to it');
+
+    expect(
+      screen.getByText('Oude Geuze 2021 added to your stock'),
+    ).toBeOnTheScreen();
   });
 
   test('can stock a beer that was only tasted', async () => {

@@ -118,6 +118,23 @@ export function refillEntry(
   return setEntryQuantity(entry, quantity, updatedAt);
 }
 
+/**
+ * Adds `fields.quantity`. While the entry has older bottles, their location and
+ * date take precedence. An empty entry's date is obsolete, and is replaced.
+ */
+export function addEntryPurchase(
+  entry: StockEntry,
+  fields: StockFields,
+  updatedAt: string,
+): StockEntry {
+  const preferred = entry.quantity > 0 ? entry : fields;
+  return {
+    ...refillEntry(entry, entry.quantity + fields.quantity, updatedAt),
+    location: preferred.location ?? fields.location ?? entry.location,
+    drinkByDate: preferred.drinkByDate ?? fields.drinkByDate,
+  };
+}
+
 /** Undoes a quantity change. Other fields keep their current values. */
 export function restoreEntryQuantity(
   entry: StockEntry,

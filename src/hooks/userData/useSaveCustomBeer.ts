@@ -40,7 +40,7 @@ const getCachedIdentityKey = memoize<BeerSummary, string>(
 export function useSaveCustomBeer(editedBeer?: BeerSummary): CustomBeerSaver {
   const { noteStore, userBeerSelectors } = useStores();
   const { addStockedBeer, addTastedBeer, editBeer } = useCustomBeerActions();
-  const { addBeer, refill } = useStockActions();
+  const { addBeer, addPurchase } = useStockActions();
   const breweries = useKnownBreweries();
   const locations = useKnownLocations();
   const [duplicatePrompt, setPrompt] = useState<DuplicatePrompt | null>(null);
@@ -78,9 +78,8 @@ export function useSaveCustomBeer(editedBeer?: BeerSummary): CustomBeerSaver {
     const choice = await requestChoice(duplicate, fields.quantity);
     if (choice === 'cancel') return null;
     if (choice === 'saveSeparately') return addStockedBeer(beer, fields);
-    const { entry } = duplicate;
-    const isSaved = await (entry
-      ? refill(entry.beerId, entry.quantity + fields.quantity)
+    const isSaved = await (duplicate.entry
+      ? addPurchase(duplicate.beer.id, fields)
       : addBeer(duplicate.beer, fields));
     return isSaved ? duplicate.beer.id : null;
   }

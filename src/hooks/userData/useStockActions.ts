@@ -23,6 +23,7 @@ export type StockActions = {
   decrement: (beerId: string) => Promise<boolean>;
   markEmpty: (beerId: string) => Promise<boolean>;
   refill: (beerId: string, quantity: number) => Promise<boolean>;
+  addPurchase: (beerId: string, fields: StockFields) => Promise<boolean>;
   setCellarFields: (beerId: string, fields: CellarFields) => Promise<boolean>;
   remove: (beerId: string) => Promise<boolean>;
 };
@@ -87,7 +88,7 @@ export function useStockActions(): StockActions {
       addBeer: (beer, fields) =>
         reportResult(
           stockStore.addBeer(beer, fields),
-          t('stock.toast.added', { name: beer.name }),
+          t('stock.toast.added', { name: getBeerTitle(beer) }),
         ),
       increment: beerId =>
         reportQuantityChange('incremented', stockStore.increment(beerId)),
@@ -97,6 +98,11 @@ export function useStockActions(): StockActions {
         reportQuantityChange('emptied', stockStore.markEmpty(beerId)),
       refill: (beerId, quantity) =>
         reportQuantityChange('refilled', stockStore.refill(beerId, quantity)),
+      addPurchase: (beerId, fields) =>
+        reportQuantityChange(
+          'refilled',
+          stockStore.addPurchase(beerId, fields),
+        ),
       setCellarFields: (beerId, fields) =>
         reportResult(
           stockStore.setCellarFields(beerId, fields),

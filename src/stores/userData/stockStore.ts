@@ -3,6 +3,7 @@ import { getCurrentCalendarDate } from '../../domain/calendarDate';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { getCurrentTimestamp } from '../../domain/timestamp';
 import {
+  addEntryPurchase,
   type CellarFields,
   createStockEntry,
   decrementEntry,
@@ -32,6 +33,7 @@ export type StockStore = UserDataStore<StockEntry> & {
   decrement: (beerId: string) => StockResult;
   markEmpty: (beerId: string) => StockResult;
   refill: (beerId: string, quantity: number) => StockResult;
+  addPurchase: (beerId: string, fields: StockFields) => StockResult;
   /** Undoes a quantity change, given the entry from before it. */
   restoreQuantity: (previousEntry: StockEntry) => StockResult;
   setCellarFields: (beerId: string, fields: CellarFields) => StockResult;
@@ -72,6 +74,10 @@ export function createStockStore(
     refill: (beerId, quantity) =>
       updateEntry(beerId, (entry, updatedAt) =>
         refillEntry(entry, quantity, updatedAt),
+      ),
+    addPurchase: (beerId, fields) =>
+      updateEntry(beerId, (entry, updatedAt) =>
+        addEntryPurchase(entry, fields, updatedAt),
       ),
     restoreQuantity: previousEntry =>
       updateEntry(previousEntry.beerId, (entry, updatedAt) =>
