@@ -76,6 +76,14 @@ module.exports = defineConfig([
       ],
       'no-restricted-globals': ['error', 'window', 'document', 'localStorage'],
       'no-restricted-properties': ['error', ...missingInHermes],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'JSXElement[openingElement.name.name!=/Text$/] > JSXExpressionContainer > Literal',
+          message: 'React Native renders a string only inside a Text.',
+        },
+      ],
       'no-restricted-imports': [
         'error',
         {

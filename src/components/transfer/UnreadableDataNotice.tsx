@@ -18,7 +18,6 @@ export function UnreadableDataNotice(): ReactNode {
   if (!settings.isUnreadableNoticeVisible) return null;
   return (
     <View style={styles.container}>
-      {' '}
       <Notice
         icon={TriangleAlertIcon}
         message={t('userData.unreadable')}
