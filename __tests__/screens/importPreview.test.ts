@@ -304,3 +304,17 @@ describe('a refused file', () => {
     expect(getButton('Import 4 beers')).toBeOnTheScreen();
   });
 });
+
+describe('the notice about a missing quantity column', () => {
+  test('is shown for beers that go into stock', async () => {
+    await launchImport('Beer,How many\nFaro,6');
+
+    expect(screen.getByText('No column of quantities')).toBeOnTheScreen();
+  });
+
+  test('is not shown for tasted beers', async () => {
+    await launchImport('Beer,Rating\nFaro,4');
+
+    expect(screen.queryByText('No column of quantities')).toBeNull();
+  });
+});

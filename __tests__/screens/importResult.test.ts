@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { STOCK_KEY } from '../../src/storage/keys';
+import { serializeBackup } from '../../src/domain/transfer/backup';
+import { RECOVERY_KEY_PREFIX, STOCK_KEY } from '../../src/storage/keys';
 import { launchApp, launchStock } from '../support/launchApp';
 import {
   chooseImportFile,
@@ -66,6 +67,23 @@ describe('importing', () => {
     await pressButton('Open My beers');
 
     expect(screen.getByText('Pub Mild')).toBeOnTheScreen();
+  });
+
+  test('keeps the unreadable data of a backup that has no beer', async () => {
+    const copy = {
+      name: `2026-12-01T08:00:00.000Z:${STOCK_KEY}`,
+      value: '{"ver',
+    };
+    const { storage } = await launchImport(
+      await serializeBackup({ entries: [], notes: [], recoveryCopies: [copy] }),
+    );
+
+    await pressButton('Keep a copy');
+
+    expect(getHeading('A copy was kept')).toBeOnTheScreen();
+    expect(await storage.getItem(RECOVERY_KEY_PREFIX + copy.name)).toBe(
+      copy.value,
+    );
   });
 
   test('reports in a toast if the user leaves during the write', async () => {

@@ -1,6 +1,6 @@
 import { generateCheckins } from '../../dev/generateCheckins';
 import { createSampleCellar, encodeUserData } from '../../dev/sampleUserData';
-import { serializeBackup } from '../../src/domain/transfer/backup';
+import { type Backup, serializeBackup } from '../../src/domain/transfer/backup';
 import type { ImportRefusal } from '../../src/domain/transfer/ImportError';
 import { STOCK_KEY } from '../../src/storage/keys';
 import type { AppDriver } from '../support/AppDriver';
@@ -25,6 +25,20 @@ const INVALID_SPREADSHEET = createTextFile(
   'cellar.csv',
   `Beer,Qty,ABV\nLow Cloud,4,strong\n${'Night Shift,a few,8\n'.repeat(2000)}`,
 );
+
+const RECOVERY_COPIES = [
+  { name: `2026-12-01T08:00:00.000Z:${STOCK_KEY}`, value: '{"version":2,"da' },
+];
+
+async function createBackupFile(backup: Partial<Backup>): Promise<TestFile> {
+  const text = await serializeBackup({
+    entries: [],
+    notes: [],
+    recoveryCopies: [],
+    ...backup,
+  });
+  return createTextFile('hopshelf-backup.json', text);
+}
 
 async function openImport(app: AppDriver, file: TestFile): Promise<void> {
   await app.launch({ storedData: buildCellar(80) });
@@ -91,16 +105,14 @@ export const transferScenes: Scenes = {
       ...entry,
       updatedAt: index < 12 ? '2099-01-01T00:00:00.000Z' : entry.createdAt,
     }));
-    const text = await serializeBackup({
-      entries: records,
-      notes,
-      recoveryCopies: [],
-    });
     await app.launch({
       storedData: encodeUserData({ stock: stock.slice(0, 60) }),
     });
     await app.openTab('Settings');
-    await chooseImportFile(app, createTextFile('hopshelf-backup.json', text));
+    await chooseImportFile(
+      app,
+      await createBackupFile({ entries: records, notes }),
+    );
     return app.getText(app.t('import.counts.updatedCount'));
   },
   'import-all-problems': async app => {
@@ -118,6 +130,65 @@ export const transferScenes: Scenes = {
     await app.goBack();
     await chooseImportFile(app, SPREADSHEET);
     return app.getHeading(app.t('import.nothing.title'));
+  },
+  'import-preview-conflicts': async app => {
+    const { stock } = createSampleCellar(80);
+    const entries = stock
+      .slice(0, 3)
+      .map((entry, index) =>
+        index === 0
+          ? { ...entry, beerId: 'custom:other' }
+          : { ...entry, updatedAt: '2020-01-01T00:00:00.000Z' },
+      );
+    await openImport(app, await createBackupFile({ entries }));
+    return app.getText(app.t('import.effects.duplicateBeer'));
+  },
+  'import-preview-no-quantity': async app => {
+    await openImport(
+      app,
+      createTextFile(
+        'cellar.csv',
+        'Beer,How many\nLow Cloud,4\n\nBrewery,Beer\nVallon,Faro',
+      ),
+    );
+    return app.getText(app.t('import.noQuantity.title'));
+  },
+  'import-preview-recovery': async app => {
+    await openImport(
+      app,
+      await createBackupFile({ recoveryCopies: RECOVERY_COPIES }),
+    );
+    return app.getButton(app.t('import.recovery.confirm'));
+  },
+  'import-result-recovery': async app => {
+    await openImport(
+      app,
+      await createBackupFile({ recoveryCopies: RECOVERY_COPIES }),
+    );
+    await app.getButton(app.t('import.recovery.confirm')).click();
+    return app.getHeading(app.t('import.recovery.imported'));
+  },
+  'import-writing': async app => {
+    await openImport(app, SPREADSHEET);
+    await app.page.evaluate(() => {
+      // AsyncStorage resolves its promise with this return value.
+      Storage.prototype.setItem = () => new Promise(() => undefined);
+    });
+    await confirmImport(app, SPREADSHEET_BEER_COUNT);
+    return app.getHeading(app.t('import.working.write'));
+  },
+  'import-undo-failed': async app => {
+    await importSpreadsheet(app);
+    const undoButton = app.getButton(app.t('import.result.undo'));
+    await undoButton.waitFor();
+    await app.page.evaluate(() => {
+      Storage.prototype.setItem = () => {
+        throw new Error('setItem failed');
+      };
+    });
+    // A tap this soon at the same position would count as a double tap.
+    await undoButton.press('Enter');
+    return app.getHeading(app.t('import.failure.undo'));
   },
   'import-result': async app => {
     await importSpreadsheet(app);

@@ -1,6 +1,7 @@
 import type { TFunction } from 'i18next';
 
 import { truncateText } from '../domain/text';
+import type { ImportPlan } from '../domain/transfer/importPlan';
 import type { ImportProblem } from '../domain/transfer/importProblem';
 import { MISSING_VALUE } from './formatters';
 
@@ -18,9 +19,16 @@ export function formatHeaders(headers: readonly string[]): string {
   return items.join(', ') || MISSING_VALUE;
 }
 
+/** A plan with no beer is written only for its recovery copies. */
+export function describeResult(t: TFunction, { beers }: ImportPlan): string {
+  return beers.length > 0
+    ? t('import.result.title', { count: beers.length })
+    : t('import.recovery.imported');
+}
+
 export function describeProblem(t: TFunction, problem: ImportProblem): string {
   return t(`import.problems.${problem.kind}`, {
-    row: problem.rowNumber,
+    row: 'rowNumber' in problem ? problem.rowNumber : '',
     column: 'column' in problem ? shortenCell(problem.column) : '',
     value: 'value' in problem ? shortenCell(problem.value) : '',
   });
@@ -35,6 +43,10 @@ export function describeEffect(t: TFunction, problem: ImportProblem): string {
     case 'misalignedRow':
     case 'invalidRecord':
       return t('import.effects.skipped');
+    case 'foreignRow':
+    case 'laterRecord':
+    case 'duplicateBeer':
+      return t(`import.effects.${problem.kind}`);
     case 'invalidValue':
     case 'valueWithoutStock':
       return t('import.effects.valueLeftOut');

@@ -140,6 +140,37 @@ describe('a record that is already here', () => {
       expect((await planContent(text, userBeers)).stockChanges).toEqual([]);
     },
   );
+
+  test('is listed if it has changed since the backup', async () => {
+    const text = await serializeEntries([
+      { ...currentEntry, updatedAt: '2027-01-07T12:00:00.000Z' },
+    ]);
+
+    expect(await planContent(text, userBeers)).toMatchObject({
+      skippedCount: 0,
+      problems: [{ kind: 'laterRecord', value: currentEntry.beerName }],
+    });
+  });
+
+  test('is listed if the backup has the same beer under another id', async () => {
+    const text = await serializeEntries([
+      { ...currentEntry, beerId: 'custom:other' },
+    ]);
+
+    expect(await planContent(text, userBeers)).toMatchObject({
+      newCount: 1,
+      problems: [{ kind: 'duplicateBeer', value: currentEntry.beerName }],
+    });
+  });
+
+  test('is not a duplicate of another vintage', async () => {
+    const details = { ...currentEntry.details, vintage: 2019 };
+    const text = await serializeEntries([
+      { ...currentEntry, beerId: 'custom:other', details },
+    ]);
+
+    expect((await planContent(text, userBeers)).problems).toEqual([]);
+  });
 });
 
 describe('a refused backup', () => {

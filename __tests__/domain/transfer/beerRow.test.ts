@@ -13,6 +13,7 @@ describe('a cell', () => {
     ['Qty', '6 bouteilles', { quantity: 6 }],
     ['Vintage', '2,021', { vintage: 2021 }],
     ['Vintage', '03/04/2019', { vintage: 2019 }],
+    ['Bottle date', '44500', { vintage: 2021 }],
     ['Rating', '0', { rating: null }],
     ['Favori', 'VRAI', { isFavorite: true }],
     ['Favori', 'non', { isFavorite: false }],
@@ -73,6 +74,12 @@ describe('the stock entry of a row', () => {
     ]);
   });
 
+  test('is not made for a check-in whose date cannot be read', async () => {
+    const lines = ['beer_name,rating_score,created_at', 'Faro,,########'];
+
+    expect(await importValues(lines)).toMatchObject([{ quantity: null }]);
+  });
+
   test('is not made for a location alone, which is listed', async () => {
     const { problems } = await planContent(['Beer,Rating,Where', 'Faro,4,Pub']);
 
@@ -83,14 +90,19 @@ describe('the stock entry of a row', () => {
 });
 
 describe('a totals row', () => {
-  test.each(['TOTAL:', 'Total général', 'Sous-total', 'Total (12)'])(
-    'named %j is skipped',
-    async name => {
-      const { problems } = await planContent(['Beer,Brewery', `${name},`]);
+  test.each([
+    'TOTAL:',
+    'Total général',
+    'Sous-total',
+    'Total (12)',
+    'Total stock',
+    'Nombre total',
+    'Total en bodega',
+  ])('named %j is skipped', async name => {
+    const { problems } = await planContent(['Beer,Brewery', `${name},`]);
 
-      expect(problems).toMatchObject([{ kind: 'totalRow', value: name }]);
-    },
-  );
+    expect(problems).toMatchObject([{ kind: 'totalRow', value: name }]);
+  });
 
   test('does not decide the scale of the ratings', async () => {
     const lines = ['Beer,Rating', 'Faro,4', 'Kriek,3', 'Total,7'];

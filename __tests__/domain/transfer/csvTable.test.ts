@@ -1,4 +1,9 @@
-import { importValues, planContent } from '../../support/transfer';
+import {
+  getRefusal,
+  importValues,
+  planContent,
+  readContent,
+} from '../../support/transfer';
 
 describe('the structure of a CSV file', () => {
   test.each([
@@ -33,6 +38,40 @@ describe('the structure of a CSV file', () => {
     expect(
       await importValues(['Beer,Notes', 'Faro,"Sweet, ""sticky"", flat"']),
     ).toMatchObject([{ text: 'Sweet, "sticky", flat' }]);
+  });
+
+  test('skips a second table, whose columns are in another order', async () => {
+    const lines = [
+      'Beer,Brewery',
+      'Faro,Vallon',
+      '',
+      'Brewery,Beer',
+      'Vallon,Kriek',
+    ];
+
+    expect(await planContent(lines)).toMatchObject({
+      beers: [{ beer: { name: 'Faro' } }],
+      problems: [{ kind: 'foreignRow', rowNumber: 5 }],
+    });
+  });
+
+  test('lists the rows above the headers, except a title', async () => {
+    const lines = ['My cellar,', 'Faro,2', 'Beer,Qty', 'Kriek,3'];
+
+    expect(await planContent(lines)).toMatchObject({
+      skippedCount: 1,
+      problems: [{ kind: 'foreignRow', rowNumber: 2 }],
+    });
+  });
+
+  test('does no work for the blank rows that end a file', async () => {
+    const lines = ['Beer;Qty', 'Faro;', ...Array(10_000).fill(';')];
+    const [onProgress, onReferenceProgress] = [jest.fn(), jest.fn()];
+
+    await readContent(lines, { onProgress });
+    await readContent(lines.slice(0, 2), { onProgress: onReferenceProgress });
+
+    expect(onProgress.mock.calls).toEqual(onReferenceProgress.mock.calls);
   });
 
   test('skips a footer line', async () => {
@@ -84,6 +123,11 @@ describe('the structure of a CSV file', () => {
 describe('columns', () => {
   test.each([
     ['a duplicate column', 'Beer,Qty,Qty\nFaro,2,3', ['Qty']],
+    [
+      'a hint that changes the meaning',
+      'Beer,Qty (drunk)\nFaro,2',
+      ['Qty (drunk)'],
+    ],
     ['a column with no header', 'Beer,,\nFaro,,Gift', ['C']],
     ['a status of other values', 'Beer,Status\nFaro,Aging', ['Status']],
     [
@@ -106,6 +150,34 @@ describe('columns', () => {
     ]);
   });
 
+  test.each([
+    '# of bottles',
+    'No. Bottles',
+    'Qty (bottles)',
+    'Nbre bouteilles',
+    'Nº de botellas',
+  ])('reads the quantity under %j', async header => {
+    expect(await importValues([`Beer;${header}`, 'Faro;6'])).toMatchObject([
+      { quantity: 6 },
+    ]);
+  });
+
+  test('lists a status that it cannot read, and uses the others', async () => {
+    const lines = ['Beer,Status', 'Faro,Not in stock', 'Kriek,Aging'];
+
+    expect(await planContent(lines)).toMatchObject({
+      stockChanges: [{ entry: { beerName: 'Kriek' } }],
+      problems: [{ kind: 'invalidValue', value: 'Aging' }],
+    });
+  });
+
+  test('never takes the quantities under "Nombre" as names', async () => {
+    expect(await getRefusal(['Étiquette;Nombre', 'Faro;6'])).toEqual({
+      kind: 'noNameColumn',
+      headers: ['Étiquette', 'Nombre'],
+    });
+  });
+
   test('reads a "Note" column of text as comments', async () => {
     expect(await importValues(['Beer,Note', 'Faro,A gift'])).toMatchObject([
       { text: 'A gift', rating: null },
@@ -114,6 +186,7 @@ describe('columns', () => {
 
   test.each([
     ['Nombre;Cantidad', 'Spanish, as the name'],
+    ['Désignation;Nombre', 'French, beside a rarer name header'],
     ['Nom;Nombre', 'French, as the quantity'],
   ])('reads "Nombre" of %j in %s', async headers => {
     expect(await importValues([headers, 'Faro;6'])).toMatchObject([

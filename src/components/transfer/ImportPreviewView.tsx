@@ -34,6 +34,7 @@ export function ImportPreviewView({
   const { formatCalendarDate } = useFormatters();
   const startImport = useStartImport();
   const hasBeers = plan.beers.length > 0;
+  const hasChanges = hasBeers || plan.recoveryCopies.length > 0;
   const question = hasBeers ? source.dateQuestion : null;
   const needsDateOrder = question !== null && !isDateOrderConfirmed;
   const [isSheetOpen, setIsSheetOpen] = useState(needsDateOrder);
@@ -47,9 +48,11 @@ export function ImportPreviewView({
   const size = t(plan.format === 'backup' ? 'beer.count' : 'import.rowCount', {
     count: plan.rowCount,
   });
-  const button = hasBeers
+  const button = hasChanges
     ? {
-        label: t('import.confirm', { count: plan.beers.length }),
+        label: hasBeers
+          ? t('import.confirm', { count: plan.beers.length })
+          : t('import.recovery.confirm'),
         onPress: needsDateOrder ? openSheet : onImport,
       }
     : { label: t('import.chooseAnother'), onPress: startImport };
@@ -77,7 +80,7 @@ export function ImportPreviewView({
           />
         </Card>
       )}
-      {!hasBeers && <NothingToImport isKnown={plan.unchangedCount > 0} />}
+      {!hasChanges && <NothingToImport isKnown={plan.unchangedCount > 0} />}
       <ImportProblems plan={plan} onShowAll={onShowProblems} />
       {hasBeers && <ImportBeers plan={plan} />}
       {question && isSheetOpen && (

@@ -13,10 +13,11 @@ const MAX_PROBLEM_COUNT = 4;
 
 type Props = { plan: ImportPlan; onShowAll: () => void };
 
-/** The first problems and the ignored columns, or nothing if there are none. */
+/** The first problems, then the notices about the whole file, if there are any. */
 export function ImportProblems({ plan, onShowAll }: Props): ReactNode {
   const { t } = useTranslation();
-  const { problems, ignoredColumns } = plan;
+  const { problems, lacksQuantityColumn, ignoredColumns, recoveryCopies } =
+    plan;
   const rows = problems
     .slice(0, MAX_PROBLEM_COUNT)
     .map((problem, index) => <ProblemRow key={index} problem={problem} />);
@@ -29,15 +30,19 @@ export function ImportProblems({ plan, onShowAll }: Props): ReactNode {
       />,
     );
   }
-  if (ignoredColumns.length > 0) {
+  function addNotice(title: string, caption: string): void {
     rows.push(
-      <ListRow
-        key="ignoredColumns"
-        icon={InfoIcon}
-        title={t('import.ignoredColumns')}
-        caption={formatHeaders(ignoredColumns)}
-      />,
+      <ListRow key={title} icon={InfoIcon} title={title} caption={caption} />,
     );
+  }
+  if (lacksQuantityColumn) {
+    addNotice(t('import.noQuantity.title'), t('import.noQuantity.caption'));
+  }
+  if (ignoredColumns.length > 0) {
+    addNotice(t('import.ignoredColumns'), formatHeaders(ignoredColumns));
+  }
+  if (recoveryCopies.length > 0) {
+    addNotice(t('import.recovery.title'), t('import.recovery.caption'));
   }
   if (rows.length === 0) return null;
   return (

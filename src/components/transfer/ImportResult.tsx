@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { ImportPlan } from '../../domain/transfer/importPlan';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
+import { describeResult } from '../../i18n/importText';
 import { SPACING } from '../../theme/tokens';
 import { LabelArt } from '../beer/LabelArt';
 import { AppText } from '../ui/AppText';
@@ -24,13 +25,14 @@ type Props = {
 };
 
 export function ImportResult({
-  plan: { beers, stockChanges, updatedCount },
+  plan,
   onOpenStock,
   onOpenMyBeers,
   onUndo,
 }: Props): ReactNode {
   const { t } = useTranslation();
-  const title = t('import.result.title', { count: beers.length });
+  const { beers, stockChanges, updatedCount } = plan;
+  const title = describeResult(t, plan);
   const quantity = stockChanges.reduce(
     (sum, { entry }) => sum + entry.quantity,
     0,

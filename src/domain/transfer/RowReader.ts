@@ -7,12 +7,12 @@ import {
 import type { Field } from './columnNames';
 import type { Columns } from './columns';
 import { unescapeFormula } from './formulaEscape';
-import type { CellReference, ImportProblem } from './importProblem';
+import type { CellReference, RowProblem } from './importProblem';
 import type { TableRow } from './table';
 
 /** Reads one row's cells by field, and collects the problems that it meets. */
 export class RowReader {
-  readonly problems: ImportProblem[] = [];
+  readonly problems: RowProblem[] = [];
 
   constructor(
     private readonly row: TableRow,
@@ -40,7 +40,7 @@ export class RowReader {
     };
   }
 
-  createMisalignedProblem(): ImportProblem {
+  createMisalignedProblem(): RowProblem {
     const { rowNumber, cells } = this.row;
     const value = this.getText('name') || cleanFieldText(cells.join(' '));
     return { kind: 'misalignedRow', rowNumber, value };

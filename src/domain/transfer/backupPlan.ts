@@ -1,3 +1,4 @@
+import { getBeerIdentityKey } from '../userData/beerIdentity';
 import type { UserBeer } from '../userData/userBeer';
 import type { BackupSource } from './backupSource';
 import {
@@ -5,7 +6,8 @@ import {
   createImportChanges,
   type ImportPlan,
 } from './importPlan';
-import { forEachInChunks, type TaskOptions } from './task';
+import type { BackupConflict } from './importProblem';
+import { createSubtask, forEachInChunks, type TaskOptions } from './task';
 
 type DatedRecord = { beerId: string; updatedAt: string };
 
@@ -26,6 +28,34 @@ function indexByBeerId<Entry extends DatedRecord>(
   return recordsById;
 }
 
+/** True if both records exist, and the app's is the later one. */
+function isSuperseded(
+  fileRecord: DatedRecord | undefined,
+  knownRecord: DatedRecord | undefined,
+): boolean {
+  return !!fileRecord && !!knownRecord && isLater(knownRecord, fileRecord);
+}
+
+/** Lists each of `newBeers` that has the identity of one of `otherBeers`. */
+async function findDuplicates(
+  newBeers: readonly UserBeer[],
+  otherBeers: readonly UserBeer[],
+  task: TaskOptions,
+): Promise<BackupConflict[]> {
+  if (newBeers.length === 0 || otherBeers.length === 0) return [];
+  const keys = new Set<string>();
+  await forEachInChunks(otherBeers, createSubtask(task, 0, 0.5), ({ beer }) =>
+    keys.add(getBeerIdentityKey(beer)),
+  );
+  const conflicts: BackupConflict[] = [];
+  await forEachInChunks(newBeers, createSubtask(task, 0.5, 1), ({ beer }) => {
+    if (keys.has(getBeerIdentityKey(beer))) {
+      conflicts.push({ kind: 'duplicateBeer', value: beer.name });
+    }
+  });
+  return conflicts;
+}
+
 export async function planBackupImport(
   source: BackupSource,
   userBeers: readonly UserBeer[],
@@ -38,7 +68,8 @@ export async function planBackupImport(
   const { createdAt } = source;
 
   const changes = createImportChanges();
-  await forEachInChunks(beerIds, task, beerId => {
+  const conflicts: BackupConflict[] = [];
+  await forEachInChunks(beerIds, createSubtask(task, 0, 0.8), beerId => {
     const knownBeer = knownBeersById.get(beerId);
     const entry = entriesById.get(beerId);
     const note = notesById.get(beerId);
@@ -46,15 +77,30 @@ export async function planBackupImport(
       entry: entry && isLater(entry, knownBeer?.entry) ? entry : undefined,
       note: note && isLater(note, knownBeer?.note) ? note : undefined,
     });
+    if (
+      knownBeer &&
+      (isSuperseded(entry, knownBeer.entry) ||
+        isSuperseded(note, knownBeer.note))
+    ) {
+      conflicts.push({ kind: 'laterRecord', value: knownBeer.beer.name });
+    }
   });
+  const duplicates = await findDuplicates(
+    changes.beers.filter(({ beer }) => !knownBeersById.has(beer.id)),
+    userBeers.filter(
+      ({ beer }) => !entriesById.has(beer.id) && !notesById.has(beer.id),
+    ),
+    createSubtask(task, 0.8, 1),
+  );
 
   return {
     ...changes,
     format: 'backup',
     rowCount: beerIds.length,
     skippedCount: source.problems.length,
-    problems: source.problems,
+    problems: [...source.problems, ...duplicates, ...conflicts],
     ignoredColumns: [],
+    lacksQuantityColumn: false,
     recoveryCopies: [...source.recoveryCopies],
     restoredBackup:
       createdAt !== null && userBeers.length === 0

@@ -12,7 +12,7 @@ import {
 import type { StockEntry } from '../userData/stock';
 import { type Backup, BACKUP_VERSION } from './backup';
 import { ImportError } from './ImportError';
-import type { ImportProblem } from './importProblem';
+import type { RowProblem } from './importProblem';
 import { checkRowCount } from './table';
 import { createSubtask, forEachInChunks, type TaskOptions } from './task';
 
@@ -37,7 +37,7 @@ export type BackupSource = Backup & {
   format: 'backup';
   createdAt: string | null;
   dateQuestion: null;
-  problems: ImportProblem[];
+  problems: RowProblem[];
 };
 
 function parseBackupFile(json: unknown): BackupFile {
@@ -71,7 +71,7 @@ export async function createBackupSource(
   const { createdAt, stock, notes, recoveryCopies } = parseBackupFile(json);
   const recordCount = stock.records.length + notes.records.length;
   checkRowCount(recordCount);
-  const problems: ImportProblem[] = [];
+  const problems: RowProblem[] = [];
   let rowNumber = 0;
 
   async function parseSection<Entry>(

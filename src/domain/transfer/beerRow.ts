@@ -10,7 +10,7 @@ import {
 } from './cellParsers';
 import { type DateOrder, parseDateCell } from './dateCells';
 import type { DateField } from './dateOrder';
-import type { ImportProblem } from './importProblem';
+import type { RowProblem } from './importProblem';
 import { RowReader } from './RowReader';
 import type { TableRow } from './table';
 import type { TableSource } from './tableSource';
@@ -42,7 +42,7 @@ export type BeerRow = {
 };
 
 /** `beerRow` is null for a skipped row, whose one problem gives the reason. */
-type RowResult = { beerRow: BeerRow | null; problems: ImportProblem[] };
+type RowResult = { beerRow: BeerRow | null; problems: RowProblem[] };
 
 function selectAbvParser({
   format,
@@ -97,7 +97,7 @@ function getDefaultQuantity(reader: RowReader, row: BeerRow): number | null {
   return isRated || row.tastedDate || row.isFavorite ? null : 1;
 }
 
-function skipRow(problem: ImportProblem): RowResult {
+function skipRow(problem: RowProblem): RowResult {
   return { beerRow: null, problems: [problem] };
 }
 
@@ -124,7 +124,9 @@ export function readBeerRow(
     });
   }
 
-  row.quantity ??= getDefaultQuantity(reader, row);
+  if (source.format !== 'untappdCheckins') {
+    row.quantity ??= getDefaultQuantity(reader, row);
+  }
   if (row.quantity === null) {
     for (const field of STOCK_FIELDS.filter(field => row[field] !== null)) {
       reader.problems.push({

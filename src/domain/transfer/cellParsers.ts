@@ -21,7 +21,7 @@ const TRUE_PATTERN =
   /^(yes|y|true|oui|o|vrai|si|s|verdadero|1|x|[✓✔☑✅♥❤★⭐*]\ufe0f?)$/;
 const FALSE_PATTERN = /^(no|n|false|non|faux|falso|0|-|☐)$/;
 const TOTAL_PATTERN =
-  /^((grand|sub|sous)[ -]?)?(totals?|totaux|totales|sum|somme|suma|average|moyenne|promedio)( (de )?(general|bottles|beers|bouteilles|bieres|botellas|cervezas))*[\d :=()]*$/;
+  /^((grand|sub|sous|stock|nombre|numero|quantite|cantidad)[ -]?)?(total[es]?|totaux|totales|sum|somme|suma|average|moyenne|promedio)( (de|des|en|in|la|of|general|bottles|cans|beers|stock|cellar|quantity|bouteilles|bieres|cave|botellas|cervezas|bodega))*[\d :=()]*$/;
 
 const statusesByLabel = new Map(
   Object.values(SPREADSHEET_LOCALES).flatMap(({ statuses }) =>
@@ -44,7 +44,7 @@ export function parseVintageCell(text: string): number | null {
   const yearText = text
     .replace(ZERO_DECIMALS_PATTERN, '')
     .replace(/^([12])[., ](\d{3})$/, '$1$2');
-  if (/^\d+$/.test(yearText)) return parseVintage(yearText);
+  if (/^\d{4}$/.test(yearText)) return parseVintage(yearText);
   const date =
     parseDateCell(text, 'dayFirst') ?? parseDateCell(text, 'monthFirst');
   return date === null ? null : parseVintage(date.slice(0, 4));

@@ -7,9 +7,10 @@ import { normalizeText } from '../text';
 // prettier-ignore
 const COLUMN_NAMES = {
   name: [
-    'beer name', 'beer', 'beers', 'name of beer', 'nom de la bière', 'nom bière',
-    'bière', 'bières', 'nombre de la cerveza', 'nombre cerveza', 'cerveza',
-    'cervezas', 'name', 'nom', 'nombre', 'product', 'produit', 'producto',
+    'beer name', 'beer', 'beers', 'name of beer', 'nom de la bière', 'bière',
+    'bières', 'nombre de la cerveza', 'cerveza', 'cervezas', 'name', 'nom',
+    'nombre', 'product', 'produit', 'producto', 'désignation', 'libellé',
+    'cuvée',
   ],
   breweryName: [
     'brewery name', 'brewery', 'brewer', 'nom de la brasserie', 'brasserie',
@@ -31,9 +32,12 @@ const COLUMN_NAMES = {
   ],
   quantity: [
     'quantity', 'qty', 'quantité', 'qté', 'cantidad', 'cant', 'bottles',
-    'number of bottles', 'bouteilles', 'nombre de bouteilles', 'nb bouteilles',
-    'botellas', 'unidades', 'uds', 'units', 'count', 'stock', 'in stock',
-    'en stock', 'existencias', 'nb', 'nombre',
+    'number of bottles', 'no. of bottles', 'bottle count', 'bottles left',
+    'qty left', 'on hand', 'remaining', 'cans', 'bouteilles',
+    'nombre de bouteilles', 'nb de bouteilles', 'nbre de bouteilles',
+    'quantité restante', 'canettes', 'botellas', 'número de botellas',
+    'nº de botellas', 'latas', 'unidades', 'uds', 'units', 'count', 'stock',
+    'in stock', 'en stock', 'existencias', 'nb', 'nbre', 'nombre',
   ],
   status: ['status', 'statut', 'estado'],
   location: [
@@ -44,9 +48,9 @@ const COLUMN_NAMES = {
     'best by date iso', 'drink by', 'drink by date', 'drink before',
     'best before', 'best before date', 'best by', 'best by date', 'bbd', 'bbe',
     'use by', 'expiry', 'expiry date', 'expires', 'expiration date',
-    'à boire avant', 'à boire avant le', 'à consommer avant', 'ddm', 'dluo',
+    'à boire avant', 'à consommer avant', 'ddm', 'dluo',
     'dlc', 'date limite', 'péremption', 'date de péremption',
-    'consumir antes de', 'consumir antes del', 'beber antes de',
+    'consumir antes de', 'beber antes de',
     'consumo preferente', 'caducidad', 'fecha de caducidad',
   ],
   lastConsumedDate: ['last opened', 'dernière ouverture', 'última apertura'],
@@ -76,13 +80,17 @@ export type Field = keyof typeof COLUMN_NAMES;
 
 export const FIELDS = Object.keys(COLUMN_NAMES) as Field[];
 
-// A hint after a header: "(%)", "(1-5)", "/5" or "(dd/mm/yyyy)".
-const HINT_PATTERN = /(\((% ?vol\.?|[^)]*\b5|[adjmy/.-]+)\)|\/ ?5)$/;
+// A hint after a header: "(%)", "(bottles)", "(1-5)", "/5" or "(dd/mm/yyyy)".
+// Any other, such as "(drunk)", can change the column's meaning.
+const HINT_PATTERN =
+  /(\((% ?vol\.?|(bottle|bouteille|botella|can)s|[^)]*\b5|[adjmy/.-]+)\)|\/ ?5)$/;
+const STOP_WORD_PATTERN = /[ _](of|de|del|la|le)(?![a-z])/g;
 
-/** Ignores case, accents, spaces, underscores and punctuation. */
+/** Ignores case, accents, spaces, punctuation and words such as "of". */
 export function toHeaderKey(header: string): string {
   return normalizeText(header)
     .replace(HINT_PATTERN, '')
+    .replace(STOP_WORD_PATTERN, '')
     .replace(/[^a-z0-9]/g, '');
 }
 

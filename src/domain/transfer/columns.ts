@@ -19,27 +19,34 @@ export function getColumnCells(table: Table, index: number): ColumnCell[] {
     .filter(cell => cell.value !== '');
 }
 
-function hasMostlyRatings(cells: readonly ColumnCell[]): boolean {
-  const ratings = cells.filter(
-    ({ value }) => value === '0' || isRatingOnAnyScale(value),
-  );
-  return ratings.length * 2 >= cells.length;
-}
-
 export function matchColumns(table: Table): Columns {
   const headerKeys = table.headers.map(toHeaderKey);
   const columns: Columns = {};
   const usedIndexes = new Set<number>();
 
+  function hasMostly(
+    index: number,
+    isMatch: (value: string) => boolean,
+  ): boolean {
+    const cells = getColumnCells(table, index);
+    return 2 * cells.filter(cell => isMatch(cell.value)).length >= cells.length;
+  }
+
   /** A few headers mean their field only in some files. */
   function holdsField(index: number, field: Field): boolean {
     const headerKey = headerKeys[index];
+    // "Nombre" is a name in Spanish, and a quantity in French.
+    if (field === 'name' && headerKey === 'nombre') {
+      return hasMostly(index, value => !/^\d\d?$/.test(value));
+    }
     if (field === 'rating' && (headerKey === 'note' || headerKey === 'nota')) {
-      return hasMostlyRatings(getColumnCells(table, index));
+      return hasMostly(
+        index,
+        value => value === '0' || isRatingOnAnyScale(value),
+      );
     }
     if (field === 'status') {
-      const cells = getColumnCells(table, index);
-      return cells.every(cell => parseStatusCell(cell.value) !== null);
+      return hasMostly(index, value => parseStatusCell(value) !== null);
     }
     // In a list, it is when the beer was added.
     return headerKey !== 'createdat' || !columns.quantity;

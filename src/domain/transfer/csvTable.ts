@@ -3,7 +3,8 @@ import Papa, { type ParseResult } from 'papaparse';
 
 import { getHeaderKeys, isKnownHeaderKey, toHeaderKey } from './columnNames';
 import { ImportError } from './ImportError';
-import { checkRowCount, isBlank, type Table, type TableRow } from './table';
+import { splitTables } from './splitTables';
+import { checkRowCount, type FileTable, isBlank, type TableRow } from './table';
 import { CHUNK_ROW_COUNT, finishChunk, type TaskOptions } from './task';
 
 // The tab comes first, so that a file of one column keeps its commas.
@@ -14,7 +15,7 @@ const HEADER_SEARCH_ROW_COUNT = 30;
 // Excel reads this first line as a setting, and does not show it as a row.
 const SEPARATOR_LINE_PATTERN = /^"?sep=.{1,2}\n/i;
 
-type Header = { delimiter: string; rowNumber: number; cells: string[] };
+type Header = TableRow & { delimiter: string };
 
 function parseRows(
   text: string,
@@ -71,6 +72,14 @@ function removeSpacesAroundQuotes(text: string, delimiter: string): string {
   );
 }
 
+/** Excel saves each formatted row, so a million blank ones can end a file. */
+function removeTrailingBlankRows(text: string, delimiter: string): string {
+  let index = text.length - 1;
+  while (text[index] === delimiter || text[index] === '\n') index -= 1;
+  const lineEndIndex = text.indexOf('\n', index);
+  return lineEndIndex < 0 ? text : text.slice(0, lineEndIndex);
+}
+
 /** Returns the rows that are not blank. */
 async function readRows(
   text: string,
@@ -94,11 +103,9 @@ async function readRows(
     }
     for (const cells of data) {
       rowNumber += 1;
-      if (rowNumber > header.rowNumber && !cells.every(isBlank)) {
-        rows.push({ rowNumber, cells });
-      }
+      if (!cells.every(isBlank)) rows.push({ rowNumber, cells });
     }
-    checkRowCount(rows.length);
+    checkRowCount(rows.length - header.rowNumber);
     offset += meta.cursor;
     await finishChunk(task, offset / text.length);
   }
@@ -108,7 +115,7 @@ async function readRows(
 export async function readCsvTable(
   fileText: string,
   task: TaskOptions,
-): Promise<Table> {
+): Promise<FileTable> {
   // Papa takes one kind of line end. Joined files have a BOM in the middle.
   const text = fileText
     .replace(/\r\n?/g, '\n')
@@ -117,17 +124,16 @@ export async function readCsvTable(
   const header = findHeader(text);
   if (!header) throw new ImportError({ kind: 'emptyFile' });
 
+  const { delimiter } = header;
   const rows = await readRows(
-    removeSpacesAroundQuotes(text, header.delimiter),
+    removeSpacesAroundQuotes(
+      removeTrailingBlankRows(text, delimiter),
+      delimiter,
+    ),
     header,
     task,
   );
-  const isRepeatedHeader = ({ cells }: TableRow): boolean =>
-    header.cells.every(
-      (cell, index) => cell.trim() === (cells[index] ?? '').trim(),
-    );
-  return {
-    headers: header.cells.map(cell => cell.trim().replace(/^"(.*)"$/, '$1')),
-    rows: rows.filter(row => !isRepeatedHeader(row)),
-  };
+  const table = splitTables(rows, header);
+  checkRowCount(table.rows.length);
+  return table;
 }

@@ -32,9 +32,10 @@ const MONTH_NAMES = [
 
 // The day is taken as written, so the time and its offset do not matter.
 const TIME_PATTERN =
-  /(t|,? )\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?[ap]\.? ?m\.?)?( ?(z|utc|gmt))?( ?[+-]\d\d(:?\d\d)?)?$/i;
+  /(t|,? (at |à |a las )?)\d\d?:\d\d(:\d\d([.,]\d+)?)?( ?[ap]\.? ?m\.?)?( ?(z|utc|gmt))?( ?[+-]\d\d(:?\d\d)?)?$/i;
+// "mar." is Tuesday only before a day and a month name. Otherwise it is March.
 const WEEKDAY_PATTERN =
-  /^(mon|tue|wed|thu|fri|sat|sun|lun|mardi|martes|mer|mie|jeu|jue|ven|vie|sam|sab|dim|dom)[a-z]*[., ]+/;
+  /^(mon|tue|wed|thu|fri|sat|sun|lun|mardi|martes|mer|mie|jeu|jue|ven|vie|sam|sab|dim|dom)[a-z]*[., ]+|^mar[., ]+(?=\d\d? [a-z])/;
 
 // date-fns `parse` would try each of these formats in each language, at about
 // a hundred times the cost, so patterns split the text and date-fns checks it.

@@ -44,6 +44,8 @@ export type ImportPlan = ImportChanges & {
   /** Problems of whole columns first, then the others by row. */
   problems: ImportProblem[];
   ignoredColumns: string[];
+  /** True if stock entries are made from a table with no quantity column. */
+  lacksQuantityColumn: boolean;
   /** From a backup, to be stored as they are. */
   recoveryCopies: RecoveryCopy[];
   /** Set if the file is a backup and will hold all of the user's data. */

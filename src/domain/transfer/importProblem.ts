@@ -14,6 +14,8 @@ type SkippedRowProblem =
   | ({ kind: 'missingName' | 'totalRow' | 'invalidQuantity' } & CellReference)
   /** The row's cells do not line up with the headers. `value` is its name. */
   | { kind: 'misalignedRow'; rowNumber: number; value: string }
+  /** The row is above the headers, or under another table's. */
+  | { kind: 'foreignRow'; rowNumber: number }
   /** `rowNumber` counts a backup's stock entries, then its notes. */
   | { kind: 'invalidRecord'; rowNumber: number };
 
@@ -33,13 +35,23 @@ type ColumnProblem =
   /** Every ABV is a fraction: 0.065 is imported as 6.5%. */
   | ({ kind: 'abvFractions' } & CellReference);
 
-export type ImportProblem = SkippedRowProblem | ValueProblem | ColumnProblem;
+export type RowProblem = SkippedRowProblem | ValueProblem | ColumnProblem;
+
+/** A beer that is both in a backup and in the app. `value` is its name. */
+export type BackupConflict =
+  /** The app's record is later than the file's, and stays. */
+  | { kind: 'laterRecord'; value: string }
+  /** The app has it under another id, so it will be there twice. */
+  | { kind: 'duplicateBeer'; value: string };
+
+export type ImportProblem = RowProblem | BackupConflict;
 
 const SKIPPED_KINDS: readonly ImportProblem['kind'][] = [
   'missingName',
   'totalRow',
   'invalidQuantity',
   'misalignedRow',
+  'foreignRow',
   'invalidRecord',
 ] satisfies SkippedRowProblem['kind'][];
 

@@ -5,7 +5,7 @@ import { cutToLength, MAX_FIELD_LENGTHS } from '../userData/fieldParsers';
 import type { BeerRow } from './beerRow';
 import type { Field } from './columnNames';
 import type { Columns } from './columns';
-import type { CellReference, ImportProblem } from './importProblem';
+import type { CellReference, RowProblem } from './importProblem';
 
 export type RowGroup = [BeerRow, ...BeerRow[]];
 
@@ -64,9 +64,9 @@ function mergeValues(rows: RowGroup): BeerRow {
 export function mergeRows(
   rows: RowGroup,
   columns: Columns,
-): { beerRow: BeerRow; problems: ImportProblem[] } {
+): { beerRow: BeerRow; problems: RowProblem[] } {
   const row = rows.length > 1 ? mergeValues(rows) : rows[0];
-  const problems: ImportProblem[] = [];
+  const problems: RowProblem[] = [];
 
   function getReference(field: Field, value: string): CellReference {
     const column = columns[field]?.header ?? '';

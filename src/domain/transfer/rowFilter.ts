@@ -1,8 +1,8 @@
 import { isTotalLabel } from './cellParsers';
 import type { Columns } from './columns';
-import type { ImportProblem } from './importProblem';
+import type { RowProblem } from './importProblem';
 import { RowReader } from './RowReader';
-import { isBlank, type Table, type TableRow } from './table';
+import { type FileTable, isBlank, type Table, type TableRow } from './table';
 import { forEachInChunks, type TaskOptions } from './task';
 
 function isMisaligned({ cells }: TableRow, headerCount: number): boolean {
@@ -16,7 +16,7 @@ function findSkipProblem(
   row: TableRow,
   headerCount: number,
   columns: Columns,
-): ImportProblem | undefined {
+): RowProblem | undefined {
   const reader = new RowReader(row, columns);
   if (isMisaligned(row, headerCount)) return reader.createMisalignedProblem();
   const name = reader.getText('name');
@@ -34,12 +34,15 @@ function findSkipProblem(
 
 /** Removes the rows that hold no beer, so that a sum decides no column's scale. */
 export async function filterBeerRows(
-  { headers, rows }: Table,
+  { headers, rows, foreignRows = [] }: FileTable,
   columns: Columns,
   task: TaskOptions,
-): Promise<{ table: Table; skipProblems: ImportProblem[] }> {
+): Promise<{ table: Table; skipProblems: RowProblem[] }> {
   const beerRows: TableRow[] = [];
-  const skipProblems: ImportProblem[] = [];
+  const skipProblems = foreignRows.map(({ rowNumber }): RowProblem => ({
+    kind: 'foreignRow',
+    rowNumber,
+  }));
   await forEachInChunks(rows, task, row => {
     const problem = findSkipProblem(row, headers.length, columns);
     if (problem) skipProblems.push(problem);

@@ -6,6 +6,9 @@ export type TableRow = { rowNumber: number; cells: string[] };
 /** What CSV, TSV and JSON files have in common. It has no blank row. */
 export type Table = { headers: string[]; rows: TableRow[] };
 
+/** `foreignRows` are above the headers, or under those of another table. */
+export type FileTable = Table & { foreignRows?: TableRow[] };
+
 export function isBlank(cell: string): boolean {
   return cell.trim() === '';
 }

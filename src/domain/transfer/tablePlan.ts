@@ -107,6 +107,8 @@ export async function planTableImport(
     skippedCount: rowProblems.filter(isRowSkipped).length,
     problems: [...source.columnProblems, ...rowProblems],
     ignoredColumns: source.ignoredColumns,
+    lacksQuantityColumn:
+      !source.columns.quantity && changes.stockChanges.length > 0,
     recoveryCopies: [],
     restoredBackup: null,
   };

@@ -9,9 +9,9 @@ import {
 } from './columns';
 import { type DateOrders, findDateOrders } from './dateOrder';
 import { ImportError } from './ImportError';
-import type { ImportProblem } from './importProblem';
+import type { RowProblem } from './importProblem';
 import { filterBeerRows } from './rowFilter';
-import type { Table } from './table';
+import type { FileTable, Table } from './table';
 import {
   CHUNK_ROW_COUNT,
   createSubtask,
@@ -24,10 +24,10 @@ export type TableSource = DateOrders & {
   format: TableFormat;
   /** The rows that may hold a beer. Each other row is in `skipProblems`. */
   table: Table;
-  skipProblems: ImportProblem[];
+  skipProblems: RowProblem[];
   columns: Columns;
   ignoredColumns: string[];
-  columnProblems: ImportProblem[];
+  columnProblems: RowProblem[];
   hasOtherRatingScale: boolean;
   hasAbvFractions: boolean;
 };
@@ -35,7 +35,7 @@ export type TableSource = DateOrders & {
 function findRatingScaleProblem(
   table: Table,
   { rating }: Columns,
-): ImportProblem | undefined {
+): RowProblem | undefined {
   if (!rating) return undefined;
   const cell = getColumnCells(table, rating.index).find(({ value }) =>
     exceedsRatingScale(value),
@@ -53,7 +53,7 @@ function findRatingScaleProblem(
 function findAbvFractionsProblem(
   table: Table,
   { abv }: Columns,
-): ImportProblem | undefined {
+): RowProblem | undefined {
   if (!abv) return undefined;
   const cells = getColumnCells(table, abv.index).filter(({ value }) =>
     Boolean(parseAbv(value)),
@@ -65,12 +65,13 @@ function findAbvFractionsProblem(
 }
 
 export async function createTableSource(
-  fileTable: Table,
+  fileTable: FileTable,
   task: TaskOptions,
 ): Promise<TableSource> {
   const format = detectTableFormat(fileTable.headers);
   const columns = matchColumns(fileTable);
-  if (fileTable.rows.length === 0) throw new ImportError({ kind: 'emptyFile' });
+  if (fileTable.rows.length === 0 && !fileTable.foreignRows?.length)
+    throw new ImportError({ kind: 'emptyFile' });
   const { table, skipProblems } = await filterBeerRows(
     fileTable,
     columns,

@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useDependencies, useStores } from '../../context/appContext';
 import type { DateOrder } from '../../domain/transfer/dateCells';
+import { describeResult } from '../../i18n/importText';
 import type {
   ImportState,
   WriteAction,
@@ -39,7 +40,7 @@ export function useImport(): ImportSession {
     } else if (hasLeft) {
       toastStore.showToast(
         isSaved
-          ? t('import.result.title', { count: result.plan.beers.length })
+          ? describeResult(t, result.plan)
           : t(`import.failure.${action}`),
       );
     }

@@ -54,12 +54,27 @@ export const transfer = {
     checkThese: 'Check these',
     showAll: 'Show all {{total, number}}',
     ignoredColumns: 'Columns not imported',
+    noQuantity: {
+      title: 'No column of quantities',
+      caption:
+        'Each beer added to your stock will count as 1. If the file has quantities, call their column “Quantity”.',
+    },
+    recovery: {
+      title: 'This backup has unreadable data',
+      caption:
+        'It can’t be shown as beers. A copy will be kept on this phone and in your next backups.',
+      confirm: 'Keep a copy',
+      imported: 'A copy was kept',
+    },
     problems: {
       missingName: 'Row {{row}} has no beer name',
       totalRow: 'Row {{row}} looks like a total',
       invalidQuantity: 'Row {{row}}: “{{value}}” is not a quantity',
       misalignedRow:
         'Row {{row}}: “{{value}}” doesn’t line up with the columns',
+      foreignRow: 'Row {{row}} is outside the table',
+      laterRecord: '“{{value}}” has changed since this backup',
+      duplicateBeer: '“{{value}}” is already here, added separately',
       invalidRecord: 'Record {{row}} of the backup is damaged',
       invalidValue: 'Row {{row}}: “{{value}}” can’t be read as “{{column}}”',
       valueWithoutStock:
@@ -71,6 +86,9 @@ export const transfer = {
     },
     effects: {
       skipped: 'It will be skipped.',
+      foreignRow: 'It will be skipped. A second table needs a file of its own.',
+      laterRecord: 'Your latest changes will be kept.',
+      duplicateBeer: 'You will have it twice.',
       valueLeftOut: 'The beer will be imported without this value.',
       textCut: 'It will be cut to {{limit, number}} characters.',
       quantityCapped: 'It will be imported with {{limit, number}}.',

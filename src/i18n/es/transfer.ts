@@ -57,11 +57,26 @@ export const transfer: typeof english = {
     checkThese: 'Revisa esto',
     showAll: 'Mostrar todo ({{total, number}})',
     ignoredColumns: 'Columnas que no se importan',
+    noQuantity: {
+      title: 'No hay columna de cantidades',
+      caption:
+        'Cada cerveza añadida a tu reserva contará como 1. Si el archivo tiene cantidades, llama «Cantidad» a su columna.',
+    },
+    recovery: {
+      title: 'Esta copia tiene datos ilegibles',
+      caption:
+        'No se pueden mostrar. Se conservarán en este teléfono y en tus próximas copias.',
+      confirm: 'Conservar los datos',
+      imported: 'Datos conservados',
+    },
     problems: {
       missingName: 'La fila {{row}} no tiene nombre de cerveza',
       totalRow: 'La fila {{row}} parece un total',
       invalidQuantity: 'Fila {{row}}: «{{value}}» no es una cantidad',
       misalignedRow: 'Fila {{row}}: «{{value}}» no encaja con las columnas',
+      foreignRow: 'La fila {{row}} está fuera de la tabla',
+      laterRecord: '«{{value}}» ha cambiado desde esta copia',
+      duplicateBeer: '«{{value}}» ya está aquí, añadida por separado',
       invalidRecord: 'El registro {{row}} de la copia está dañado',
       invalidValue: 'Fila {{row}}: «{{value}}» no es válido para «{{column}}»',
       valueWithoutStock:
@@ -73,6 +88,9 @@ export const transfer: typeof english = {
     },
     effects: {
       skipped: 'Se omitirá.',
+      foreignRow: 'Se omitirá. Una segunda tabla necesita su propio archivo.',
+      laterRecord: 'Se conservarán tus últimos cambios.',
+      duplicateBeer: 'La tendrás dos veces.',
       valueLeftOut: 'La cerveza se importará sin este valor.',
       textCut: 'Se recortará a {{limit, number}} caracteres.',
       quantityCapped: 'La cantidad quedará en {{limit, number}}.',

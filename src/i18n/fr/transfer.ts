@@ -57,6 +57,18 @@ export const transfer: typeof english = {
     checkThese: 'À vérifier',
     showAll: 'Tout afficher ({{total, number}})',
     ignoredColumns: 'Colonnes non importées',
+    noQuantity: {
+      title: 'Aucune colonne de quantités',
+      caption:
+        'Chaque bière ajoutée au stock comptera pour 1. Si le fichier contient des quantités, nommez leur colonne «\u00a0Quantité\u00a0».',
+    },
+    recovery: {
+      title: 'Cette sauvegarde contient des données illisibles',
+      caption:
+        'Elles ne peuvent pas être affichées. Une copie sera conservée sur ce téléphone et dans vos prochaines sauvegardes.',
+      confirm: 'Conserver une copie',
+      imported: 'Copie conservée',
+    },
     problems: {
       missingName: 'La ligne {{row}} n’a pas de nom de bière',
       totalRow: 'La ligne {{row}} ressemble à un total',
@@ -64,6 +76,9 @@ export const transfer: typeof english = {
         'Ligne {{row}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas une quantité',
       misalignedRow:
         'Ligne {{row}}\u00a0: «\u00a0{{value}}\u00a0» est décalée par rapport aux colonnes',
+      foreignRow: 'La ligne {{row}} est hors du tableau',
+      laterRecord: '«\u00a0{{value}}\u00a0» a changé depuis cette sauvegarde',
+      duplicateBeer: '«\u00a0{{value}}\u00a0» est déjà là, ajoutée séparément',
       invalidRecord: 'L’élément {{row}} de la sauvegarde est endommagé',
       invalidValue:
         'Ligne {{row}}\u00a0: «\u00a0{{value}}\u00a0» n’est pas valide pour «\u00a0{{column}}\u00a0»',
@@ -80,6 +95,10 @@ export const transfer: typeof english = {
     },
     effects: {
       skipped: 'Cette ligne sera ignorée.',
+      foreignRow:
+        'Elle sera ignorée. Un deuxième tableau doit avoir son propre fichier.',
+      laterRecord: 'Vos dernières modifications seront conservées.',
+      duplicateBeer: 'Vous l’aurez en double.',
       valueLeftOut: 'La bière sera importée sans cette valeur.',
       textCut: 'Il sera coupé à {{limit, number}} caractères.',
       quantityCapped: 'La quantité sera ramenée à {{limit, number}}.',
