@@ -257,6 +257,23 @@ describe('loading My beers', () => {
     expect(getCompactRowNames()).toEqual(['Harbor Stout']);
   });
 
+  test('has its rows when the notes arrive behind another screen', async () => {
+    const app = installApp({ stock: [buildStockEntry()] });
+    app.storage.getAllKeys
+      .mockResolvedValueOnce([])
+      .mockImplementationOnce(resolveAfter(5000, []));
+    await app.launch();
+    await pressButton('Open My beers');
+    await pressButton('Add a beer you tasted');
+
+    await advanceTime(5000);
+
+    // A back gesture reveals the screen before it has the focus.
+    expect(
+      screen.queryByText('No beers yet', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
+
   test('Retry reads the notes after a failure', async () => {
     const app = installApp({ notes: NOTES });
     app.storage.getAllKeys

@@ -29,7 +29,8 @@ export function useFocusedUserBeers(isEnabled = true): readonly UserBeer[] {
 
   return useSyncExternalStore(subscribe, () => {
     if (!isEnabled) return NO_BEERS;
-    if (navigation.isFocused()) {
+    // Without a first snapshot, a back gesture would reveal an empty state.
+    if (navigation.isFocused() || lastSnapshot.current === NO_BEERS) {
       lastSnapshot.current = userBeerSelectors.getUserBeers();
     }
     return lastSnapshot.current;
