@@ -25,6 +25,7 @@ export const TEXT_STYLES = {
   screenTitle: createTextStyle(SERIF, 32, 40),
   sectionTitle: createTextStyle(SERIF, 22, 28),
   beerName: createTextStyle(SERIF, 17, 22),
+  narrowBeerName: createTextStyle(SERIF, 15, 20),
   title: createTextStyle(SANS_SEMIBOLD, 16, 22),
   button: createTextStyle(SANS_SEMIBOLD, 15, 20),
   chip: createTextStyle(SANS_SEMIBOLD, 14, 20),

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerCaption } from '../../hooks/catalog/useBeerCaption';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
@@ -67,9 +68,14 @@ export function CompactBeerRow({
 }
 
 function CaptionLine({ text }: { text: string | undefined }): ReactNode {
+  const { isLargeText } = useScreenLayout();
   if (!text) return null;
   return (
-    <AppText variant="caption" color="onSurfaceVariant" numberOfLines={1}>
+    <AppText
+      variant="caption"
+      color="onSurfaceVariant"
+      numberOfLines={isLargeText ? 2 : 1}
+    >
       {text}
     </AppText>
   );

@@ -11,8 +11,8 @@ import { BeerGlass } from './BeerGlass';
 import type { IconComponent } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 
-const ILLUSTRATION_SIZE = { default: 168, short: 104 };
-const GLASS_TO_CIRCLE_RATIO = 0.62;
+const ILLUSTRATION_SIZE = 168;
+const GLASS_HEIGHT = 104;
 
 type Props = {
   glassShape: GlassShape;
@@ -35,23 +35,10 @@ export function StateView({
   children,
 }: Props): ReactNode {
   const styles = useStyles();
-  const { isShort } = useScreenLayout();
-  const size = ILLUSTRATION_SIZE[isShort ? 'short' : 'default'];
   useAnnouncement(title);
   return (
     <View style={styles.state}>
-      {!isCompact && (
-        <View style={[styles.illustration, { width: size, height: size }]}>
-          <BeerGlass
-            shape={glassShape}
-            srm={null}
-            height={size * GLASS_TO_CIRCLE_RATIO}
-          />
-          <View style={[styles.icon, isShort && styles.shortIcon]}>
-            <IconCircle icon={icon} tone="primary" />
-          </View>
-        </View>
-      )}
+      {!isCompact && <Illustration glassShape={glassShape} icon={icon} />}
       <AppText role="heading" variant="sectionTitle" style={styles.text}>
         {title}
       </AppText>
@@ -65,6 +52,23 @@ export function StateView({
   );
 }
 
+/** Only the icon on a short screen, so that the buttons stay in view. */
+function Illustration({
+  glassShape,
+  icon,
+}: Pick<Props, 'glassShape' | 'icon'>): ReactNode {
+  const styles = useStyles();
+  const { isShort } = useScreenLayout();
+  const iconCircle = <IconCircle icon={icon} tone="primary" />;
+  if (isShort) return iconCircle;
+  return (
+    <View style={styles.illustration}>
+      <BeerGlass shape={glassShape} srm={null} height={GLASS_HEIGHT} />
+      <View style={styles.icon}>{iconCircle}</View>
+    </View>
+  );
+}
+
 const useStyles = createThemedStyles(colors => ({
   state: {
     flexGrow: 1,
@@ -73,6 +77,8 @@ const useStyles = createThemedStyles(colors => ({
     gap: SPACING.sm,
   },
   illustration: {
+    width: ILLUSTRATION_SIZE,
+    height: ILLUSTRATION_SIZE,
     alignItems: 'center',
     justifyContent: 'center',
     marginBottom: SPACING.md,
@@ -80,7 +86,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surfaceContainer,
   },
   icon: { position: 'absolute', right: 0, bottom: SPACING.xs },
-  shortIcon: { right: -SPACING.gutter, bottom: 0 },
   text: { textAlign: 'center' },
   actions: {
     alignSelf: 'stretch',

@@ -16,6 +16,9 @@ import { BeerImage } from '../beer/BeerImage';
 import { BeerIcon, CheckIcon, StarIcon } from '../ui/icons';
 import { Touchable } from '../ui/Touchable';
 
+/** Below this width, a word such as "Dunkelweizen" needs the smaller size. */
+const NARROW_CARD_WIDTH = 150;
+
 type Props = {
   beer: BeerSummary;
   width: number;
@@ -73,7 +76,10 @@ export const BeerCard = memo(function BeerCard({
         </View>
       )}
       <View style={styles.body}>
-        <AppText variant="beerName" numberOfLines={2}>
+        <AppText
+          variant={width < NARROW_CARD_WIDTH ? 'narrowBeerName' : 'beerName'}
+          numberOfLines={2}
+        >
           {beer.name}
         </AppText>
         <AppText

@@ -38,9 +38,10 @@ export function PagedBeerGrid({
 
   function renderEmptyState(): ReactElement {
     if (isLoading) return <BeerGridSkeleton />;
-    if (listError)
-      return <CatalogErrorState kind={listError} onRetry={retryRequest} />;
-    return noMatchState;
+    if (!listError) return noMatchState;
+    // Below a header, a full-screen state would push Retry off the screen.
+    const ErrorView = header ? CatalogErrorNotice : CatalogErrorState;
+    return <ErrorView kind={listError} onRetry={retryRequest} />;
   }
 
   function renderFooter(): ReactElement | null {

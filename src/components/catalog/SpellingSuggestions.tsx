@@ -19,7 +19,9 @@ export function SpellingSuggestions({ beers, onBeerPress }: Props): ReactNode {
   if (beers.length === 0) return null;
   return (
     <View style={styles.suggestions}>
-      <AppText color="onSurfaceVariant">{t('search.didYouMean')}</AppText>
+      <AppText color="onSurfaceVariant" style={styles.prompt}>
+        {t('search.didYouMean')}
+      </AppText>
       <View style={styles.chips}>
         {beers.map(beer => (
           <Chip
@@ -42,6 +44,7 @@ const styles = StyleSheet.create({
     marginTop: -SPACING.md,
     marginBottom: SPACING.sm,
   },
+  prompt: { textAlign: 'center' },
   chips: {
     alignSelf: 'stretch',
     flexDirection: 'row',

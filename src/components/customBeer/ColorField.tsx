@@ -13,10 +13,10 @@ import { Touchable } from '../ui/Touchable';
 
 const SRM_CHOICES = [2, 4, 7, 12, 18, 26, 40];
 const SWATCH_SIZE = 38;
-/** The targets extend this far into each gutter, so that one line fits 360 dp. */
-const GUTTER_OVERLAP = SPACING.sm;
-const MIN_SINGLE_LINE_WIDTH =
-  SRM_CHOICES.length * TOUCH_TARGET + 2 * (SPACING.gutter - GUTTER_OVERLAP);
+const SWATCH_INSET = (TOUCH_TARGET - SWATCH_SIZE) / 2;
+const SINGLE_LINE_WIDTH = SRM_CHOICES.length * TOUCH_TARGET;
+/** How far the targets may extend into a gutter, so that one line fits 360 dp. */
+const MAX_GUTTER_OVERLAP = SPACING.sm;
 
 function findNearestChoice(srm: number): number {
   return SRM_CHOICES.reduce((nearest, choice) =>
@@ -31,7 +31,9 @@ function findNearestChoice(srm: number): number {
 export function ColorField(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isSingleLine = useScreenLayout().width >= MIN_SINGLE_LINE_WIDTH;
+  const fieldWidth = useScreenLayout().width - 2 * SPACING.gutter;
+  const overlap = Math.max(SWATCH_INSET, (SINGLE_LINE_WIDTH - fieldWidth) / 2);
+  const isSingleLine = overlap <= MAX_GUTTER_OVERLAP;
   const { value, onChange } = useFormField('srm');
   const style = useFormField('style').value;
   const drawingSrm = getDrawingSrm({ srm: value, style });
@@ -47,7 +49,11 @@ export function ColorField(): ReactNode {
       <View
         role="radiogroup"
         aria-label={t('customBeer.color')}
-        style={isSingleLine ? styles.singleLine : styles.twoLines}
+        style={
+          isSingleLine
+            ? [styles.singleLine, { marginHorizontal: -overlap }]
+            : styles.twoLines
+        }
       >
         {SRM_CHOICES.map(srm => (
           <View key={srm} style={!isSingleLine && styles.quarterWidth}>
@@ -71,7 +77,6 @@ const useStyles = createThemedStyles(colors => ({
   singleLine: {
     flexDirection: 'row',
     justifyContent: 'space-between',
-    marginHorizontal: -GUTTER_OVERLAP,
     marginTop: -SPACING.xs,
   },
   twoLines: {

@@ -86,7 +86,11 @@ function IngredientRow({ kind, ingredients }: IngredientRowProps): ReactNode {
             aria-label={[label, name, amount].filter(Boolean).join(', ')}
             trailing={
               amount !== null && (
-                <AppText variant="caption" color="onSurfaceVariant">
+                <AppText
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  style={styles.amount}
+                >
                   {amount}
                 </AppText>
               )
@@ -102,5 +106,6 @@ function IngredientRow({ kind, ingredients }: IngredientRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  amount: { flexShrink: 0, marginLeft: SPACING.xs / 2 },
   label: { marginBottom: SPACING.xs },
 });

@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { getBeerTitle } from '../../domain/beerTitle';
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useFieldAccessibility } from '../../hooks/ui/useFieldAccessibility';
 import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
+import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { MISSING_VALUE } from '../../i18n/formatters';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { BeerName } from '../beer/BeerName';
@@ -12,6 +14,9 @@ import { AppText } from '../ui/AppText';
 import { Chip, ScrollingChipRow } from '../ui/Chip';
 import { Icon } from '../ui/Icon';
 import { ChevronRightIcon } from '../ui/icons';
+
+/** A longer title would fill a narrow screen at the full size. */
+const LONG_TITLE_LENGTH = 30;
 
 type HeadingProps = {
   beer: BeerSummary;
@@ -24,9 +29,15 @@ export function DetailHeading({
   subtitle,
   children,
 }: HeadingProps): ReactNode {
+  const { isNarrow } = useScreenLayout();
+  const isLongTitle = getBeerTitle(beer).length > LONG_TITLE_LENGTH;
   return (
     <View>
-      <BeerName role="heading" variant="screenTitle" beer={beer} />
+      <BeerName
+        role="heading"
+        variant={isNarrow && isLongTitle ? 'sectionTitle' : 'screenTitle'}
+        beer={beer}
+      />
       {subtitle !== null && (
         <AppText color="onSurfaceVariant">{subtitle}</AppText>
       )}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { type ReactNode, useState } from 'react';
+import { type LayoutChangeEvent, View } from 'react-native';
 import Animated, {
   useAnimatedScrollHandler,
   useSharedValue,
@@ -40,6 +40,7 @@ export function DetailLayout({
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { isShort, readableInset } = useScreenLayout();
+  const [bannerOverflow, setBannerOverflow] = useState(0);
   const scrollOffset = useSharedValue(0);
   const trackScroll = useAnimatedScrollHandler(event => {
     scrollOffset.set(event.contentOffset.y);
@@ -56,18 +57,23 @@ export function DetailLayout({
   };
   const paddingBottom = insets.bottom + SPACING.xxl;
 
+  // With large text, the banner can be taller than the image.
+  function measureBanner({ nativeEvent }: LayoutChangeEvent): void {
+    setBannerOverflow(Math.round(nativeEvent.layout.height - collapseOffset));
+  }
+
   return (
     <View style={styles.page}>
       <DetailHero
         beer={beer}
-        height={contentTop + RADIUS.sheet}
+        height={contentTop + bannerOverflow + RADIUS.sheet}
         imageTop={imageTop}
         imageHeight={imageHeight}
       />
       <DetailTopBar
         beer={beer}
         scrollOffset={scrollOffset}
-        collapseOffset={collapseOffset}
+        collapseOffset={collapseOffset + bannerOverflow}
         onBack={onBack}
       />
       <Animated.ScrollView
@@ -79,6 +85,7 @@ export function DetailLayout({
         contentContainerStyle={styles.scroller}
       >
         <View
+          onLayout={measureBanner}
           style={[styles.banner, sidePadding, { minHeight: collapseOffset }]}
         >
           {banner}

@@ -13,6 +13,7 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerNote } from '../../hooks/userData/useBeerNote';
 import { createThemedStyles } from '../../theme/themeContext';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { ArrowLeftIcon, HeartIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
@@ -59,7 +60,12 @@ export function DetailTopBar({
   return (
     <View style={[styles.bar, padding]}>
       <Animated.View aria-hidden style={[styles.backdrop, padding, fadeStyle]}>
-        <AppText variant="sectionTitle" numberOfLines={1} style={styles.title}>
+        <AppText
+          variant="sectionTitle"
+          numberOfLines={1}
+          maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
+          style={styles.title}
+        >
           {getBeerTitle(beer)}
         </AppText>
       </Animated.View>

@@ -114,6 +114,6 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
   },
 });

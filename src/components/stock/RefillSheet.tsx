@@ -23,7 +23,7 @@ import { RoundButton } from '../ui/RoundButton';
 import { RefillHint } from './RefillHint';
 
 const PACK_SIZES = [1, 4, 6, 12, 24];
-const INPUT_SIZE = { width: 104, height: 72 };
+const INPUT_SIZE = { width: 120, height: 72 };
 
 type Props = { entry: StockEntry; onClosed: () => void };
 

@@ -93,7 +93,7 @@ export function StockRowButton({
       }))}
       onAccessibilityAction={runAccessibilityAction}
       onPress={onPress}
-      style={styles.button}
+      style={[styles.button, isLargeText && styles.withoutImage]}
     >
       <View style={styles.columns}>
         {/* Large text needs the image's width to keep words whole. */}
@@ -137,6 +137,7 @@ export function StockRowButton({
 
 const styles = StyleSheet.create({
   button: { gap: SPACING.xs, padding: SPACING.sm },
+  withoutImage: { paddingLeft: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.md },
   faded: { opacity: OPACITY.faded },
   textColumn: { flex: 1, gap: SPACING.xs / 2, paddingTop: SPACING.xs / 2 },

@@ -21,6 +21,7 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   screenTitle: MAX_FONT_SCALE.largeHeading,
   sectionTitle: MAX_FONT_SCALE.heading,
   beerName: MAX_FONT_SCALE.heading,
+  narrowBeerName: MAX_FONT_SCALE.heading,
 };
 
 export function AppText({

@@ -10,6 +10,7 @@ import {
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { createThemedStyles } from '../../theme/themeContext';
 import { BORDER_WIDTH, RADIUS, SPACING } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { CalendarSheet } from './CalendarSheet';
 import { Icon } from './Icon';
@@ -70,10 +71,15 @@ export function DateField({
           <AppText
             variant={valueText ? 'caption' : 'body'}
             color="onSurfaceVariant"
+            maxFontSizeMultiplier={MAX_FONT_SCALE.control}
           >
             {label}
           </AppText>
-          {valueText && <AppText>{valueText}</AppText>}
+          {valueText && (
+            <AppText maxFontSizeMultiplier={MAX_FONT_SCALE.control}>
+              {valueText}
+            </AppText>
+          )}
         </View>
         {!valueText && <Icon icon={CalendarIcon} />}
       </Touchable>

@@ -13,6 +13,7 @@ import {
   SPACING,
   TOUCH_TARGET,
 } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
 import { EllipsisVerticalIcon } from './icons';
@@ -96,7 +97,12 @@ function Menu({ items, buttonTop, onClose }: MenuProps): ReactNode {
               style={styles.item}
             >
               <Icon icon={icon} color={iconColor} />
-              <AppText style={styles.label}>{label}</AppText>
+              <AppText
+                maxFontSizeMultiplier={MAX_FONT_SCALE.control}
+                style={styles.label}
+              >
+                {label}
+              </AppText>
             </Touchable>
           ))}
         </ScrollView>

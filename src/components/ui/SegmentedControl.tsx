@@ -5,7 +5,7 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useFormatters } from '../../hooks/ui/useFormatters';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { createThemedStyles } from '../../theme/themeContext';
-import { DURATION_MS, RADIUS, SHADOW, SPACING } from '../../theme/tokens';
+import { DURATION_MS, SHADOW, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { Icon, type IconComponent } from './Icon';
@@ -85,18 +85,21 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
+// Fully round on one line. On two, a larger radius would cut into the labels.
+const TRACK_RADIUS = TOUCH_TARGET / 2;
+
 const useStyles = createThemedStyles(colors => ({
   track: {
     flexDirection: 'row',
     paddingHorizontal: SPACING.xs,
-    borderRadius: RADIUS.full,
+    borderRadius: TRACK_RADIUS,
     backgroundColor: colors.surfaceContainer,
   },
   indicatorArea: { ...StyleSheet.absoluteFill, margin: SPACING.xs },
   indicator: {
     position: 'absolute',
     height: '100%',
-    borderRadius: RADIUS.full,
+    borderRadius: TRACK_RADIUS - SPACING.xs,
     backgroundColor: colors.segmentIndicator,
     boxShadow: SHADOW.low,
   },
@@ -106,7 +109,8 @@ const useStyles = createThemedStyles(colors => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: SPACING.xs,
-    padding: SPACING.xs,
+    paddingHorizontal: SPACING.xs,
+    paddingVertical: SPACING.sm,
   },
   label: { flexShrink: 1, textAlign: 'center' },
 }));

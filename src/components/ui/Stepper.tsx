@@ -60,6 +60,7 @@ const useStyles = createThemedStyles(colors => ({
   value: {
     minWidth: SPACING.xxl,
     marginHorizontal: -SPACING.sm,
+    paddingHorizontal: SPACING.xs,
     textAlign: 'center',
     pointerEvents: 'none',
   },

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
+import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from './AppText';
 import { ArrowLeftIcon } from './icons';
 import { RoundButton } from './RoundButton';
@@ -40,6 +41,7 @@ export function TitleBar({
         role="heading"
         variant={onBack ? 'sectionTitle' : 'screenTitle'}
         numberOfLines={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
         style={styles.title}
       >
         {title}

@@ -11,7 +11,7 @@ import {
   TAB_BAR_MARGIN,
 } from '../../constants/layout';
 
-// Widths are compared after dividing by the font scale.
+// Sizes are compared after dividing by the font scale.
 const NARROW_WIDTH = 375;
 const VERY_NARROW_WIDTH = 350;
 const SHORT_HEIGHT = 640;
@@ -36,7 +36,8 @@ export function useScreenLayout(): ScreenLayout {
   const insets = useSafeAreaInsets();
   const { fontScale } = useWindowDimensions();
   const width = frame.width - insets.left - insets.right;
-  const scaledWidth = width / Math.max(1, fontScale);
+  const textScale = Math.max(1, fontScale);
+  const scaledWidth = width / textScale;
   const tabBarOffset = Math.max(insets.bottom, TAB_BAR_MARGIN);
   return {
     width,
@@ -46,7 +47,7 @@ export function useScreenLayout(): ScreenLayout {
     tabBarInset: tabBarOffset + TAB_BAR_HEIGHT,
     isNarrow: scaledWidth < NARROW_WIDTH,
     isVeryNarrow: scaledWidth < VERY_NARROW_WIDTH,
-    isShort: frame.height < SHORT_HEIGHT,
+    isShort: frame.height / textScale < SHORT_HEIGHT,
     isLargeText: fontScale >= LARGE_FONT_SCALE,
   };
 }

@@ -17,7 +17,7 @@ export const customBeer: typeof english = {
     returnKey: { next: 'Siguiente', done: 'Listo' },
     add: 'Guardar',
     addAnother: 'Guardar y seguir',
-    addVintage: 'Añadir otra añada',
+    addVintage: 'Nueva añada',
     savedCount_one: '{{count}} guardada',
     savedCount_other: '{{count}} guardadas',
     save: 'Guardar cambios',

@@ -26,7 +26,7 @@ export const general: typeof english = {
   },
   ageNotice: {
     appName: 'Hopshelf',
-    tagline: 'Encuentra una cerveza. Controla las que tienes en casa.',
+    tagline: 'Encuentra una cerveza.\nControla las que tienes en casa.',
     notice: 'Esta app trata sobre bebidas alcohólicas.',
     continue: 'Continuar',
   },

@@ -18,8 +18,8 @@ export const customBeer: typeof english = {
     add: 'Valider',
     addAnother: 'Valider et continuer',
     addVintage: 'Ajouter un millésime',
-    savedCount_one: '{{count}} ajoutée',
-    savedCount_other: '{{count}} ajoutées',
+    savedCount_one: '{{count}} ajout',
+    savedCount_other: '{{count}} ajouts',
     save: 'Enregistrer',
     duplicate: {
       title: 'Vous avez déjà cette bière',

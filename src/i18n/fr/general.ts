@@ -26,7 +26,7 @@ export const general: typeof english = {
   },
   ageNotice: {
     appName: 'Hopshelf',
-    tagline: 'Trouvez une bière. Sachez ce qu’il vous reste.',
+    tagline: 'Trouvez une bière.\nSachez ce qu’il vous reste.',
     notice: 'Cette app traite de boissons alcoolisées.',
     continue: 'Continuer',
   },

@@ -30,7 +30,7 @@ export const stock: typeof english = {
     drinkSoon: 'À boire bientôt',
     drinkBy: {
       soon: 'Avant le {{date}}',
-      past: 'Échue le {{date}}',
+      past: 'Expirée le {{date}}',
     },
     ratingValue: 'notée {{rating}} sur 5',
     noMatch: 'Aucun résultat ici',
