@@ -67,6 +67,8 @@ describe('getInitials', () => {
     [' élan  de la  vallée ', 'ÉV'],
     ['Foxhollow', 'F'],
     ['🍺 Club', '🍺C'],
+    ['Oude Geuze (2021)', 'OG'],
+    ['(512) “Pecan”', '5P'],
   ])('abbreviates %j as %j', (name, expectedInitials) => {
     expect(getInitials(name)).toBe(expectedInitials);
   });

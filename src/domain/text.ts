@@ -86,8 +86,10 @@ export function truncateText(text: string, maxLength: number): string {
   return `${prefix.replace(/[\ud800-\udbff]$/, '')}…`;
 }
 
+/** Ignores punctuation, and a suffix such as "(2021)". */
 export function getInitials(name: string): string {
-  const [firstWord = '', ...otherWords] = collapseWhitespace(name).split(' ');
+  const text = collapseWhitespace(name.replace(/ \([^(]*\)$|\p{P}/gu, ''));
+  const [firstWord = '', ...otherWords] = text.split(' ');
   return [firstWord, ...otherWords.slice(-1)]
     .map(word => Array.from(word)[0] ?? '')
     .join('')
