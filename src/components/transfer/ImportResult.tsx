@@ -8,6 +8,8 @@ import { describeResult } from '../../i18n/importText';
 import { SPACING } from '../../theme/tokens';
 import { LabelArt } from '../beer/LabelArt';
 import { AppText } from '../ui/AppText';
+import { IconCircle } from '../ui/IconCircle';
+import { CheckIcon } from '../ui/icons';
 import { ImportLayout } from './ImportLayout';
 
 /** The first beer stands in the middle. */
@@ -49,6 +51,7 @@ export function ImportResult({
     >
       <View style={styles.result}>
         <View style={styles.cans}>
+          {beers.length === 0 && <IconCircle icon={CheckIcon} tone="primary" />}
           {CANS.map(({ beerIndex, height }) => {
             const beer = beers[beerIndex]?.beer;
             return (

@@ -24,7 +24,7 @@ export const transfer: typeof english = {
       failed:
         'No se pudo guardar el archivo. Inténtalo de nuevo o elige otra carpeta.',
     },
-    reminder: 'Toca guardar una copia',
+    reminder: 'Es hora de guardar una copia',
     dismissReminder: 'Ocultar el recordatorio de la copia',
     dismissNotice: 'Cerrar este aviso',
   },

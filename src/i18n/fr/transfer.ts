@@ -172,7 +172,7 @@ export const transfer: typeof english = {
       noNameColumn: {
         title: 'Aucune colonne de noms de bière',
         message:
-          'Appelez une colonne «\u00a0Nom\u00a0» ou «\u00a0Bière\u00a0». En-têtes trouvés\u00a0: {{headers}}',
+          'Nommez une colonne «\u00a0Nom\u00a0» ou «\u00a0Bière\u00a0». En-têtes trouvés\u00a0: {{headers}}',
       },
       unbalancedQuote: {
         title: 'Un guillemet n’est pas fermé',
