@@ -20,7 +20,7 @@ function hasSameSortFields(left: StockBeer, right?: StockBeer): boolean {
   return (
     left === right ||
     (left.beer === right?.beer &&
-      left.note === right.note &&
+      left.note?.rating === right.note?.rating &&
       left.createdAt === right.createdAt &&
       left.entry.drinkByDate === right.entry.drinkByDate)
   );
