@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerCaption } from '../../hooks/catalog/useBeerCaption';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { RADIUS, SPACING } from '../../theme/tokens';
+import { TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { Touchable } from '../ui/Touchable';
 import { BeerImage } from './BeerImage';
@@ -36,7 +37,6 @@ export function CompactBeerRow({
   label,
   onPress,
 }: Props): ReactNode {
-  const caption = useBeerCaption(beer);
   const content = (
     <>
       <View aria-hidden>
@@ -44,7 +44,7 @@ export function CompactBeerRow({
       </View>
       <View style={styles.lines}>
         <BeerName beer={beer} numberOfLines={2} />
-        <CaptionLine text={caption} />
+        <BeerCaption beer={beer} />
         <CaptionLine text={detail} />
         {footer}
       </View>
@@ -63,6 +63,22 @@ export function CompactBeerRow({
   ) : (
     <View accessible {...rowProps}>
       {content}
+    </View>
+  );
+}
+
+/** An ABV that does not fit wraps to a clipped line, so it is never cut in two. */
+function BeerCaption({ beer }: { beer: BeerSummary }): ReactNode {
+  const { isLargeText } = useScreenLayout();
+  const { fontScale } = useWindowDimensions();
+  const caption = useBeerCaption(beer);
+  const breweryAndStyle = useBeerCaption({ ...beer, abv: null });
+  if (isLargeText) return <CaptionLine text={caption} />;
+  const maxHeight = Math.ceil(TEXT_STYLES.caption.lineHeight * fontScale);
+  return (
+    <View style={[styles.caption, { maxHeight }]}>
+      <CaptionLine text={breweryAndStyle} />
+      <CaptionLine text={caption.slice(breweryAndStyle.length).trim()} />
     </View>
   );
 }
@@ -90,4 +106,10 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.md + 2,
   },
   lines: { flex: 1 },
+  caption: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    columnGap: SPACING.xs,
+    overflow: 'hidden',
+  },
 });

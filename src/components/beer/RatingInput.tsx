@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_RATING } from '../../constants/userData';
 import { RATING_STEP, stepRating } from '../../domain/userData/rating';
 import { useFormatters } from '../../hooks/ui/useFormatters';
+import { MISSING_VALUE } from '../../i18n/formatters';
 import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
@@ -17,8 +18,8 @@ const STAR_NUMBERS = Array.from(
   { length: MAX_RATING },
   (_, index) => index + 1,
 );
-/** The part of the icon's width, on each side, that has nothing to fill. */
-const STAR_MARGIN_PERCENT = 12;
+/** The part of the icon's width, on each side, that is too thin to show a fill. */
+const STAR_MARGIN_PERCENT = 28;
 const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
@@ -70,7 +71,9 @@ export function RatingInput(props: Props): ReactNode {
           }}
         >
           <View style={styles.value}>
-            <StepperValue>{formatRating(rating ?? 0)}</StepperValue>
+            <StepperValue>
+              {rating === null ? MISSING_VALUE : formatRating(rating)}
+            </StepperValue>
           </View>
         </Stepper>
       </View>
@@ -132,7 +135,9 @@ function Stars({ rating, isDisabled, onChange }: Props): ReactNode {
 
 function Star({ fillRatio }: { fillRatio: number }): ReactNode {
   const fillPercent =
-    STAR_MARGIN_PERCENT + fillRatio * (100 - 2 * STAR_MARGIN_PERCENT);
+    fillRatio === 1
+      ? 100
+      : STAR_MARGIN_PERCENT + fillRatio * (100 - 2 * STAR_MARGIN_PERCENT);
   return (
     <View>
       <Icon icon={StarIcon} color="primary" size="large" />
@@ -169,5 +174,5 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
   },
   // Fits "4.25" at the largest font scale, so that the buttons never move.
-  value: { width: TOUCH_TARGET - SPACING.sm, pointerEvents: 'none' },
+  value: { width: TOUCH_TARGET, pointerEvents: 'none' },
 });

@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerDetail } from '../../hooks/catalog/useBeerDetail';
@@ -39,12 +40,14 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
           tone="error"
           icon={TriangleAlertIcon}
           label={t('beer.delisted')}
+          style={styles.badge}
         />
       )}
       {beer && isSavedCopy && (
         <Badge
           icon={CloudOffIcon}
           label={t('detail.savedCopy', { date: formatDate(beer.cachedAt) })}
+          style={styles.badge}
         />
       )}
     </>
@@ -82,3 +85,5 @@ export function CatalogBeerDetail({ routeBeer, onBack }: Props): ReactNode {
     </DetailLayout>
   );
 }
+
+const styles = StyleSheet.create({ badge: { alignSelf: 'center' } });

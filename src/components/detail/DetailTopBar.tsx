@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Animated, {
+  type AnimatedStyle,
   interpolate,
   type SharedValue,
   useAnimatedStyle,
@@ -13,7 +14,7 @@ import type { BeerSummary } from '../../domain/catalog/beer';
 import { useBeerNote } from '../../hooks/userData/useBeerNote';
 import { createThemedStyles } from '../../theme/themeContext';
 import { SPACING, TOUCH_TARGET } from '../../theme/tokens';
-import { MAX_FONT_SCALE } from '../../theme/typography';
+import { MAX_FONT_SCALE, TEXT_STYLES } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
 import { ArrowLeftIcon, HeartIcon } from '../ui/icons';
 import { RoundButton } from '../ui/RoundButton';
@@ -21,7 +22,9 @@ import { RoundButton } from '../ui/RoundButton';
 /** Excludes the top inset. */
 export const TOP_BAR_HEIGHT = TOUCH_TARGET + 2 * SPACING.sm;
 
-const FADE_DISTANCE = 48;
+const FADE_DISTANCE = 32;
+/** From the top of the content to the bottom of its heading's first line. */
+const HEADING_BOTTOM = SPACING.gutter + TEXT_STYLES.screenTitle.lineHeight;
 
 type Props = {
   beer: BeerSummary;
@@ -42,14 +45,8 @@ export function DetailTopBar({
   const insets = useSafeAreaInsets();
   const { note, changeNote } = useBeerNote(beer);
   const isFavorite = note?.isFavorite ?? false;
-  const fadeStyle = useAnimatedStyle(() => ({
-    opacity: interpolate(
-      scrollOffset.get(),
-      [collapseOffset - FADE_DISTANCE, collapseOffset],
-      [0, 1],
-      'clamp',
-    ),
-  }));
+  const backdropFade = useFadeIn(scrollOffset, collapseOffset);
+  const titleFade = useFadeIn(scrollOffset, collapseOffset + HEADING_BOTTOM);
   const padding = {
     paddingTop: insets.top + SPACING.sm,
     paddingLeft: insets.left + SPACING.gutter,
@@ -59,15 +56,20 @@ export function DetailTopBar({
 
   return (
     <View style={[styles.bar, padding]}>
-      <Animated.View aria-hidden style={[styles.backdrop, padding, fadeStyle]}>
-        <AppText
-          variant="sectionTitle"
-          numberOfLines={1}
-          maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
-          style={styles.title}
-        >
-          {getBeerTitle(beer)}
-        </AppText>
+      <Animated.View
+        aria-hidden
+        style={[styles.backdrop, padding, backdropFade]}
+      >
+        <Animated.View style={titleFade}>
+          <AppText
+            variant="sectionTitle"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
+            style={styles.title}
+          >
+            {getBeerTitle(beer)}
+          </AppText>
+        </Animated.View>
       </Animated.View>
       <RoundButton
         icon={ArrowLeftIcon}
@@ -87,6 +89,21 @@ export function DetailTopBar({
       />
     </View>
   );
+}
+
+/** An opacity that reaches 1 when `scrollOffset` reaches `endOffset`. */
+function useFadeIn(
+  scrollOffset: SharedValue<number>,
+  endOffset: number,
+): AnimatedStyle<ViewStyle> {
+  return useAnimatedStyle(() => ({
+    opacity: interpolate(
+      scrollOffset.get(),
+      [endOffset - FADE_DISTANCE, endOffset],
+      [0, 1],
+      'clamp',
+    ),
+  }));
 }
 
 const useStyles = createThemedStyles(colors => ({

@@ -140,8 +140,9 @@ const styles = StyleSheet.create({
   withoutImage: { paddingLeft: SPACING.lg },
   columns: { flexDirection: 'row', gap: SPACING.md },
   faded: { opacity: OPACITY.faded },
-  textColumn: { flex: 1, gap: SPACING.xs / 2, paddingTop: SPACING.xs / 2 },
-  name: { marginRight: SPACING.xxl },
+  textColumn: { flex: 1, gap: SPACING.xs / 2, paddingTop: SPACING.xs },
+  // The margins keep the name and the caption clear of the menu's icon.
+  name: { marginRight: SPACING.xxl, marginBottom: SPACING.xs / 2 },
   badges: {
     flexDirection: 'row',
     gap: SPACING.xs,

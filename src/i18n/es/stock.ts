@@ -26,7 +26,7 @@ export const stock: typeof english = {
     refillBeer: 'Reponer {{name}}',
     moreActions: 'Más acciones para {{name}}',
     search: 'Busca en tu reserva',
-    sort: 'Ordena tu reserva',
+    sort: 'Ordenar tu reserva',
     drinkSoon: 'Beber pronto',
     drinkBy: {
       soon: 'Antes del {{date}}',
