@@ -13,11 +13,13 @@ const IMMEDIATE_ACTIONS = {
   addBeer: ({ stockStore }, action) => stockStore.addBeer(getBeer(action)),
   addStockedBeer: ({ stockStore }, { quantity, location, ...action }) =>
     stockStore.addBeer(getBeer(action), { quantity, location }),
-  increment: ({ stockStore }, { beerId }) => stockStore.increment(beerId),
-  decrement: ({ stockStore }, { beerId }) => stockStore.decrement(beerId),
+  increment: ({ stockStore }, { beerId }) =>
+    stockStore.incrementQuantity(beerId),
+  decrement: ({ stockStore }, { beerId }) =>
+    stockStore.decrementQuantity(beerId),
   markEmpty: ({ stockStore }, { beerId }) => stockStore.markEmpty(beerId),
   refill: ({ stockStore }, { beerId, quantity }) =>
-    stockStore.refill(beerId, quantity),
+    stockStore.refillBeer(beerId, quantity),
   setLocation: ({ stockStore }, { beerId, location }) =>
     stockStore.setCellarFields(beerId, { location, drinkByDate: null }),
   changeNote: ({ noteStore }, action) =>

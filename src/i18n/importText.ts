@@ -9,12 +9,12 @@ import { MISSING_VALUE } from './formatters';
 const MAX_CELL_LENGTH = 40;
 const MAX_HEADER_COUNT = 40;
 
-function shortenCell(text: string): string {
+function truncateCell(text: string): string {
   return truncateText(text, MAX_CELL_LENGTH);
 }
 
 export function formatHeaders(headers: readonly string[]): string {
-  const items = headers.slice(0, MAX_HEADER_COUNT).map(shortenCell);
+  const items = headers.slice(0, MAX_HEADER_COUNT).map(truncateCell);
   if (headers.length > MAX_HEADER_COUNT) items.push('…');
   return items.join(', ') || MISSING_VALUE;
 }
@@ -29,8 +29,8 @@ export function describeResult(t: TFunction, { beers }: ImportPlan): string {
 export function describeProblem(t: TFunction, problem: ImportProblem): string {
   return t(`import.problems.${problem.kind}`, {
     row: 'rowNumber' in problem ? problem.rowNumber : '',
-    column: 'column' in problem ? shortenCell(problem.column) : '',
-    value: 'value' in problem ? shortenCell(problem.value) : '',
+    column: 'column' in problem ? truncateCell(problem.column) : '',
+    value: 'value' in problem ? truncateCell(problem.value) : '',
   });
 }
 
@@ -57,7 +57,7 @@ export function describeEffect(t: TFunction, problem: ImportProblem): string {
     case 'ratingScale':
     case 'abvFractions':
       return t(`import.effects.${problem.kind}`, {
-        column: shortenCell(problem.column),
+        column: truncateCell(problem.column),
       });
   }
 }

@@ -52,7 +52,7 @@ export function ExploreScreen(): ReactNode {
       {categories.items && categories.errorKind && (
         <CatalogErrorNotice
           kind={categories.errorKind}
-          onRetry={categories.retry}
+          onRetry={categories.retryRequest}
         />
       )}
     </>

@@ -241,7 +241,7 @@ describe('undoPlan', () => {
     const { plan, write, undo } = await prepareImport(app, RATED_STOCK);
     await write();
     advanceClock();
-    await app.stockStore.decrement(plan.beers[0].beer.id);
+    await app.stockStore.decrementQuantity(plan.beers[0].beer.id);
 
     await undo();
 

@@ -21,13 +21,13 @@ const readStock = async app => (await readUserData(app)).stock;
 
 const QUANTITY_ACTIONS = [
   ['markEmpty', { quantity: 0 }, store => store.markEmpty('b1')],
-  ['increment', { quantity: 7 }, store => store.increment('b1')],
+  ['increment', { quantity: 7 }, store => store.incrementQuantity('b1')],
   [
     'decrement',
     { quantity: 5, lastConsumedDate: '2027-01-08' },
-    store => store.decrement('b1'),
+    store => store.decrementQuantity('b1'),
   ],
-  ['refill', { quantity: 24 }, store => store.refill('b1', 24)],
+  ['refill', { quantity: 24 }, store => store.refillBeer('b1', 24)],
 ];
 
 beforeEach(() => {
@@ -101,7 +101,7 @@ describe('stock actions', () => {
   test('two fast decrements from 6 give 4', async () => {
     const app = await launchWithStock();
 
-    await Promise.all([1, 2].map(() => app.stockStore.decrement('b1')));
+    await Promise.all([1, 2].map(() => app.stockStore.decrementQuantity('b1')));
 
     expect(await readStock(app)).toMatchObject([{ quantity: 4 }]);
   });
@@ -172,7 +172,7 @@ describe('stock limits', () => {
   test('do not block a change to one of 1,000 entries', async () => {
     const { stockStore } = await launchWithStock(buildEntries(1000));
 
-    expect((await stockStore.refill('b1', 6)).outcome).toBe('saved');
+    expect((await stockStore.refillBeer('b1', 6)).outcome).toBe('saved');
   });
 
   test.each([
@@ -269,7 +269,7 @@ describe('full storage', () => {
         app.storage.values.set(key, value);
       });
 
-      await app.stockStore.increment('b1');
+      await app.stockStore.incrementQuantity('b1');
 
       expect(await readStock(app)).toMatchObject([{ quantity: 7 }]);
     },
@@ -279,7 +279,7 @@ describe('full storage', () => {
     const { stockStore, storage } = await launchWithCache();
     storage.setItem.mockRejectedValue(ANDROID_ERROR);
 
-    expect(await stockStore.increment('b1')).toEqual({
+    expect(await stockStore.incrementQuantity('b1')).toEqual({
       outcome: 'storageFull',
     });
     expect(storage.setItem).toHaveBeenCalledTimes(2);
@@ -289,7 +289,7 @@ describe('full storage', () => {
     const app = await launchWithCache();
     app.storage.setItem.mockRejectedValue(STORAGE_ERROR);
 
-    await app.stockStore.increment('b1');
+    await app.stockStore.incrementQuantity('b1');
 
     expect(hasUnprotectedBeer(app)).toBe(true);
   });

@@ -175,7 +175,7 @@ describe('removeFromStock', () => {
 
     await Promise.all([
       app.userBeerActions.removeFromStock('b1'),
-      app.stockStore.refill('b1', 2),
+      app.stockStore.refillBeer('b1', 2),
     ]);
 
     expect((await readUserData(app)).stock).toEqual([]);

@@ -115,7 +115,7 @@ describe('the list of user beers', () => {
     const { app, getUserBeers } = await launchCellar();
     const previousItems = getUserBeers();
 
-    await app.stockStore.increment('b1');
+    await app.stockStore.incrementQuantity('b1');
 
     expect(
       getUserBeers().filter(item => !previousItems.includes(item)),
@@ -126,7 +126,7 @@ describe('the list of user beers', () => {
     const { app, getUserBeer } = await launchCellar();
     const { beer } = getUserBeer('b1');
 
-    await app.stockStore.increment('b1');
+    await app.stockStore.incrementQuantity('b1');
 
     expect(getUserBeer('b1').beer).toBe(beer);
   });

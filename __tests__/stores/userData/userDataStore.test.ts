@@ -168,8 +168,8 @@ describe('createUserDataStore', () => {
     storage.setItem.mockRejectedValueOnce(STORAGE_ERROR);
 
     const results = await Promise.all([
-      store.increment('b1'),
-      store.increment('b1'),
+      store.incrementQuantity('b1'),
+      store.incrementQuantity('b1'),
     ]);
 
     expect(results).toEqual([{ outcome: 'failed' }, { outcome: 'failed' }]);

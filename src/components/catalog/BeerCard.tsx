@@ -32,7 +32,7 @@ export const BeerCard = memo(function BeerCard({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { onTap, rating, spokenRating, tasted } = useUserBeerTexts(
+  const { onTap, rating, ratingAccessibilityLabel, tasted } = useUserBeerTexts(
     useUserBeer(beer.id),
   );
   const { abv, ibu } = useBeerValues(beer);
@@ -45,7 +45,7 @@ export const BeerCard = memo(function BeerCard({
     abv ? abvText : `${t('beer.abv')} ${t('common.notAvailable')}`,
     ibu ? ibuText : `${t('beer.ibu')} ${t('common.notAvailable')}`,
     onTap,
-    spokenRating ?? tasted,
+    ratingAccessibilityLabel ?? tasted,
   ];
   const imageWidth = width - 2 * BORDER_WIDTH;
 

@@ -16,10 +16,10 @@ import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { BeerCard } from './BeerCard';
 
-type BeerRow = BeerSummary[];
+type GridRow = BeerSummary[];
 
 type Props = Pick<
-  FlatListProps<BeerRow>,
+  FlatListProps<GridRow>,
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
   | 'ListEmptyComponent'
@@ -40,14 +40,14 @@ type Props = Pick<
 function splitIntoRows(
   beers: readonly BeerSummary[],
   columnCount: number,
-): BeerRow[] {
+): GridRow[] {
   return Array.from(
     { length: Math.ceil(beers.length / columnCount) },
     (_, index) => beers.slice(index * columnCount, (index + 1) * columnCount),
   );
 }
 
-const getRowKey = (row: BeerRow) => row[0]?.id ?? '';
+const getRowKey = (row: GridRow) => row[0]?.id ?? '';
 
 // Each response replaces its beers' objects, usually with the same values.
 const GridCard = memo(
@@ -68,7 +68,7 @@ export function BeerGrid({
 }: Props): ReactNode {
   const { columnCount, cardWidth, screenRowCount } = useGridLayout();
   const { ref, contentContainerStyle } =
-    useScrollingContent<FlatList<BeerRow>>();
+    useScrollingContent<FlatList<GridRow>>();
 
   const scrollHandlers = useScrollRestoration(ref, contentKey, isTemporary);
   const rows = useMemo(
@@ -76,7 +76,7 @@ export function BeerGrid({
     [beers, columnCount],
   );
 
-  const renderRow: ListRenderItem<BeerRow> = useCallback(
+  const renderRow: ListRenderItem<GridRow> = useCallback(
     ({ item }) => (
       <View style={styles.row}>
         {item.map(beer => (

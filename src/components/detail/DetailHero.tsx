@@ -20,7 +20,7 @@ import { LabelArt } from '../beer/LabelArt';
 const DEFAULT_ASPECT_RATIO = 3 / 4;
 const GLASS_HEIGHT_RATIO = 0.8;
 /** The width that a top bar button takes on each side of the image. */
-const BUTTON_CLEARANCE = SPACING.gutter + TOUCH_TARGET + SPACING.sm;
+const BUTTON_AREA_WIDTH = SPACING.gutter + TOUCH_TARGET + SPACING.sm;
 
 const BUBBLES = [
   { left: '6%', top: '44%', width: 6 },
@@ -104,7 +104,7 @@ function HeroImage({ beer, height }: ImageProps): ReactNode {
   }
   const imageWidth = Math.min(
     height * aspectRatio,
-    width - 2 * BUTTON_CLEARANCE,
+    width - 2 * BUTTON_AREA_WIDTH,
   );
   return (
     <View style={styles.shadow}>

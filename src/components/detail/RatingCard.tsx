@@ -17,7 +17,7 @@ export function RatingCard({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();
   const { formatShortCalendarDate } = useFormatters();
   const { openNoteForm } = useOpenScreen();
-  const { note, status, reload, changeNote } = useBeerNote(beer);
+  const { note, status, retryLoading, changeNote } = useBeerNote(beer);
   const tastedDate = useUserBeer(beer.id)?.tastedDate;
   const isLoading = status === 'loading';
 
@@ -31,7 +31,10 @@ export function RatingCard({ beer }: { beer: BeerSummary }): ReactNode {
 
   if (!isLoading && status !== 'ready') {
     return (
-      <UserDataErrorNotice title={t('notes.loadFailed')} onRetry={reload} />
+      <UserDataErrorNotice
+        title={t('notes.loadFailed')}
+        onRetry={retryLoading}
+      />
     );
   }
   return (

@@ -27,7 +27,7 @@ type Props = {
 
 export function CategoryList({
   kind,
-  categories: { items, errorKind, retry },
+  categories: { items, errorKind, retryRequest },
   filterText,
   onClearFilter,
   onEntryPress,
@@ -47,7 +47,7 @@ export function CategoryList({
   function renderEmptyState(): ReactElement {
     if (items === null) {
       return errorKind ? (
-        <CatalogErrorState kind={errorKind} onRetry={retry} />
+        <CatalogErrorState kind={errorKind} onRetry={retryRequest} />
       ) : (
         <CategorySkeleton kind={kind} />
       );

@@ -38,7 +38,8 @@ export const UserBeerRow = memo(function UserBeerRow({
   const { isVeryNarrow } = useScreenLayout();
   const { beer, entry, note, tastedDate, isDelisted } = item;
   const caption = useBeerCaption(beer);
-  const { onTap, rating, spokenRating, tasted } = useUserBeerTexts(item);
+  const { onTap, rating, ratingAccessibilityLabel, tasted } =
+    useUserBeerTexts(item);
 
   const date =
     !isBrief && tastedDate ? formatShortCalendarDate(tastedDate) : null;
@@ -53,7 +54,7 @@ export const UserBeerRow = memo(function UserBeerRow({
     caption,
     isDelisted && t('beer.delisted'),
     status,
-    spokenRating,
+    ratingAccessibilityLabel,
     note?.isFavorite && t('notes.favorite'),
     date && t('myBeers.tastedOn', { date }),
     excerpt,
@@ -69,7 +70,7 @@ export const UserBeerRow = memo(function UserBeerRow({
         />
       )}
       {(rating !== null || note?.isFavorite) && (
-        <View style={styles.opinion}>
+        <View style={styles.ratingRow}>
           {note?.isFavorite && (
             <Icon icon={HeartIcon} color="primary" size="small" isFilled />
           )}
@@ -122,6 +123,6 @@ const styles = StyleSheet.create({
     marginTop: 2,
   },
   status: { alignSelf: 'auto' },
-  opinion: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  ratingRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   delisted: { marginTop: SPACING.xs },
 });

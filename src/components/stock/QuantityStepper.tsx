@@ -12,19 +12,19 @@ type Props = { beer: BeerSummary; quantity: number };
 /** Decrements and increments the quantity of the stock entry of `beer`. */
 export function QuantityStepper({ beer, quantity }: Props): ReactNode {
   const { t } = useTranslation();
-  const { decrement, increment } = useStockActions();
+  const { decrementQuantity, incrementQuantity } = useStockActions();
   const name = getBeerTitle(beer);
   return (
     <Stepper
       decreaseButton={{
         label: t('stock.decrementBeer', { name }),
         disabled: quantity === 0,
-        onPress: () => void decrement(beer.id),
+        onPress: () => void decrementQuantity(beer.id),
       }}
       increaseButton={{
         label: t('stock.incrementBeer', { name }),
         disabled: quantity === MAX_QUANTITY,
-        onPress: () => void increment(beer.id),
+        onPress: () => void incrementQuantity(beer.id),
       }}
     >
       <StepperValue>{quantity}</StepperValue>

@@ -31,15 +31,15 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
   const { t } = useTranslation();
   const selectionColors = useSelectionColors();
   const styles = useStyles();
-  const { refill } = useStockActions();
+  const { refillBeer } = useStockActions();
   const beer = useUserBeer(entry.beerId)?.beer ?? getEntrySummary(entry);
   // Kept from opening, so that the text stays the same while the sheet closes.
   const [currentQuantity] = useState(entry.quantity);
   const [text, setText] = useState(String(MIN_REFILL_QUANTITY));
   const quantity = parseQuantity(text);
 
-  function confirm(): void {
-    if (quantity !== null) void refill(entry.beerId, quantity);
+  function confirmRefill(): void {
+    if (quantity !== null) void refillBeer(entry.beerId, quantity);
   }
 
   return (
@@ -48,7 +48,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
       confirmButton={{
         label: t('common.confirm'),
         isDisabled: quantity === null,
-        onPress: confirm,
+        onPress: confirmRefill,
       }}
       onClosed={onClosed}
     >

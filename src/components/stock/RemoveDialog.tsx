@@ -14,7 +14,7 @@ type Props = { entry: StockEntry; onClose: () => void };
 
 export function RemoveDialog({ entry, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const { remove } = useStockActions();
+  const { removeBeer } = useStockActions();
   const userBeer = useUserBeer(entry.beerId);
   const noteStatus = useStore(useStores().noteStore, state => state.status);
 
@@ -35,7 +35,7 @@ export function RemoveDialog({ entry, onClose }: Props): ReactNode {
       })}
       message={getMessage()}
       confirmLabel={t('stock.remove')}
-      onConfirm={() => void remove(entry.beerId)}
+      onConfirm={() => void removeBeer(entry.beerId)}
       onClose={onClose}
     />
   );

@@ -50,7 +50,7 @@ export function StockEmptyState({
   }
 
   if (entryCounts[status] > 0) {
-    return <NoMatchState list={list} onStatusChange={onStatusChange} />;
+    return <StockNoMatchState list={list} onStatusChange={onStatusChange} />;
   }
 
   return (
@@ -65,7 +65,7 @@ export function StockEmptyState({
   );
 }
 
-function NoMatchState({
+function StockNoMatchState({
   list,
   onStatusChange,
 }: Omit<Props, 'onOpenCatalog'>): ReactNode {

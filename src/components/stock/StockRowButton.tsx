@@ -65,7 +65,7 @@ export function StockRowButton({
     t(`stock.status.${entry.status}`),
     t('stock.quantityValue', { quantity: entry.quantity }),
     caption,
-    ...badges.map(badge => badge.spokenLabel),
+    ...badges.map(badge => badge.accessibilityLabel),
     t('stock.changedOn', { date: formatDate(entry.updatedAt) }),
     isDelisted && t('beer.delisted'),
   ];

@@ -9,7 +9,7 @@ import { HourglassIcon, MapPinIcon, StarIcon } from '../ui/icons';
 
 type StockBadge = {
   key: 'drinkBy' | 'rating' | 'location';
-  spokenLabel: string;
+  accessibilityLabel: string;
   badgeProps: BadgeProps;
 };
 
@@ -29,7 +29,7 @@ export function useStockBadges(
     const tone = drinkByStatus === 'past' ? 'error' : 'primary';
     badges.push({
       key: 'drinkBy',
-      spokenLabel: label,
+      accessibilityLabel: label,
       badgeProps: { label, icon: HourglassIcon, tone },
     });
   }
@@ -37,14 +37,14 @@ export function useStockBadges(
     const rating = formatRating(note.rating);
     badges.push({
       key: 'rating',
-      spokenLabel: t('stock.ratingValue', { rating }),
+      accessibilityLabel: t('stock.ratingValue', { rating }),
       badgeProps: { label: rating, icon: StarIcon, isIconFilled: true },
     });
   }
   if (entry.location) {
     badges.push({
       key: 'location',
-      spokenLabel: entry.location,
+      accessibilityLabel: entry.location,
       badgeProps: {
         label: entry.location,
         icon: MapPinIcon,

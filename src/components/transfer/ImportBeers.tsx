@@ -27,7 +27,7 @@ export function ImportBeers({ plan }: { plan: ImportPlan }): ReactNode {
     >
       <GroupedCard>
         {beers.slice(0, MAX_BEER_COUNT).map(userBeer => (
-          <BeerRow key={userBeer.beer.id} userBeer={userBeer} />
+          <PlannedBeerRow key={userBeer.beer.id} userBeer={userBeer} />
         ))}
       </GroupedCard>
       {hiddenCount > 0 && (
@@ -39,7 +39,7 @@ export function ImportBeers({ plan }: { plan: ImportPlan }): ReactNode {
   );
 }
 
-function BeerRow({ userBeer }: { userBeer: UserBeer }): ReactNode {
+function PlannedBeerRow({ userBeer }: { userBeer: UserBeer }): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, formatRating } = useFormatters();
   const { beer, entry, note, tastedDate } = userBeer;

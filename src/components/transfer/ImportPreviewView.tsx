@@ -80,7 +80,7 @@ export function ImportPreviewView({
           />
         </Card>
       )}
-      {!hasChanges && <NothingToImport isKnown={plan.unchangedCount > 0} />}
+      {!hasChanges && <EmptyPlanState isKnown={plan.unchangedCount > 0} />}
       <ImportProblems plan={plan} onShowAll={onShowProblems} />
       {hasBeers && <ImportBeers plan={plan} />}
       {question && isSheetOpen && (
@@ -94,7 +94,7 @@ export function ImportPreviewView({
   );
 }
 
-function NothingToImport({ isKnown }: { isKnown: boolean }): ReactNode {
+function EmptyPlanState({ isKnown }: { isKnown: boolean }): ReactNode {
   const { t } = useTranslation();
   return (
     <View style={styles.nothing}>

@@ -4,12 +4,12 @@ import { View } from 'react-native';
 
 import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
-import type { WorkAction } from '../../stores/transfer/importStore';
+import type { TaskAction } from '../../stores/transfer/importStore';
 import { StateView } from '../beer/StateView';
 import { HourglassIcon } from '../ui/icons';
 import { ImportLayout } from './ImportLayout';
 
-type Props = { action: WorkAction; progress: number };
+type Props = { action: TaskAction; progress: number };
 
 export function ImportProgress({ action, progress }: Props): ReactNode {
   const { t } = useTranslation();

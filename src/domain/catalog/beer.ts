@@ -18,7 +18,7 @@ import {
 
 export const INGREDIENT_KINDS = ['malt', 'hops', 'yeast', 'other'] as const;
 
-export const FIGURE_SCHEMAS = {
+export const NUMBER_FIELD_SCHEMAS = {
   abv: z.number().min(0).max(MAX_ABV),
   ibu: z.number().min(0).max(MAX_IBU),
   srm: z.number().min(0).max(MAX_SRM),
@@ -60,15 +60,15 @@ export const beerSchema = z.object({
   breweryId: withNullFallback<string>(idSchema),
   breweryName: optionalTextSchema,
   style: optionalTextSchema,
-  abv: withNullFallback(FIGURE_SCHEMAS.abv),
-  ibu: withNullFallback(FIGURE_SCHEMAS.ibu),
-  srm: withNullFallback(FIGURE_SCHEMAS.srm),
+  abv: withNullFallback(NUMBER_FIELD_SCHEMAS.abv),
+  ibu: withNullFallback(NUMBER_FIELD_SCHEMAS.ibu),
+  srm: withNullFallback(NUMBER_FIELD_SCHEMAS.srm),
   imageUrl: withNullFallback(urlSchema),
   vintage: z.unknown().transform(() => null),
   tagline: optionalTextSchema,
   description: withNullFallback(longTextSchema),
-  releaseYear: withNullFallback(FIGURE_SCHEMAS.year),
-  servingTempC: withNullFallback(FIGURE_SCHEMAS.servingTempC),
+  releaseYear: withNullFallback(NUMBER_FIELD_SCHEMAS.year),
+  servingTempC: withNullFallback(NUMBER_FIELD_SCHEMAS.servingTempC),
   fermentation: optionalTextSchema,
   ingredients: createListSchema(ingredientSchema).transform(truncateList),
   foodPairings: createListSchema(shortTextSchema).transform(truncateList),

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { type Schema, timestampSchema } from '../schemas';
-import { type Beer, FIGURE_SCHEMAS, INGREDIENT_KINDS } from './beer';
+import { type Beer, NUMBER_FIELD_SCHEMAS, INGREDIENT_KINDS } from './beer';
 
 const textSchema = z.string().trim().min(1);
 const nullableTextSchema = textSchema.nullable();
@@ -16,15 +16,15 @@ export const cachedBeerSchema: Schema<Beer> = z.object({
   breweryId: nullableTextSchema,
   breweryName: nullableTextSchema,
   style: nullableTextSchema,
-  abv: FIGURE_SCHEMAS.abv.nullable(),
-  ibu: FIGURE_SCHEMAS.ibu.nullable(),
-  srm: FIGURE_SCHEMAS.srm.nullable(),
+  abv: NUMBER_FIELD_SCHEMAS.abv.nullable(),
+  ibu: NUMBER_FIELD_SCHEMAS.ibu.nullable(),
+  srm: NUMBER_FIELD_SCHEMAS.srm.nullable(),
   imageUrl: nullableTextSchema,
   vintage: z.null().default(null),
   tagline: nullableTextSchema,
   description: nullableTextSchema,
-  releaseYear: FIGURE_SCHEMAS.year.nullable(),
-  servingTempC: FIGURE_SCHEMAS.servingTempC.nullable(),
+  releaseYear: NUMBER_FIELD_SCHEMAS.year.nullable(),
+  servingTempC: NUMBER_FIELD_SCHEMAS.servingTempC.nullable(),
   fermentation: nullableTextSchema,
   ingredients: z.array(
     z.object({

@@ -1,8 +1,8 @@
 import {
   cleanFieldText,
-  cutToLength,
+  truncateCodePoints,
   MAX_FIELD_LENGTHS,
-  type TextField,
+  type LimitedTextField,
 } from '../userData/fieldParsers';
 import type { Field } from './columnNames';
 import type { Columns } from './columns';
@@ -47,18 +47,18 @@ export class RowReader {
   }
 
   /** Text over the field's limit is cut. */
-  readText(field: TextField): string | null {
+  readText(field: LimitedTextField): string | null {
     const text = this.getText(field);
     const maxLength = MAX_FIELD_LENGTHS[field];
-    const cutText = cutToLength(text, maxLength);
-    if (cutText !== text) {
+    const truncatedText = truncateCodePoints(text, maxLength);
+    if (truncatedText !== text) {
       this.problems.push({
         kind: 'textCut',
         maxLength,
         ...this.getReference(field),
       });
     }
-    return cutText || null;
+    return truncatedText || null;
   }
 
   /** Text that matches `blankPattern` stands for a blank cell. */

@@ -36,15 +36,15 @@ function isSuperseded(
   return !!fileRecord && !!knownRecord && isLater(knownRecord, fileRecord);
 }
 
-/** Lists each of `newBeers` that has the identity of one of `otherBeers`. */
+/** Lists each of `newBeers` that has the identity of one of `knownBeers`. */
 async function findDuplicates(
   newBeers: readonly UserBeer[],
-  otherBeers: readonly UserBeer[],
+  knownBeers: readonly UserBeer[],
   task: TaskOptions,
 ): Promise<BackupConflict[]> {
-  if (newBeers.length === 0 || otherBeers.length === 0) return [];
+  if (newBeers.length === 0 || knownBeers.length === 0) return [];
   const keys = new Set<string>();
-  await forEachInChunks(otherBeers, createSubtask(task, 0, 0.5), ({ beer }) =>
+  await forEachInChunks(knownBeers, createSubtask(task, 0, 0.5), ({ beer }) =>
     keys.add(getBeerIdentityKey(beer)),
   );
   const conflicts: BackupConflict[] = [];

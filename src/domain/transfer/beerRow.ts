@@ -62,7 +62,7 @@ function readValues(
   const readDate = (field: DateField): CalendarDate | null =>
     reader.readValue(
       field,
-      text => parseDateCell(text, source.settledOrders[field] ?? dateOrder),
+      text => parseDateCell(text, source.inferredOrders[field] ?? dateOrder),
       ZERO_DATE_PATTERN,
     );
   // Untappd writes an unknown IBU as 0.

@@ -24,7 +24,7 @@ export function matchColumns(table: Table): Columns {
   const columns: Columns = {};
   const usedIndexes = new Set<number>();
 
-  function hasMostly(
+  function isMatchedByHalfOfCells(
     index: number,
     isMatch: (value: string) => boolean,
   ): boolean {
@@ -37,16 +37,19 @@ export function matchColumns(table: Table): Columns {
     const headerKey = headerKeys[index];
     // "Nombre" is a name in Spanish, and a quantity in French.
     if (field === 'name' && headerKey === 'nombre') {
-      return hasMostly(index, value => !/^\d\d?$/.test(value));
+      return isMatchedByHalfOfCells(index, value => !/^\d\d?$/.test(value));
     }
     if (field === 'rating' && (headerKey === 'note' || headerKey === 'nota')) {
-      return hasMostly(
+      return isMatchedByHalfOfCells(
         index,
         value => value === '0' || isRatingOnAnyScale(value),
       );
     }
     if (field === 'status') {
-      return hasMostly(index, value => parseStatusCell(value) !== null);
+      return isMatchedByHalfOfCells(
+        index,
+        value => parseStatusCell(value) !== null,
+      );
     }
     // In a list, it is when the beer was added.
     return headerKey !== 'createdat' || !columns.quantity;

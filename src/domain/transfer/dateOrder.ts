@@ -20,8 +20,8 @@ export type DateQuestion = {
 };
 
 export type DateOrders = {
-  /** Holds the columns whose own values settle their order. */
-  settledOrders: Partial<Record<DateField, DateOrder>>;
+  /** The order of each column whose own values determine one. */
+  inferredOrders: Partial<Record<DateField, DateOrder>>;
   /** Its one answer applies to all of the other columns. */
   dateQuestion: DateQuestion | null;
 };
@@ -44,13 +44,13 @@ function inspectColumn(
 }
 
 export function findDateOrders(table: Table, columns: Columns): DateOrders {
-  const result: DateOrders = { settledOrders: {}, dateQuestion: null };
+  const result: DateOrders = { inferredOrders: {}, dateQuestion: null };
   for (const field of DATE_FIELDS) {
     const column = columns[field];
     if (!column) continue;
     const { orders, question } = inspectColumn(table, column);
-    // Values that disagree with each other settle nothing.
-    if (orders.length === 1) result.settledOrders[field] = orders[0];
+    // Values in both orders determine neither.
+    if (orders.length === 1) result.inferredOrders[field] = orders[0];
     else result.dateQuestion ??= question;
   }
   return result;

@@ -53,7 +53,7 @@ export type ImportPlan = ImportChanges & {
 };
 
 /** The records to write for one beer. An undefined one stays as it is. */
-export type BeerRecords = { entry?: StockEntry; note?: BeerNote };
+export type RecordsToWrite = { entry?: StockEntry; note?: BeerNote };
 
 export function createImportChanges(): ImportChanges {
   return {
@@ -69,7 +69,7 @@ export function createImportChanges(): ImportChanges {
 export function addBeerChange(
   changes: ImportChanges,
   knownBeer: UserBeer | undefined,
-  { entry, note }: BeerRecords,
+  { entry, note }: RecordsToWrite,
 ): void {
   if (!entry && !note) {
     changes.unchangedCount += 1;

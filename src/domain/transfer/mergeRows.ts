@@ -1,7 +1,10 @@
 import { MAX_NOTE_LENGTH, MAX_QUANTITY } from '../../constants/userData';
 import { normalizeText } from '../text';
 import { compareTimestamps } from '../timestamp';
-import { cutToLength, MAX_FIELD_LENGTHS } from '../userData/fieldParsers';
+import {
+  truncateCodePoints,
+  MAX_FIELD_LENGTHS,
+} from '../userData/fieldParsers';
 import type { BeerRow } from './beerRow';
 import type { Field } from './columnNames';
 import type { Columns } from './columns';
@@ -20,10 +23,10 @@ function collectValues<Key extends keyof BeerRow>(
 
 /** Rows with no date come first, and equal ones keep the file's order. */
 function sortByTasting(rows: readonly BeerRow[]): BeerRow[] {
-  const getSortKey = (row: BeerRow): string =>
+  const getTastingKey = (row: BeerRow): string =>
     (row.tastedDate ?? '') + row.tastedTime;
   return [...rows].sort((left, right) =>
-    compareTimestamps(getSortKey(left), getSortKey(right)),
+    compareTimestamps(getTastingKey(left), getTastingKey(right)),
   );
 }
 
@@ -74,15 +77,15 @@ export function mergeRows(
   }
 
   function limitText(field: Field, text: string, maxLength: number): string {
-    const cutText = cutToLength(text, maxLength);
-    if (cutText !== text) {
+    const truncatedText = truncateCodePoints(text, maxLength);
+    if (truncatedText !== text) {
       problems.push({
         kind: 'textCut',
         maxLength,
         ...getReference(field, text),
       });
     }
-    return cutText;
+    return truncatedText;
   }
 
   function limitQuantity(quantity: number): number {

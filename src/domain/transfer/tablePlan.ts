@@ -12,7 +12,7 @@ import { type BeerRow, readBeerRow } from './beerRow';
 import type { DateOrder } from './dateCells';
 import {
   addBeerChange,
-  type BeerRecords,
+  type RecordsToWrite,
   createImportChanges,
   type ImportPlan,
 } from './importPlan';
@@ -40,9 +40,9 @@ function createMissingRecords(
   row: BeerRow,
   knownBeers: readonly UserBeer[],
   timestamp: string,
-): BeerRecords {
+): RecordsToWrite {
   const beer = knownBeers[0]?.beer ?? createSummary(row);
-  const records: BeerRecords = {};
+  const records: RecordsToWrite = {};
 
   const { quantity, location, drinkByDate, lastConsumedDate } = row;
   if (quantity !== null && !knownBeers.some(({ entry }) => entry)) {

@@ -1,7 +1,7 @@
 import { z } from 'zod/v3';
 
 import { MAX_NAME_LENGTH } from '../../constants/userData';
-import { type BeerSummary, FIGURE_SCHEMAS } from '../catalog/beer';
+import { type BeerSummary, NUMBER_FIELD_SCHEMAS } from '../catalog/beer';
 import { urlSchema } from '../schemas';
 
 /** A code point takes up to two UTF-16 units, which is what zod counts. */
@@ -15,10 +15,10 @@ export const beerDetailsSchema = z.object({
   breweryId: storedTextSchema.nullable(),
   breweryName: storedTextSchema.nullable(),
   style: storedTextSchema.nullable(),
-  abv: FIGURE_SCHEMAS.abv.nullable(),
-  ibu: FIGURE_SCHEMAS.ibu.nullable(),
-  srm: FIGURE_SCHEMAS.srm.nullable(),
-  vintage: FIGURE_SCHEMAS.year.nullable(),
+  abv: NUMBER_FIELD_SCHEMAS.abv.nullable(),
+  ibu: NUMBER_FIELD_SCHEMAS.ibu.nullable(),
+  srm: NUMBER_FIELD_SCHEMAS.srm.nullable(),
+  vintage: NUMBER_FIELD_SCHEMAS.year.nullable(),
 });
 
 /** Unlike the provider's records, a stored copy is never repaired or cut. */

@@ -10,7 +10,7 @@ import {
   parseIbu,
   parseVintage,
   parseQuantity,
-  type TextField,
+  type LimitedTextField,
 } from './fieldParsers';
 
 /** Each issue's message is one of these codes, which the form translates. */
@@ -27,7 +27,7 @@ export type CustomBeerErrorCode =
 const cleanTextSchema = z.string().transform(cleanFieldText);
 
 function createTextFieldSchema(
-  field: TextField,
+  field: LimitedTextField,
   errorCode: CustomBeerErrorCode,
 ) {
   return cleanTextSchema.refine(
@@ -36,7 +36,7 @@ function createTextFieldSchema(
   );
 }
 
-function createOptionalTextFieldSchema(field: TextField) {
+function createOptionalTextFieldSchema(field: LimitedTextField) {
   return createTextFieldSchema(field, 'textTooLong').transform(
     text => text || null,
   );

@@ -22,7 +22,7 @@ export const MAX_FIELD_LENGTHS = {
   location: MAX_CUSTOM_TEXT_LENGTH,
 };
 
-export type TextField = keyof typeof MAX_FIELD_LENGTHS;
+export type LimitedTextField = keyof typeof MAX_FIELD_LENGTHS;
 
 /** Removes the zero-width spaces that pasted text carries, and extra spaces. */
 export function cleanFieldText(text: string): string {
@@ -35,7 +35,7 @@ export function isWithinLength(text: string, maxLength: number): boolean {
 }
 
 /** Text over `maxLength` code points is cut to that length, with an ellipsis. */
-export function cutToLength(text: string, maxLength: number): string {
+export function truncateCodePoints(text: string, maxLength: number): string {
   if (isWithinLength(text, maxLength)) return text;
   const codePoints = Array.from(text.slice(0, 2 * maxLength));
   return `${codePoints.slice(0, maxLength - 1).join('')}…`;

@@ -17,7 +17,7 @@ export type CategoryState = {
   /** Null until the list has been fetched once. */
   items: readonly (Style | Brewery)[] | null;
   errorKind: CatalogErrorKind | null;
-  retry: () => void;
+  retryRequest: () => void;
 };
 
 /** An empty list has no `cachedAt`, so it is requested once per launch. */
@@ -71,7 +71,7 @@ function useCategoryList(kind: CategoryKind): CategoryState {
   return {
     items,
     errorKind: isOffline ? offlineErrorKind : errorKind,
-    retry: fetchItems,
+    retryRequest: fetchItems,
   };
 }
 
@@ -92,10 +92,10 @@ export function useCategories(kind: CategoryKind): CategoryState {
 
   function retryFailedRequests(): void {
     for (const list of Object.values(lists)) {
-      if (list.errorKind) list.retry();
+      if (list.errorKind) list.retryRequest();
     }
     startPass();
   }
 
-  return { ...lists[kind], retry: retryFailedRequests };
+  return { ...lists[kind], retryRequest: retryFailedRequests };
 }

@@ -11,7 +11,7 @@ type BeerNoteEditor = {
   note: BeerNote | undefined;
   /** Notes load after the first screen, so `loading` is not an error. */
   status: LoadStatus;
-  reload: () => void;
+  retryLoading: () => void;
   /** Resolves to false, after a toast, if the change was not saved. */
   changeNote: (changes: BeerNoteChanges) => Promise<boolean>;
 };
@@ -32,5 +32,5 @@ export function useBeerNote(beer: BeerSummary): BeerNoteEditor {
     return !isFailure(result);
   }
 
-  return { note, status, reload: noteStore.loadEntries, changeNote };
+  return { note, status, retryLoading: noteStore.loadEntries, changeNote };
 }

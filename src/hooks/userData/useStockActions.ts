@@ -19,13 +19,13 @@ type QuantityChangeKind =
 /** Each resolves to false, after a toast, if its change was not saved. */
 export type StockActions = {
   addBeer: (beer: BeerSummary, fields?: StockFields) => Promise<boolean>;
-  increment: (beerId: string) => Promise<boolean>;
-  decrement: (beerId: string) => Promise<boolean>;
+  incrementQuantity: (beerId: string) => Promise<boolean>;
+  decrementQuantity: (beerId: string) => Promise<boolean>;
   markEmpty: (beerId: string) => Promise<boolean>;
-  refill: (beerId: string, quantity: number) => Promise<boolean>;
+  refillBeer: (beerId: string, quantity: number) => Promise<boolean>;
   addPurchase: (beerId: string, fields: StockFields) => Promise<boolean>;
   setCellarFields: (beerId: string, fields: CellarFields) => Promise<boolean>;
-  remove: (beerId: string) => Promise<boolean>;
+  removeBeer: (beerId: string) => Promise<boolean>;
 };
 
 /** The stock's actions, with haptics, a toast and Undo after each write. */
@@ -90,14 +90,23 @@ export function useStockActions(): StockActions {
           stockStore.addBeer(beer, fields),
           t('stock.toast.added', { name: getBeerTitle(beer) }),
         ),
-      increment: beerId =>
-        reportQuantityChange('incremented', stockStore.increment(beerId)),
-      decrement: beerId =>
-        reportQuantityChange('decremented', stockStore.decrement(beerId)),
+      incrementQuantity: beerId =>
+        reportQuantityChange(
+          'incremented',
+          stockStore.incrementQuantity(beerId),
+        ),
+      decrementQuantity: beerId =>
+        reportQuantityChange(
+          'decremented',
+          stockStore.decrementQuantity(beerId),
+        ),
       markEmpty: beerId =>
         reportQuantityChange('emptied', stockStore.markEmpty(beerId)),
-      refill: (beerId, quantity) =>
-        reportQuantityChange('refilled', stockStore.refill(beerId, quantity)),
+      refillBeer: (beerId, quantity) =>
+        reportQuantityChange(
+          'refilled',
+          stockStore.refillBeer(beerId, quantity),
+        ),
       addPurchase: (beerId, fields) =>
         reportQuantityChange(
           'refilled',
@@ -108,7 +117,7 @@ export function useStockActions(): StockActions {
           stockStore.setCellarFields(beerId, fields),
           t('stock.toast.edited', { name: getName(beerId) }),
         ),
-      remove: beerId => {
+      removeBeer: beerId => {
         const message = t('stock.toast.removed', { name: getName(beerId) });
         return reportResult(userBeerActions.removeFromStock(beerId), message);
       },

@@ -5,7 +5,7 @@ import { useFormatters } from '../ui/useFormatters';
 
 /** Each is null where it does not apply. */
 type UserBeerTexts = Record<
-  'onTap' | 'rating' | 'spokenRating' | 'tasted',
+  'onTap' | 'rating' | 'ratingAccessibilityLabel' | 'tasted',
   string | null
 >;
 
@@ -18,7 +18,7 @@ export function useUserBeerTexts(item: UserBeer | undefined): UserBeerTexts {
   return {
     onTap: quantity ? t('stock.onTapQuantity', { quantity }) : null,
     rating,
-    spokenRating: rating && t('myBeers.rated', { rating }),
+    ratingAccessibilityLabel: rating && t('myBeers.rated', { rating }),
     tasted: item?.isTasted ? t('myBeers.tastedBadge') : null,
   };
 }

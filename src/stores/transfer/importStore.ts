@@ -24,7 +24,7 @@ export type ImportPreview = {
 };
 
 export type WriteAction = 'write' | 'undo';
-export type WorkAction = 'read' | WriteAction;
+export type TaskAction = 'read' | WriteAction;
 
 type WriteResult = { outcome: WriteOutcome; plan: ImportPlan };
 
@@ -36,13 +36,16 @@ export type ImportFailure = {
 
 export type ImportState =
   | { step: 'idle' }
-  | { step: 'working'; action: WorkAction; progress: number }
+  | { step: 'working'; action: TaskAction; progress: number }
   | { step: 'refused'; refusal: ImportRefusal }
   | ({ step: 'preview' } & ImportPreview)
   | { step: 'imported'; plan: ImportPlan }
   | ({ step: 'failed' } & ImportFailure);
 
-type Work = { task: TaskOptions; showState: (state: ImportState) => void };
+type RunningTask = {
+  task: TaskOptions;
+  showState: (state: ImportState) => void;
+};
 
 type ChooseOptions = {
   defaultDateOrder: DateOrder;
@@ -72,7 +75,7 @@ export function createImportStore(actions: ImportActions): ImportStore {
   let isPickerOpen = false;
 
   /** Shows the progress of a task. Its updates stop when the import closes. */
-  function startWork(action: WorkAction): Work {
+  function startTask(action: TaskAction): RunningTask {
     const { signal } = controller;
     function showState(state: ImportState): void {
       if (!signal.aborted) store.setState(state, true);
@@ -96,7 +99,7 @@ export function createImportStore(actions: ImportActions): ImportStore {
     file: PickedFile,
     dateOrder: DateOrder,
   ): Promise<void> {
-    const { task, showState } = startWork('read');
+    const { task, showState } = startTask('read');
     try {
       const source = await readImportFile(file, createSubtask(task, 0, 0.5));
       const input = {
@@ -136,7 +139,7 @@ export function createImportStore(actions: ImportActions): ImportStore {
     if (state.step !== 'preview') return;
     const preview = { ...state, dateOrder, isDateOrderConfirmed: true };
     if (dateOrder === state.dateOrder) return store.setState(preview, true);
-    const { task, showState } = startWork('read');
+    const { task, showState } = startTask('read');
     showState(await createPreview(preview, task).catch(createRefusedState));
   }
 
@@ -144,7 +147,7 @@ export function createImportStore(actions: ImportActions): ImportStore {
     const state = store.getState();
     if (!('plan' in state)) return null;
     const { plan } = state;
-    const { task, showState } = startWork(action);
+    const { task, showState } = startTask(action);
     const outcome = await (action === 'write'
       ? actions.writePlan(plan, task)
       : actions.undoPlan(plan, task));

@@ -29,10 +29,10 @@ export type StockResult = Promise<ChangeResult<StockEntry>>;
 export type StockStore = UserDataStore<StockEntry> & {
   /** Keeps the entry of a beer that is already in stock. */
   addBeer: (beer: BeerSummary, fields?: StockFields) => StockResult;
-  increment: (beerId: string) => StockResult;
-  decrement: (beerId: string) => StockResult;
+  incrementQuantity: (beerId: string) => StockResult;
+  decrementQuantity: (beerId: string) => StockResult;
   markEmpty: (beerId: string) => StockResult;
-  refill: (beerId: string, quantity: number) => StockResult;
+  refillBeer: (beerId: string, quantity: number) => StockResult;
   addPurchase: (beerId: string, fields: StockFields) => StockResult;
   /** Undoes a quantity change, given the entry from before it. */
   restoreQuantity: (previousEntry: StockEntry) => StockResult;
@@ -65,13 +65,13 @@ export function createStockStore(
         beer.id,
         entry => entry ?? createStockEntry(beer, getCurrentTimestamp(), fields),
       ),
-    increment: beerId => updateEntry(beerId, incrementEntry),
-    decrement: beerId =>
+    incrementQuantity: beerId => updateEntry(beerId, incrementEntry),
+    decrementQuantity: beerId =>
       updateEntry(beerId, (entry, updatedAt) =>
         decrementEntry(entry, getCurrentCalendarDate(), updatedAt),
       ),
     markEmpty: beerId => updateEntry(beerId, markEntryEmpty),
-    refill: (beerId, quantity) =>
+    refillBeer: (beerId, quantity) =>
       updateEntry(beerId, (entry, updatedAt) =>
         refillEntry(entry, quantity, updatedAt),
       ),

@@ -94,7 +94,7 @@ export function createUserDataStore<Entry extends UserEntry>({
   const enqueueTask = pLimit(1);
   const pendingWrites = new Set<PendingWrite<Entry>>();
   let persistedEntries: EntryMap<Entry> = new Map();
-  let opened: OpenCollection<Entry> | undefined;
+  let loadedCollection: OpenCollection<Entry> | undefined;
 
   function applyPendingWrites(): EntryMap<Entry> {
     return [...pendingWrites].reduce(
@@ -106,17 +106,17 @@ export function createUserDataStore<Entry extends UserEntry>({
     );
   }
 
-  async function readEntries(): Promise<void> {
+  async function readPersistedEntries(): Promise<void> {
     try {
-      opened = await openCollection(storage, collection);
-      persistedEntries = opened.entries;
+      loadedCollection = await openCollection(storage, collection);
+      persistedEntries = loadedCollection.entries;
       store.setState({
         status: 'ready',
         entries: applyPendingWrites(),
-        hasUnreadableData: opened.unreadableValues.size > 0,
+        hasUnreadableData: loadedCollection.unreadableValues.size > 0,
       });
     } catch (error) {
-      opened = undefined;
+      loadedCollection = undefined;
       store.setState({
         status:
           error instanceof NewerFormatError ? 'newerFormat' : 'readFailed',
@@ -126,7 +126,9 @@ export function createUserDataStore<Entry extends UserEntry>({
   }
 
   function loadEntries(): Promise<void> {
-    return enqueueTask(() => (opened ? undefined : readEntries()));
+    return enqueueTask(() =>
+      loadedCollection ? undefined : readPersistedEntries(),
+    );
   }
 
   async function writeWithRetry(write: () => Promise<void>): Promise<void> {
@@ -143,8 +145,8 @@ export function createUserDataStore<Entry extends UserEntry>({
   async function persistChanges(
     pendingWrite: PendingWrite<Entry>,
   ): Promise<ChangeResult<Entry>> {
-    if (!opened) return { outcome: 'notLoaded' };
-    const { writeEntries } = opened;
+    if (!loadedCollection) return { outcome: 'notLoaded' };
+    const { writeEntries } = loadedCollection;
     // A change that was computed from a rolled-back entry fails with it.
     if (!canApplyChanges(persistedEntries, pendingWrite.changes)) {
       return { outcome: 'failed' };
@@ -191,7 +193,7 @@ export function createUserDataStore<Entry extends UserEntry>({
     }
     // A write of several keys is not atomic, so storage may hold part of it.
     const previousEntries = persistedEntries;
-    await readEntries();
+    await readPersistedEntries();
     const isPartlySaved = beerIds.some(
       id => !isSameRevision(persistedEntries.get(id), previousEntries.get(id)),
     );
@@ -202,7 +204,7 @@ export function createUserDataStore<Entry extends UserEntry>({
     requestedChanges: readonly Change<Entry>[],
   ): Promise<ChangeResult<Entry>> {
     if (store.getState().status === 'loading') await loadEntries();
-    if (!opened) return { outcome: 'notLoaded' };
+    if (!loadedCollection) return { outcome: 'notLoaded' };
     const previousEntries = store.getState().entries;
     const changes = runTransitions(previousEntries, requestedChanges);
     const entries = applyChanges(previousEntries, changes);
@@ -224,6 +226,6 @@ export function createUserDataStore<Entry extends UserEntry>({
       changeEntries([{ beerId, transition }]),
     hasEntry: beerId =>
       store.getState().entries.has(beerId) || persistedEntries.has(beerId),
-    getUnreadableValues: () => opened?.unreadableValues ?? new Map(),
+    getUnreadableValues: () => loadedCollection?.unreadableValues ?? new Map(),
   };
 }
