@@ -107,3 +107,23 @@ describe('press guard', () => {
     expect(pressedNames).toEqual(['first']);
   });
 });
+
+describe('a VoiceOver double tap', () => {
+  test('presses the control without a touch', () => {
+    const { pressedNames } = renderControls();
+
+    fireEvent(getButton('first'), 'accessibilityTap');
+
+    expect(pressedNames).toEqual(['first']);
+  });
+
+  test('does not press a disabled control', () => {
+    const onPress = jest.fn();
+    render(<Touchable aria-label="disabled" disabled onPress={onPress} />);
+
+    // iOS calls the handler whatever the state, while `fireEvent` may skip it.
+    getButton('disabled').props.onAccessibilityTap();
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+});

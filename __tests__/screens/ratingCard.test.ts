@@ -61,6 +61,15 @@ describe('rating', () => {
     expect(getRatingText()).toBe(expectedText);
   });
 
+  test('a screen reader’s actions have labels', async () => {
+    await launchWithNote({ rating: 4 });
+
+    expect(getRatingControl().props.accessibilityActions).toEqual([
+      { name: 'increment', label: 'Raise the rating' },
+      { name: 'decrement', label: 'Lower the rating' },
+    ]);
+  });
+
   test.each([
     [5, 'Raise the rating'],
     [0.25, 'Lower the rating'],

@@ -20,7 +20,6 @@ const STAR_NUMBERS = Array.from(
 );
 /** The part of the icon's width, on each side, that is too thin to show a fill. */
 const STAR_MARGIN_PERCENT = 28;
-const ADJUST_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 type Props = {
   rating: number | null;
@@ -108,10 +107,18 @@ function Stars({ rating, isDisabled, onChange }: Props): ReactNode {
           ? t('notes.notRated')
           : t('notes.ratingValue', { rating: formatRating(rating) })
       }
-      accessibilityActions={ADJUST_ACTIONS}
+      // VoiceOver also lists these actions, by name if they have no label.
+      accessibilityActions={[
+        { name: 'increment', label: t('notes.increaseRating') },
+        { name: 'decrement', label: t('notes.decreaseRating') },
+      ]}
       onAccessibilityAction={event =>
         adjustRating(event.nativeEvent.actionName)
       }
+      // A screen reader sends an unhandled double tap to the middle star.
+      // `focusable` consumes it on Android, and `onAccessibilityTap` on iOS.
+      focusable
+      onAccessibilityTap={() => {}}
       style={styles.stars}
     >
       {STAR_NUMBERS.map(number => (

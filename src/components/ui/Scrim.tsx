@@ -16,6 +16,8 @@ export function Scrim({ onPress, isTransparent = false }: Props): ReactNode {
       role="button"
       aria-label={t('common.close')}
       onPress={usePressGuard(onPress)}
+      // Without it, VoiceOver taps the center, where the sheet or dialog is.
+      onAccessibilityTap={onPress}
       style={[
         StyleSheet.absoluteFill,
         !isTransparent && { backgroundColor: scrim },

@@ -24,10 +24,13 @@ export function Touchable({
   style,
   ...pressableProps
 }: TouchableProps): ReactNode {
+  const handlePress = usePressGuard(onPress, { isSingleAction, movesToast });
   return (
     <Pressable
       role="button"
-      onPress={usePressGuard(onPress, { isSingleAction, movesToast })}
+      onPress={handlePress}
+      // Without it, VoiceOver taps the center, which another view can cover.
+      onAccessibilityTap={() => !pressableProps.disabled && handlePress()}
       style={({ pressed }) => [
         styles.target,
         style,
