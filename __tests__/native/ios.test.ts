@@ -152,6 +152,12 @@ describe('iOS privacy', () => {
     );
   });
 
+  test('empties the default URL cache before replacing it', () => {
+    expect(appDelegate).toMatch(
+      /URLCache\.shared\.removeAllCachedResponses\(\)[^]+URLCache\.shared = /,
+    );
+  });
+
   test('rejects cookies', () => {
     expect(appDelegate).toContain(
       'HTTPCookieStorage.shared.cookieAcceptPolicy = .never',
