@@ -1,4 +1,5 @@
 import { type CalendarDate, toLocalDate } from '../domain/calendarDate';
+import { memoize } from '../domain/memoize';
 
 /** Shown in place of a field that has no value. */
 export const MISSING_VALUE = '—';
@@ -19,9 +20,6 @@ export type Formatters = {
   /** As `formatCalendarDate`, but omits the year if it is the current one. */
   formatShortCalendarDate: (date: CalendarDate) => string;
 };
-
-// Intl objects are slow to construct, and every card formats numbers.
-const formattersByLocale = new Map<string, Formatters>();
 
 function createNumberFormatter(
   locale: string,
@@ -66,8 +64,5 @@ function createFormatters(locale: string): Formatters {
   };
 }
 
-export function getFormatters(locale: string): Formatters {
-  const formatters = formattersByLocale.get(locale) ?? createFormatters(locale);
-  formattersByLocale.set(locale, formatters);
-  return formatters;
-}
+// Intl objects are slow to construct, and every card formats numbers.
+export const getFormatters = memoize(createFormatters);

@@ -1,14 +1,16 @@
 import { MAX_READABLE_VALUE_BYTES } from '../constants/userData';
 import type { BeerNote } from '../domain/userData/beerNote';
 import {
-  countUtf8Bytes,
   getFormatVersion,
-  isTooLargeToStore,
   NOTE_FORMAT,
   type RecordFormat,
   STOCK_FORMAT,
 } from '../domain/userData/recordFormats';
 import type { StockEntry } from '../domain/userData/stock';
+import {
+  countUtf8Bytes,
+  isTooLargeToStore,
+} from '../domain/userData/storedSize';
 import { NOTE_KEY_PREFIX, STOCK_KEY } from './keys';
 import { type KeyValueStorage, listKeys } from './KeyValueStorage';
 import { encodeValue } from './storedValue';

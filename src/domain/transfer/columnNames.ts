@@ -104,8 +104,13 @@ export function getHeaderKeys(field: Field): readonly string[] {
   return headerKeysByField.get(field) ?? [];
 }
 
-export function isKnownHeaderKey(headerKey: string): boolean {
-  return knownHeaderKeys.has(headerKey);
+/** A repeated key counts once. */
+export function countKnownHeaders(headerKeys: readonly string[]): number {
+  return new Set(headerKeys.filter(key => knownHeaderKeys.has(key))).size;
+}
+
+export function hasNameHeader(headerKeys: readonly string[]): boolean {
+  return headerKeys.some(key => getHeaderKeys('name').includes(key));
 }
 
 export type TableFormat =

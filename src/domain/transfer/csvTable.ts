@@ -1,7 +1,7 @@
 import escapeStringRegexp from 'escape-string-regexp';
 import Papa, { type ParseResult } from 'papaparse';
 
-import { getHeaderKeys, isKnownHeaderKey, toHeaderKey } from './columnNames';
+import { countKnownHeaders, hasNameHeader, toHeaderKey } from './columnNames';
 import { ImportError } from './ImportError';
 import { splitTables } from './splitTables';
 import { checkRowCount, type FileTable, isBlank, type TableRow } from './table';
@@ -39,8 +39,8 @@ function scoreHeaderRow(cells: readonly string[]): number {
     .map(cell =>
       DELIMITERS.some(mark => cell.includes(mark)) ? '' : toHeaderKey(cell),
     );
-  const knownCount = new Set(keys.filter(isKnownHeaderKey)).size;
-  const hasName = keys.some(key => getHeaderKeys('name').includes(key));
+  const knownCount = countKnownHeaders(keys);
+  const hasName = hasNameHeader(keys);
   return knownCount + (hasName ? 0.5 : 0) + Math.min(keys.length, 100) / 1000;
 }
 

@@ -1,7 +1,8 @@
 import type { UserBeer } from '../userData/userBeer';
 import { planBackupImport } from './backupPlan';
 import type { DateOrder } from './dateCells';
-import { checkImportLimits, type ImportPlan } from './importPlan';
+import { checkImportLimits } from './importLimits';
+import type { ImportPlan } from './importPlan';
 import type { ImportSource } from './readImportFile';
 import { planTableImport } from './tablePlan';
 import type { TaskOptions } from './task';

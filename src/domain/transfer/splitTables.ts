@@ -1,4 +1,4 @@
-import { getHeaderKeys, isKnownHeaderKey, toHeaderKey } from './columnNames';
+import { countKnownHeaders, hasNameHeader, toHeaderKey } from './columnNames';
 import { type FileTable, isBlank, type TableRow } from './table';
 
 function cleanHeader(cell: string): string {
@@ -14,12 +14,8 @@ function isHeaderRow(row: TableRow): boolean {
   // Nearly every data row has a number, and so needs no `toHeaderKey`.
   if (row.cells.some(cell => /^\d/.test(cell))) return false;
   const keys = getFilledCells(row).map(toHeaderKey);
-  const knownCount = new Set(keys.filter(isKnownHeaderKey)).size;
-  return (
-    knownCount >= 2 &&
-    2 * knownCount > keys.length &&
-    keys.some(key => getHeaderKeys('name').includes(key))
-  );
+  const knownCount = countKnownHeaders(keys);
+  return knownCount >= 2 && 2 * knownCount > keys.length && hasNameHeader(keys);
 }
 
 /**

@@ -1,4 +1,5 @@
 import type { BeerSummary } from '../catalog/beer';
+import { addToGroup, type Groups } from '../groups';
 import { getCurrentTimestamp } from '../timestamp';
 import { getBeerIdentityKey } from '../userData/beerIdentity';
 import { createBeerNote, isBlankNote } from '../userData/beerNote';
@@ -20,14 +21,6 @@ import { isRowSkipped } from './importProblem';
 import { mergeRows } from './mergeRows';
 import type { TableSource } from './tableSource';
 import { createSubtask, forEachInChunks, type TaskOptions } from './task';
-
-type Groups<Item> = Map<string, [Item, ...Item[]]>;
-
-function addToGroup<Item>(groups: Groups<Item>, key: string, item: Item): void {
-  const group = groups.get(key);
-  if (group) group.push(item);
-  else groups.set(key, [item]);
-}
 
 function createSummary(row: BeerRow): BeerSummary {
   const { name, breweryName, style, abv, ibu, vintage } = row;
@@ -68,13 +61,13 @@ export async function planTableImport(
   dateOrder: DateOrder | null,
   task: TaskOptions,
 ): Promise<ImportPlan> {
-  const knownBeersByKey: Groups<UserBeer> = new Map();
+  const knownBeersByKey: Groups<string, UserBeer> = new Map();
   await forEachInChunks(userBeers, createSubtask(task, 0, 0.1), userBeer =>
     addToGroup(knownBeersByKey, getBeerIdentityKey(userBeer.beer), userBeer),
   );
 
   const rowProblems = [...source.skipProblems];
-  const rowsByKey: Groups<BeerRow> = new Map();
+  const rowsByKey: Groups<string, BeerRow> = new Map();
   await forEachInChunks(
     source.table.rows,
     createSubtask(task, 0.1, 0.8),

@@ -50,9 +50,3 @@ export function copyBeerSummary(beer: BeerSummary): BeerSummary {
   const { id, name, imageUrl } = beer;
   return { id, name, imageUrl, ...copyBeerDetails(beer) };
 }
-
-const SUMMARY_FIELDS = beerCopySchema.keyof().options;
-
-export function isSameSummary(left: BeerSummary, right: BeerSummary): boolean {
-  return SUMMARY_FIELDS.every(field => left[field] === right[field]);
-}

@@ -1,14 +1,9 @@
 import { z } from 'zod/v3';
 
 import { MAX_NOTE_LENGTH, MAX_RATING } from '../../constants/userData';
-import type { BeerSummary } from '../catalog/beer';
+import { hasSameSummary, type BeerSummary } from '../catalog/beer';
 import { calendarDateSchema, timestampSchema } from '../schemas';
-import {
-  beerCopySchema,
-  copyBeerSummary,
-  isSameSummary,
-  storedTextSchema,
-} from './beerCopy';
+import { beerCopySchema, copyBeerSummary, storedTextSchema } from './beerCopy';
 import { isCustomBeerId } from './customBeer';
 import { isWithinLength } from './fieldParsers';
 import type { StockEntry } from './stock';
@@ -90,6 +85,6 @@ export function getNoteAfterRemoval(
   const changedNote = changeBeerNote(note, beer, { tastedDate }, updatedAt);
   if (!changedNote || isBlankNote(changedNote)) return undefined;
   const isCurrent =
-    note?.tastedDate === tastedDate && isSameSummary(note.beer, beer);
+    note?.tastedDate === tastedDate && hasSameSummary(note.beer, beer);
   return isCurrent ? note : changedNote;
 }

@@ -1,4 +1,3 @@
-import { MAX_STORED_VALUE_BYTES } from '../../constants/userData';
 import type { Schema } from '../schemas';
 import { UNKNOWN_DETAILS } from './beerCopy';
 import { type BeerNote, beerNoteSchema, isConsistentNote } from './beerNote';
@@ -68,14 +67,4 @@ export function parseRecord<Entry>(
     .reduce((value, migrate) => migrate(toRawRecord(value)), record);
   const entry = schema.safeParse(migratedRecord).data;
   return entry && isConsistent(entry) ? entry : undefined;
-}
-
-export function countUtf8Bytes(text: string): number {
-  return new TextEncoder().encode(text).length;
-}
-
-export function isTooLargeToStore(json: string): boolean {
-  // A UTF-16 unit takes at most 3 bytes, so most values need no encoding.
-  if (3 * json.length <= MAX_STORED_VALUE_BYTES) return false;
-  return countUtf8Bytes(json) > MAX_STORED_VALUE_BYTES;
 }

@@ -1,8 +1,8 @@
 import type { CalendarDate } from '../calendarDate';
-import { memoize } from '../memoize';
-import { compareNames, normalizeText } from '../text';
+import { compareNames } from '../text';
 import { defineTextMatcher } from '../textMatcher';
 import { getDrinkByStatus } from './drinkByStatus';
+import { getKnownValue } from './knownValues';
 import type { StockStatus } from './stock';
 import type { StockBeer } from './userBeer';
 
@@ -50,9 +50,6 @@ const createStockMatcher = defineTextMatcher<StockBeer>({
   ],
 });
 
-/** "Cave à vin" and "cave a vin" are one location. */
-const getLocationKey = memoize(normalizeText);
-
 /**
  * Filters `beers` and counts the chips, keeping the order. The chips come from
  * every beer with the filter's status, so that typing changes only their counts.
@@ -70,7 +67,7 @@ export function filterStock(
   let drinkSoonCount = 0;
 
   function getLocationChip(name: string): LocationChip {
-    const key = getLocationKey(name);
+    const { key } = getKnownValue(name);
     const chip = chipsByKey.get(key) ?? { name, count: 0, isSelected: false };
     chipsByKey.set(key, chip);
     return chip;

@@ -1,5 +1,6 @@
 import type { StyleFamily } from '../catalog/styleFamilies';
 import { findStyleFamily } from '../catalog/styleGuide';
+import { addToGroup, type Groups } from '../groups';
 import { normalizeText } from '../text';
 import type { UserBeer } from './userBeer';
 
@@ -28,13 +29,11 @@ function getRatings(items: readonly UserBeer[]): number[] {
 
 function groupByFamily(
   items: readonly UserBeer[],
-): Map<StyleFamily, UserBeer[]> {
-  const itemsByFamily = new Map<StyleFamily, UserBeer[]>();
+): Groups<StyleFamily, UserBeer> {
+  const itemsByFamily: Groups<StyleFamily, UserBeer> = new Map();
   for (const item of items) {
     const family = findStyleFamily(item.beer.style);
-    if (!family) continue;
-    if (!itemsByFamily.has(family)) itemsByFamily.set(family, []);
-    itemsByFamily.get(family)?.push(item);
+    if (family) addToGroup(itemsByFamily, family, item);
   }
   return itemsByFamily;
 }

@@ -1,14 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
 import type { BeerSummary } from '../../domain/catalog/beer';
-import { getFormatters } from '../../i18n/formatters';
+import { useFormatters } from '../ui/useFormatters';
 
 type BeerValues = Record<'abv' | 'ibu' | 'srm', string | null>;
 
 /** ABV, IBU and SRM as the locale writes them; null where one is missing. */
 export function useBeerValues({ abv, ibu, srm }: BeerSummary): BeerValues {
-  const { t, i18n } = useTranslation();
-  const { formatDecimal, formatInteger } = getFormatters(i18n.language);
+  const { t } = useTranslation();
+  const { formatDecimal, formatInteger } = useFormatters();
   return {
     abv: abv === null ? null : t('beer.percent', { value: formatDecimal(abv) }),
     ibu: ibu === null ? null : formatInteger(ibu),

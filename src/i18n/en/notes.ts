@@ -1,8 +1,6 @@
 export const notes = {
   notes: {
     favorite: 'Favorite',
-    stars_one: '{{count}} star',
-    stars_other: '{{count}} stars',
     rating: 'Your rating',
     ratingValue: '{{rating}} out of 5',
     notRated: 'Not rated yet',

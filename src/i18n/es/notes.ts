@@ -3,8 +3,6 @@ import type { notes as english } from '../en/notes';
 export const notes: typeof english = {
   notes: {
     favorite: 'Favorita',
-    stars_one: '{{count}} estrella',
-    stars_other: '{{count}} estrellas',
     rating: 'Tu valoración',
     ratingValue: '{{rating}} de 5',
     notRated: 'Aún sin valorar',

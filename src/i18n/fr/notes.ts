@@ -3,8 +3,6 @@ import type { notes as english } from '../en/notes';
 export const notes: typeof english = {
   notes: {
     favorite: 'Favori',
-    stars_one: '{{count}} étoile',
-    stars_other: '{{count}} étoiles',
     rating: 'Votre évaluation',
     ratingValue: '{{rating}} sur 5',
     notRated: 'Pas encore évaluée',

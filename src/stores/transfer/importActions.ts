@@ -11,7 +11,7 @@ import type {
 import { planImport, type PlanOptions } from '../../domain/transfer/planImport';
 import type { ImportSource } from '../../domain/transfer/readImportFile';
 import { createSubtask, type TaskOptions } from '../../domain/transfer/task';
-import { isTooLargeToStore } from '../../domain/userData/recordFormats';
+import { isTooLargeToStore } from '../../domain/userData/storedSize';
 import type { KeyValueStorage } from '../../storage/KeyValueStorage';
 import {
   addRecoveryCopies,

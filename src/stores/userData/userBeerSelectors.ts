@@ -1,5 +1,4 @@
-import type { BeerSummary } from '../../domain/catalog/beer';
-import { isSameSummary } from '../../domain/userData/beerCopy';
+import { hasSameSummary, type BeerSummary } from '../../domain/catalog/beer';
 import {
   createUserBeer,
   type StockBeer,
@@ -77,7 +76,7 @@ export function createUserBeerSelectors(
 
     let item = createUserBeer({ entry, note, cachedBeer }, isDelisted);
     // Each refresh and each view replaces the cached record with an equal one.
-    if (item && previous && isSameSummary(previous.beer, item.beer)) {
+    if (item && previous && hasSameSummary(previous.beer, item.beer)) {
       item = hasSameUserData ? previous : { ...item, beer: previous.beer };
     }
     if (item) joinsById.set(beerId, { item, cachedBeer });
