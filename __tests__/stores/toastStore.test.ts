@@ -3,11 +3,14 @@ import { createToastStore } from '../../src/stores/toastStore';
 describe('createToastStore', () => {
   test('drops the Undo of a toast that another replaces', () => {
     const store = createToastStore();
-    store.showToast('Marked empty', jest.fn());
+    store.showToast('Marked empty', {
+      onUndo: jest.fn(),
+      description: 'Undo restores 6.',
+    });
 
     store.showToast('Cache cleared');
 
-    expect(store.getState().toast.onUndo).toBeUndefined();
+    expect(store.getState().toast.undoOffer).toBeUndefined();
   });
 
   test('gives a repeated message a new id', () => {

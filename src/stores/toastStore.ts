@@ -1,20 +1,16 @@
 import { createStore, type StoreApi } from 'zustand';
 
-export type Toast = {
-  id: number;
-  message: string;
-  onUndo?: () => void;
-  /** What `onUndo` does, for a later failure toast that takes it over. */
-  undoDescription?: string;
+export type UndoOffer = {
+  onUndo: () => void;
+  /** What `onUndo` does, for a later failure toast that keeps the offer. */
+  description: string;
 };
+
+export type Toast = { id: number; message: string; undoOffer?: UndoOffer };
 
 export type ToastStore = StoreApi<{ toast: Toast | null }> & {
   /** Replaces the toast on screen. */
-  showToast: (
-    message: string,
-    onUndo?: () => void,
-    undoDescription?: string,
-  ) => void;
+  showToast: (message: string, undoOffer?: UndoOffer) => void;
   hideToast: () => void;
 };
 
@@ -23,11 +19,9 @@ export function createToastStore(): ToastStore {
   let toastCount = 0;
   return {
     ...store,
-    showToast: (message, onUndo, undoDescription) => {
+    showToast: (message, undoOffer) => {
       toastCount += 1;
-      store.setState({
-        toast: { id: toastCount, message, onUndo, undoDescription },
-      });
+      store.setState({ toast: { id: toastCount, message, undoOffer } });
     },
     hideToast: () => store.setState({ toast: null }),
   };

@@ -43,8 +43,8 @@ function ToastBar({ toast, onHide }: ToastBarProps): ReactNode {
   const styles = useStyles();
   const [height, setHeight] = useState(TOUCH_TARGET);
   const bottom = useToastOffset(height);
-  const { message, onUndo } = toast;
-  const durationMs = TOAST_DURATION_MS[onUndo ? 'withUndo' : 'plain'];
+  const { message, undoOffer } = toast;
+  const durationMs = TOAST_DURATION_MS[undoOffer ? 'withUndo' : 'plain'];
   useAnnouncement(message);
 
   useEffect(() => {
@@ -68,11 +68,11 @@ function ToastBar({ toast, onHide }: ToastBarProps): ReactNode {
         >
           {message}
         </AppText>
-        {onUndo && (
+        {undoOffer && (
           <Touchable
             isSingleAction
             movesToast={false}
-            onPress={onUndo}
+            onPress={undoOffer.onUndo}
             style={styles.action}
           >
             <AppText

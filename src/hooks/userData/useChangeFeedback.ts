@@ -6,14 +6,12 @@ import {
   MAX_STOCK_ENTRY_COUNT,
 } from '../../constants/userData';
 import { useDependencies, useStores } from '../../context/appContext';
+import type { UndoOffer } from '../../stores/toastStore';
 import {
   type ChangeResult,
   type Failure,
   isFailure,
 } from '../../stores/userData/entryChanges';
-
-/** `description` names the beer and the quantity that `onUndo` restores. */
-export type UndoOffer = { onUndo: () => void; description: string };
 
 type ChangeFeedback = {
   /** Keeps `undoOffer`, or else the Undo of the toast that it replaces. */
@@ -33,26 +31,18 @@ export function useChangeFeedback(): ChangeFeedback {
   const { toastStore } = useStores();
 
   return useMemo(() => {
-    function getShownUndoOffer(): UndoOffer | undefined {
-      const { onUndo, undoDescription = '' } =
-        toastStore.getState().toast ?? {};
-      return onUndo && { onUndo, description: undoDescription };
-    }
-
     function reportFailure(
       { outcome }: Failure,
-      undoOffer = getShownUndoOffer(),
+      undoOffer = toastStore.getState().toast?.undoOffer,
     ): void {
-      const { onUndo, description } = undoOffer ?? {};
       const message = t(`userData.failure.${outcome}`, {
         stockLimit: MAX_STOCK_ENTRY_COUNT,
         noteLimit: MAX_NOTE_COUNT,
       });
       haptics.playEffect('error');
       toastStore.showToast(
-        description ? `${message} ${description}` : message,
-        onUndo,
-        description,
+        undoOffer ? `${message} ${undoOffer.description}` : message,
+        undoOffer,
       );
     }
 

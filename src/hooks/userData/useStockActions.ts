@@ -9,9 +9,10 @@ import type {
   StockEntry,
   StockFields,
 } from '../../domain/userData/stock';
+import type { UndoOffer } from '../../stores/toastStore';
 import { isFailure } from '../../stores/userData/entryChanges';
 import type { StockResult } from '../../stores/userData/stockStore';
-import { type UndoOffer, useChangeFeedback } from './useChangeFeedback';
+import { useChangeFeedback } from './useChangeFeedback';
 
 type QuantityChangeKind =
   'emptied' | 'refilled' | 'incremented' | 'decremented';
@@ -71,15 +72,13 @@ export function useStockActions(): StockActions {
 
       const count = change.entry.quantity;
       const isStep = kind === 'incremented' || kind === 'decremented';
-      const { onUndo, description } = createUndoOffer(change.previousEntry);
       haptics.playEffect(isStep ? 'selection' : 'success');
       toastStore.showToast(
         t(`stock.toast.${count === 0 ? 'emptied' : kind}`, {
           name: getName(change.beerId),
           count,
         }),
-        onUndo,
-        description,
+        createUndoOffer(change.previousEntry),
       );
       return true;
     }
