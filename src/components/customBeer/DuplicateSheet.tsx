@@ -7,15 +7,11 @@ import type {
   DuplicateChoice,
   DuplicatePrompt,
 } from '../../hooks/userData/useSaveCustomBeer';
-import { RADIUS, SPACING } from '../../theme/tokens';
-import { BeerImage } from '../beer/BeerImage';
-import { BeerName } from '../beer/BeerName';
+import { SPACING } from '../../theme/tokens';
+import { CompactBeerRow } from '../beer/CompactBeerRow';
 import { AppButton } from '../ui/AppButton';
-import { AppText } from '../ui/AppText';
 import { BottomSheet } from '../ui/BottomSheet';
 import { Card } from '../ui/Card';
-
-const IMAGE_SIZE = { width: 56, height: 70 };
 
 type SheetAction = DuplicateChoice | 'open';
 
@@ -46,14 +42,8 @@ export function DuplicateSheet({
     };
     return (
       <View style={styles.content}>
-        <Card accessible style={styles.beer}>
-          <BeerImage beer={beer} radius={RADIUS.field} {...IMAGE_SIZE} />
-          <View style={styles.texts}>
-            <BeerName beer={beer} numberOfLines={2} />
-            <AppText variant="caption" color="onSurfaceVariant">
-              {[beer.breweryName, status].filter(Boolean).join('\n')}
-            </AppText>
-          </View>
+        <Card style={styles.beer}>
+          <CompactBeerRow beer={beer} detail={status} />
         </Card>
         {addableQuantity !== null && (
           <AppButton
@@ -89,12 +79,5 @@ export function DuplicateSheet({
 
 const styles = StyleSheet.create({
   content: { gap: SPACING.sm },
-  beer: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    marginVertical: SPACING.sm,
-    padding: SPACING.md,
-  },
-  texts: { flex: 1 },
+  beer: { marginVertical: SPACING.sm },
 });

@@ -2,13 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
-import { parseQuantity } from '../../domain/userData/fieldParsers';
-import { stepQuantityText } from '../../domain/userData/quantityText';
 import {
   useFormField,
   useReturnKeyProps,
 } from '../../hooks/userData/useFormField';
+import { useQuantityStepButtons } from '../../hooks/userData/useQuantityStepButtons';
 import {
   createThemedStyles,
   useSelectionColors,
@@ -24,7 +22,7 @@ export function QuantityField(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
   const { ref, value, onChange, errorMessage } = useFormField('quantity');
-  const quantity = parseQuantity(value);
+  const stepButtons = useQuantityStepButtons(value, onChange);
   const label = t('customBeer.quantity');
   return (
     <View style={styles.field}>
@@ -32,18 +30,7 @@ export function QuantityField(): ReactNode {
         <AppText aria-hidden variant="title" style={styles.label}>
           {label}
         </AppText>
-        <Stepper
-          decreaseButton={{
-            label: t('refill.decrease'),
-            disabled: quantity === MIN_REFILL_QUANTITY,
-            onPress: () => onChange(stepQuantityText(value, -1)),
-          }}
-          increaseButton={{
-            label: t('refill.increase'),
-            disabled: quantity === MAX_QUANTITY,
-            onPress: () => onChange(stepQuantityText(value, 1)),
-          }}
-        >
+        <Stepper {...stepButtons}>
           <TextInput
             ref={ref}
             aria-label={label}

@@ -9,13 +9,14 @@ import {
   useCategoryRows,
 } from '../../hooks/catalog/useCategoryRows';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
+import { RADIUS } from '../../theme/tokens';
 import { AppButton } from '../ui/AppButton';
 import { CatalogErrorState } from '../catalog/CatalogErrorViews';
 import { SearchIcon } from '../ui/icons';
+import { RowListSkeleton } from '../ui/RowListSkeleton';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { StateView } from '../beer/StateView';
-import { CategoryRow } from './CategoryRow';
-import { CategorySkeleton } from './CategorySkeleton';
+import { AVATAR_SIZE, CategoryRow, ROW_PADDING } from './CategoryRow';
 
 type Props = {
   kind: CategoryKind;
@@ -49,7 +50,14 @@ export function CategoryList({
       return errorKind ? (
         <CatalogErrorState kind={errorKind} onRetry={retryRequest} />
       ) : (
-        <CategorySkeleton kind={kind} />
+        <RowListSkeleton
+          image={{
+            width: AVATAR_SIZE,
+            height: AVATAR_SIZE,
+            radius: kind === 'styles' ? RADIUS.field : RADIUS.full,
+          }}
+          rowPadding={ROW_PADDING}
+        />
       );
     }
     const hasFilter = filterText.trim() !== '';
@@ -85,7 +93,6 @@ export function CategoryList({
         />
       )}
       ListEmptyComponent={renderEmptyState()}
-      initialNumToRender={8}
       contentContainerStyle={contentContainerStyle}
       {...KEYBOARD_SCROLL_PROPS}
     />

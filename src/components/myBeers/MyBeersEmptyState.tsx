@@ -2,6 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { MyBeers } from '../../hooks/userData/useMyBeers';
+import { RADIUS } from '../../theme/tokens';
+import { COMPACT_ROW_PADDING, THUMBNAIL_SIZE } from '../beer/CompactBeerRow';
 import { StateView } from '../beer/StateView';
 import { UserDataErrorState } from '../stock/UserDataErrorViews';
 import { ImportButton } from '../transfer/ImportButton';
@@ -13,7 +15,7 @@ import {
   SearchIcon,
   StarIcon,
 } from '../ui/icons';
-import { MyBeersSkeleton } from './MyBeersSkeleton';
+import { RowListSkeleton } from '../ui/RowListSkeleton';
 
 const SEGMENT_ICONS = {
   all: BookHeartIcon,
@@ -37,7 +39,14 @@ export function MyBeersEmptyState({
   const { query, changeQuery, itemsBySegment, noteStatus } = myBeers;
   const { segment } = query;
 
-  if (noteStatus === 'loading') return <MyBeersSkeleton />;
+  if (noteStatus === 'loading') {
+    return (
+      <RowListSkeleton
+        image={{ ...THUMBNAIL_SIZE, radius: RADIUS.field }}
+        rowPadding={COMPACT_ROW_PADDING}
+      />
+    );
+  }
   if (noteStatus !== 'ready') {
     return (
       <UserDataErrorState

@@ -2,11 +2,11 @@ import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
-import { MAX_QUANTITY, MIN_REFILL_QUANTITY } from '../../constants/userData';
+import { MIN_REFILL_QUANTITY } from '../../constants/userData';
 import { getBeerTitle } from '../../domain/beerTitle';
 import { parseQuantity } from '../../domain/userData/fieldParsers';
-import { stepQuantityText } from '../../domain/userData/quantityText';
 import { getEntrySummary, type StockEntry } from '../../domain/userData/stock';
+import { useQuantityStepButtons } from '../../hooks/userData/useQuantityStepButtons';
 import { useStockActions } from '../../hooks/userData/useStockActions';
 import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import {
@@ -37,6 +37,10 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
   const [currentQuantity] = useState(entry.quantity);
   const [text, setText] = useState(String(MIN_REFILL_QUANTITY));
   const quantity = parseQuantity(text);
+  const { decreaseButton, increaseButton } = useQuantityStepButtons(
+    text,
+    setText,
+  );
 
   function confirmRefill(): void {
     if (quantity !== null) void refillBeer(entry.beerId, quantity);
@@ -59,12 +63,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
       </AppText>
       <View style={styles.picker}>
         <View style={styles.stepper}>
-          <RoundButton
-            icon={MinusIcon}
-            label={t('refill.decrease')}
-            disabled={quantity === MIN_REFILL_QUANTITY}
-            onPress={() => setText(stepQuantityText(text, -1))}
-          />
+          <RoundButton icon={MinusIcon} {...decreaseButton} />
           <TextInput
             aria-label={t('customBeer.quantity')}
             value={text}
@@ -75,12 +74,7 @@ export function RefillSheet({ entry, onClosed }: Props): ReactNode {
             maxFontSizeMultiplier={MAX_FONT_SCALE.largeHeading}
             style={[styles.input, quantity === null && styles.invalidInput]}
           />
-          <RoundButton
-            icon={PlusIcon}
-            label={t('refill.increase')}
-            disabled={quantity === MAX_QUANTITY}
-            onPress={() => setText(stepQuantityText(text, 1))}
-          />
+          <RoundButton icon={PlusIcon} {...increaseButton} />
         </View>
         <ChipRow>
           {PACK_SIZES.map(size => (

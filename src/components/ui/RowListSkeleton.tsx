@@ -1,20 +1,25 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { RADIUS, SPACING } from '../../theme/tokens';
-import { COMPACT_ROW_PADDING, THUMBNAIL_SIZE } from '../beer/CompactBeerRow';
-import { GroupedCard } from '../ui/Card';
-import { Skeleton, SkeletonBlock } from '../ui/Skeleton';
+import { SPACING } from '../../theme/tokens';
+import { GroupedCard } from './Card';
+import { Skeleton, SkeletonBlock } from './Skeleton';
 
 const ROW_COUNT = 8;
 
-export function MyBeersSkeleton(): ReactNode {
+type Props = {
+  image: { width: number; height: number; radius: number };
+  rowPadding: number;
+};
+
+/** The placeholder for a grouped card whose rows have an image and two lines. */
+export function RowListSkeleton({ image, rowPadding }: Props): ReactNode {
   return (
     <Skeleton>
       <GroupedCard>
         {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <View key={index} style={styles.row}>
-            <SkeletonBlock radius={RADIUS.field} {...THUMBNAIL_SIZE} />
+          <View key={index} style={[styles.row, { padding: rowPadding }]}>
+            <SkeletonBlock {...image} />
             <View style={styles.lines}>
               <SkeletonBlock width="50%" height={16} />
               <SkeletonBlock width="70%" height={12} />
@@ -27,6 +32,6 @@ export function MyBeersSkeleton(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: SPACING.md, padding: COMPACT_ROW_PADDING },
+  row: { flexDirection: 'row', gap: SPACING.md },
   lines: { flex: 1, justifyContent: 'center', gap: SPACING.sm },
 });
