@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { generateCheckins } from '../dev/generateCheckins';
 import { NOTE_KEY_PREFIX, STOCK_KEY } from '../src/storage/keys';
 import type { AppDriver } from './support/AppDriver';
+import { SAMPLE_BEERS } from './support/beers';
 import { expect, test } from './support/fixtures';
 import { buildCellar, buildHistory } from './support/storedData';
 import {
@@ -47,6 +48,8 @@ test('restores a backup into empty storage, with no request', async ({
   app,
 }) => {
   const provider = await app.launchWithProvider({
+    // One render batch, so that no card requests its image during the recording.
+    beers: SAMPLE_BEERS.slice(0, 4),
     storedData: { ...buildCellar(80), ...buildHistory(200) },
   });
   const expectedUserData = await readUserData(app);
