@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { buildStockEntry } from '../support/builders';
 import { dragElement } from '../support/gestures';
@@ -281,6 +281,10 @@ describe('Refill sheet', () => {
   test.each([
     ['Cancel', () => pressButton('Cancel')],
     ['the scrim', () => pressButton('Close')],
+    [
+      'VoiceOver on the scrim',
+      () => fireEventAsync(getButton('Close'), 'accessibilityTap'),
+    ],
     ['a drag down', () => dragElement({ translationY: 200 })],
   ])('%s closes it with no change', async (_name, close) => {
     await launchSheet();
