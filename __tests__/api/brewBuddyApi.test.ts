@@ -14,11 +14,13 @@ const DATABASE = createProviderDatabase(buildBeers(3));
 /** A provider that gives the same answer to every request for beers. */
 function startFixedProvider(beers, headers) {
   const body = JSON.stringify(createProviderDatabase(beers).beers);
-  const respond = createResponder(200, body, headers);
+  const sendResponse = createResponder(200, body, headers);
   return startProvider(
     createProviderDatabase(beers),
     (request, response, next) =>
-      request.url.startsWith('/beers') ? respond(request, response) : next(),
+      request.url.startsWith('/beers')
+        ? sendResponse(request, response)
+        : next(),
   );
 }
 

@@ -12,8 +12,10 @@ import {
   pressButton,
 } from '../support/userActions';
 
-const announce = jest.mocked(AccessibilityInfo.announceForAccessibility);
-const getAnnouncements = () => announce.mock.calls.flat();
+const announcementMock = jest.mocked(
+  AccessibilityInfo.announceForAccessibility,
+);
+const getAnnouncements = () => announcementMock.mock.calls.flat();
 
 describe('a card', () => {
   test('is read as one item, with its stock', async () => {
@@ -50,7 +52,7 @@ describe('announcements', () => {
 
   test('the error of a screen that has just opened is announced', async () => {
     await launchStock({ isOffline: true });
-    announce.mockClear();
+    announcementMock.mockClear();
 
     await openItem('Harbor Stout');
 
@@ -93,10 +95,10 @@ describe('controls', () => {
     ['Settings', () => openTab('Settings')],
     ['Beer detail', () => openItem('Harbor Stout')],
     ['Sort and filter', () => pressButton('Sort and filter')],
-  ])('each one on %s has a name', async (_name, open) => {
+  ])('each one on %s has a name', async (_name, openScreen) => {
     await launchApp({ stock: [buildStockEntry()] });
 
-    await open();
+    await openScreen();
 
     screen
       .getAllByRole(/^(button|tab|radio|checkbox|searchbox)$/)

@@ -30,8 +30,8 @@ function sumAncestorStyles(element, ...properties: string[]): number {
   );
 }
 
-const getTopClearance = element => sumAncestorStyles(element, 'paddingTop');
-const getBottomClearance = element =>
+const getTopOffset = element => sumAncestorStyles(element, 'paddingTop');
+const getBottomOffset = element =>
   sumAncestorStyles(element, 'paddingBottom', 'marginBottom', 'bottom');
 
 describe('beer grid', () => {
@@ -65,7 +65,7 @@ describe('safe area', () => {
       await openTab(tab);
 
       const title = getHeading(tab);
-      expect(getTopClearance(title)).toBeGreaterThanOrEqual(INSETS.top);
+      expect(getTopOffset(title)).toBeGreaterThanOrEqual(INSETS.top);
       expect(sumAncestorStyles(title, 'paddingLeft')).toBe(INSETS.left);
       expect(sumAncestorStyles(title, 'paddingRight')).toBe(INSETS.right);
     },
@@ -74,31 +74,35 @@ describe('safe area', () => {
   test('the detail clears the status bar and the home indicator', async () => {
     await launchDetail({}, { display });
 
-    expect(getTopClearance(getButton('Back'))).toBeGreaterThanOrEqual(
-      INSETS.top,
-    );
-    expect(getBottomClearance(getButton(/^Add a note/))).toBeGreaterThanOrEqual(
+    expect(getTopOffset(getButton('Back'))).toBeGreaterThanOrEqual(INSETS.top);
+    expect(getBottomOffset(getButton(/^Add a note/))).toBeGreaterThanOrEqual(
       INSETS.bottom,
     );
   });
 
   test.each([
-    { name: 'Confirm', open: () => chooseRowAction('Harbor Stout', 'Refill') },
-    { name: 'Save', open: () => pressButton('Add your own beer') },
-  ])('the $name button clears the home indicator', async ({ name, open }) => {
-    await launchStock({ display });
+    {
+      name: 'Confirm',
+      openScreen: () => chooseRowAction('Harbor Stout', 'Refill'),
+    },
+    { name: 'Save', openScreen: () => pressButton('Add your own beer') },
+  ])(
+    'the $name button clears the home indicator',
+    async ({ name, openScreen }) => {
+      await launchStock({ display });
 
-    await open();
+      await openScreen();
 
-    expect(getBottomClearance(getButton(name))).toBeGreaterThanOrEqual(
-      INSETS.bottom,
-    );
-  });
+      expect(getBottomOffset(getButton(name))).toBeGreaterThanOrEqual(
+        INSETS.bottom,
+      );
+    },
+  );
 
   test('the tab bar clears the home indicator', async () => {
     await launchApp({ display });
 
-    expect(getBottomClearance(getTab('Catalog'))).toBeGreaterThanOrEqual(
+    expect(getBottomOffset(getTab('Catalog'))).toBeGreaterThanOrEqual(
       INSETS.bottom,
     );
   });
@@ -109,10 +113,10 @@ describe('safe area', () => {
     await pressButton('Decrease Harbor Stout by 1');
 
     const tabBarTop = INSETS.bottom + TAB_BAR_HEIGHT;
-    expect(
-      getBottomClearance(getListItem('Harbor Stout')),
-    ).toBeGreaterThanOrEqual(tabBarTop);
-    expect(getBottomClearance(getButton('Undo'))).toBeGreaterThanOrEqual(
+    expect(getBottomOffset(getListItem('Harbor Stout'))).toBeGreaterThanOrEqual(
+      tabBarTop,
+    );
+    expect(getBottomOffset(getButton('Undo'))).toBeGreaterThanOrEqual(
       tabBarTop,
     );
   });

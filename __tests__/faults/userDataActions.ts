@@ -13,12 +13,12 @@ const IMMEDIATE_ACTIONS = {
   addBeer: ({ stockStore }, action) => stockStore.addBeer(getBeer(action)),
   addStockedBeer: ({ stockStore }, { quantity, location, ...action }) =>
     stockStore.addBeer(getBeer(action), { quantity, location }),
-  increment: ({ stockStore }, { beerId }) =>
+  incrementQuantity: ({ stockStore }, { beerId }) =>
     stockStore.incrementQuantity(beerId),
-  decrement: ({ stockStore }, { beerId }) =>
+  decrementQuantity: ({ stockStore }, { beerId }) =>
     stockStore.decrementQuantity(beerId),
   markEmpty: ({ stockStore }, { beerId }) => stockStore.markEmpty(beerId),
-  refill: ({ stockStore }, { beerId, quantity }) =>
+  refillBeer: ({ stockStore }, { beerId, quantity }) =>
     stockStore.refillBeer(beerId, quantity),
   setLocation: ({ stockStore }, { beerId, location }) =>
     stockStore.setCellarFields(beerId, { location, drinkByDate: null }),
@@ -28,9 +28,9 @@ const IMMEDIATE_ACTIONS = {
 
 /** These follow a finished write, or wait for the queued ones. */
 const SEQUENTIAL_ACTIONS = {
-  undo: ({ stockStore }, { beerId, undoEntry }) =>
+  restoreQuantity: ({ stockStore }, { beerId, undoEntry }) =>
     stockStore.restoreQuantity({ ...undoEntry, beerId }),
-  remove: ({ userBeerActions }, { beerId }) =>
+  removeFromStock: ({ userBeerActions }, { beerId }) =>
     userBeerActions.removeFromStock(beerId),
   addTastedBeer: ({ userBeerActions }, action) =>
     userBeerActions.addTastedBeer(getBeer(action), action.changes),

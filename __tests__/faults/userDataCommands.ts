@@ -22,7 +22,7 @@ const records = buildBeers(2);
 const excessBeers = buildBeers(501, index => ({ id: `excess-${index}` }));
 
 const CATALOG_OPERATIONS = {
-  refresh: app => cachePage(app),
+  refreshCatalog: app => cachePage(app),
   openDelistedBeer: app => app.catalogSync.fetchBeer('b3').catch(() => null),
   evict: ({ cacheStore }) => {
     cacheStore.updateCache(cache => upsertBeers(cache, excessBeers));

@@ -50,18 +50,19 @@ function getNextEntry(entry, { type, name, quantity, location, undoEntry }) {
   if (type === 'addStockedBeer') {
     return { ...NEW_ENTRY, name, quantity, location };
   }
-  if (!entry || type === 'remove' || type === 'deleteBeer') return undefined;
+  if (!entry || type === 'removeFromStock' || type === 'deleteBeer')
+    return undefined;
   const changedFields = {
     editBeer: { name },
     setLocation: { location },
-    refill: { quantity },
+    refillBeer: { quantity },
     markEmpty: { quantity: 0 },
-    increment: { quantity: Math.min(entry.quantity + 1, 99) },
-    decrement: entry.quantity > 0 && {
+    incrementQuantity: { quantity: Math.min(entry.quantity + 1, 99) },
+    decrementQuantity: entry.quantity > 0 && {
       quantity: entry.quantity - 1,
       lastConsumedDate: CURRENT_DATE,
     },
-    undo: {
+    restoreQuantity: {
       quantity: undoEntry?.quantity,
       lastConsumedDate: undoEntry?.lastConsumedDate,
     },
@@ -89,7 +90,7 @@ function getNextNote(note, entry, { type, beerId, name, changes }) {
       const isKept = hasContent(nextNote) || (note && isCustomId(beerId));
       return isKept ? nextNote : undefined;
     }
-    case 'remove': {
+    case 'removeFromStock': {
       if (!entry) return note;
       const tastedDate = note?.tastedDate ?? entry.lastConsumedDate;
       const nextNote = createNote({ tastedDate }, entry.name);

@@ -2,14 +2,16 @@ import { screen } from '@testing-library/react-native';
 
 import { createSampleCellar } from '../../dev/sampleUserData';
 import { STOCK_KEY } from '../../src/storage/keys';
-import { buildNote, buildStockEntry } from '../support/builders';
-import { launchStock, NEWER_STOCK_VALUES } from '../support/launchApp';
-import { launchSettings } from '../support/launchImport';
+import { buildNote, buildStockEntry, ONE_DAY_MS } from '../support/builders';
+import {
+  launchSettings,
+  launchStock,
+  NEWER_STOCK_VALUES,
+} from '../support/launchApp';
 import { getButton, queryButton } from '../support/queries';
 import { readImportFixture } from '../support/transfer';
 import {
   advanceTime,
-  ONE_DAY_MS,
   openTab,
   pressButton,
   pressElement,

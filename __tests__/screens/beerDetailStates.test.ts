@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildBeer } from '../support/builders';
+import { buildBeer, ONE_DAY_MS } from '../support/builders';
 import { getStockCardStatus } from '../support/detailCards';
 import {
   DEFAULT_NAMES,
@@ -17,7 +17,6 @@ import {
 } from '../support/queries';
 import {
   advanceTime,
-  ONE_DAY_MS,
   openItem,
   openTab,
   pressButton,

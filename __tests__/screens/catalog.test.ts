@@ -7,7 +7,7 @@ import {
   pullToRefresh,
   scrollToCard,
 } from '../support/beerGrid';
-import { buildBeers } from '../support/builders';
+import { buildBeers, ONE_DAY_MS } from '../support/builders';
 import { DEFAULT_NAMES, launchApp, SAMPLE_RECORDS } from '../support/launchApp';
 import {
   getButton,
@@ -18,7 +18,7 @@ import {
   getNames,
   querySpinner,
 } from '../support/queries';
-import { advanceTime, ONE_DAY_MS, pressButton } from '../support/userActions';
+import { advanceTime, pressButton } from '../support/userActions';
 
 const LOAD_ERROR = 'Couldn’t load beers';
 const OFFLINE_BANNER = 'Offline – showing saved beers';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { CatalogError } from '../../src/api/CatalogError';
 import { getGrid, scrollToCard } from '../support/beerGrid';
-import { buildBeer, buildBeers } from '../support/builders';
+import { buildBeer, buildBeers, ONE_DAY_MS } from '../support/builders';
 import { launchApp, SAMPLE_RECORDS } from '../support/launchApp';
 import {
   getButton,
@@ -16,7 +16,6 @@ import {
 import {
   advanceTime,
   enterText,
-  ONE_DAY_MS,
   openItem,
   openTab,
   pressButton,

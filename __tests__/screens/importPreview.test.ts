@@ -2,11 +2,10 @@ import { screen } from '@testing-library/react-native';
 
 import { generateCheckins } from '../../dev/generateCheckins';
 import { buildStockEntry } from '../support/builders';
-import { NEWER_STOCK_VALUES } from '../support/launchApp';
+import { launchSettings, NEWER_STOCK_VALUES } from '../support/launchApp';
 import {
   chooseImportFile,
   launchImport,
-  launchSettings,
   SPREADSHEET,
 } from '../support/launchImport';
 import {

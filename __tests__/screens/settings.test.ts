@@ -6,6 +6,7 @@ import { DARK_COLORS, LIGHT_COLORS } from '../../src/theme/colors';
 import { buildStockEntry } from '../support/builders';
 import {
   launchApp,
+  launchSettings,
   launchStock,
   NEWER_STOCK_VALUES,
 } from '../support/launchApp';
@@ -23,12 +24,6 @@ import {
   pressButton,
   pressRadio,
 } from '../support/userActions';
-
-async function launchSettings(options = {}) {
-  const app = await launchApp(options);
-  await openTab('Settings');
-  return app;
-}
 
 async function returnToForeground() {
   const { calls } = jest.mocked(AppState.addEventListener).mock;

@@ -18,29 +18,41 @@ import {
 
 const DECREMENT_BUTTON = 'Decrease Harbor Stout by 1';
 
-const decrement = () => pressButton(DECREMENT_BUTTON);
-const increment = () => pressButton('Increase Harbor Stout by 1');
+const decrementQuantity = () => pressButton(DECREMENT_BUTTON);
+const incrementQuantity = () => pressButton('Increase Harbor Stout by 1');
 const markEmpty = () => chooseRowAction('Harbor Stout', 'Mark empty');
 
-async function refill() {
+async function refillBeer() {
   await chooseRowAction('Harbor Stout', 'Refill');
   await confirmRefill(12);
 }
 
-async function remove() {
+async function removeBeer() {
   await chooseRowAction('Harbor Stout', 'Remove');
   await pressButton('Remove');
 }
 
 const UNDOABLE_ACTIONS = [
-  { name: 'a decrement', run: decrement, toast: 'Harbor Stout: 5 left' },
-  { name: 'an increment', run: increment, toast: 'Harbor Stout: 7 on tap' },
+  {
+    name: 'a decrement',
+    run: decrementQuantity,
+    toast: 'Harbor Stout: 5 left',
+  },
+  {
+    name: 'an increment',
+    run: incrementQuantity,
+    toast: 'Harbor Stout: 7 on tap',
+  },
   { name: 'Mark empty', run: markEmpty, toast: 'Harbor Stout marked empty' },
-  { name: 'Refill', run: refill, toast: 'Harbor Stout refilled: 12 on tap' },
+  {
+    name: 'Refill',
+    run: refillBeer,
+    toast: 'Harbor Stout refilled: 12 on tap',
+  },
 ];
 const ACTIONS = [
   ...UNDOABLE_ACTIONS,
-  { name: 'Remove', run: remove, toast: 'Harbor Stout removed' },
+  { name: 'Remove', run: removeBeer, toast: 'Harbor Stout removed' },
 ];
 
 describe('a stock change', () => {
@@ -77,7 +89,7 @@ describe('a stock change', () => {
     const app = await launchStock();
     app.storage.setItem.mockImplementationOnce(resolveAfter(1000));
 
-    await decrement();
+    await decrementQuantity();
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 5');
     expect(screen.queryByText(/5 left/)).not.toBeOnTheScreen();
     await advanceTime(1000);
@@ -91,7 +103,7 @@ describe('a stock change', () => {
       new Error('database or disk is full'),
     );
 
-    await decrement();
+    await decrementQuantity();
 
     expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
   });
@@ -116,7 +128,7 @@ describe('a stock change', () => {
 
   test('the toast leaves by itself', async () => {
     await launchStock();
-    await decrement();
+    await decrementQuantity();
 
     await advanceTime(10_000);
 
@@ -128,7 +140,7 @@ describe('Undo', () => {
   const FAILURE_WITH_UNDO =
     'Couldn’t save. Nothing was changed. Undo sets Harbor Stout back to 6.';
 
-  async function undo() {
+  async function pressUndo() {
     await finishTransitions();
     await pressButton('Undo');
   }
@@ -137,17 +149,17 @@ describe('Undo', () => {
     await launchStock();
     await run();
 
-    await undo();
+    await pressUndo();
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
   });
 
   test('reverts only the last change, once', async () => {
     await launchStock();
-    await decrement();
-    await decrement();
+    await decrementQuantity();
+    await decrementQuantity();
 
-    await undo();
+    await pressUndo();
 
     expect(screen.getByText('Harbor Stout is back to 5')).toBeOnTheScreen();
     expect(queryButton('Undo')).not.toBeOnTheScreen();
@@ -158,9 +170,9 @@ describe('Undo', () => {
     await markEmpty();
     app.storage.setItem.mockRejectedValueOnce(new Error('Write failed'));
 
-    await undo();
+    await pressUndo();
     expect(screen.getByText(FAILURE_WITH_UNDO)).toBeOnTheScreen();
-    await undo();
+    await pressUndo();
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
   });
@@ -175,7 +187,7 @@ describe('Undo', () => {
 
     await pressButton('Decrease Fog Signal by 1');
     expect(screen.getByText(FAILURE_WITH_UNDO)).toBeOnTheScreen();
-    await undo();
+    await pressUndo();
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
   });
@@ -184,16 +196,16 @@ describe('Undo', () => {
     await launchStock({ stock: [buildStockEntry({ quantity: 1 })] });
     await pressTwice(getButton(DECREMENT_BUTTON));
 
-    await undo();
+    await pressUndo();
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 1');
   });
 
   test('is not offered after Remove', async () => {
     await launchStock();
-    await decrement();
+    await decrementQuantity();
 
-    await remove();
+    await removeBeer();
 
     expect(queryButton('Undo')).not.toBeOnTheScreen();
   });

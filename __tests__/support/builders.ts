@@ -4,6 +4,7 @@ import { createBeerNote } from '../../src/domain/userData/beerNote';
 import { createCustomSummary } from '../../src/domain/userData/customBeer';
 
 export const TIMESTAMP = '2027-01-08T12:00:00.000Z';
+export const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 
 /** A beer with only an id and a name, unless `fields` sets more. */
 export function buildBeer(fields = {}) {

@@ -202,3 +202,9 @@ export async function launchStock(options?: LaunchOptions) {
   await openTab('My stock');
   return app;
 }
+
+export async function launchSettings(options?: LaunchOptions) {
+  const app = await launchApp(options);
+  await openTab('Settings');
+  return app;
+}

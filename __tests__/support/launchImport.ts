@@ -1,15 +1,9 @@
-import { launchApp } from './launchApp';
+import { launchSettings } from './launchApp';
 import { readImportFixture } from './transfer';
-import { finishTransitions, openTab, pressButton } from './userActions';
+import { finishTransitions, pressButton } from './userActions';
 
 /** Four beers and 15 bottles, with three skipped rows. */
 export const SPREADSHEET = readImportFixture('spreadsheet-en.csv');
-
-export async function launchSettings(options = {}) {
-  const app = await launchApp(options);
-  await openTab('Settings');
-  return app;
-}
 
 /** Presses the screen's Import button or row, and picks a file of `content`. */
 export async function chooseImportFile(app, content) {

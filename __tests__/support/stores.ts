@@ -92,11 +92,11 @@ export function createManualCatalog() {
         requests.push({
           ...request,
           signal,
-          respond: (beers, hasMore = true, totalCount = null) => {
+          resolvePage: (beers, hasMore = true, totalCount = null) => {
             resolve(buildBeerPage(beers, { hasMore, totalCount }));
             return flushPromises();
           },
-          fail: (kind = 'unavailable') => {
+          rejectPage: (kind = 'unavailable') => {
             reject(new CatalogError(kind, `Page ${request.page} failed`));
             return flushPromises();
           },

@@ -8,7 +8,6 @@ import {
 import { getButton, getListItem, getTab, type Name } from './queries';
 
 const DEBOUNCE_MS = 300;
-export const ONE_DAY_MS = 24 * 60 * 60 * 1000;
 /** Longer than any transition or double-tap guard, shorter than a toast. */
 const TRANSITION_MS = 500;
 

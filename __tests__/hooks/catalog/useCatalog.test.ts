@@ -3,14 +3,19 @@ import * as fc from 'fast-check';
 
 import { useCatalog } from '../../../src/hooks/catalog/useCatalog';
 import { checkProperty } from '../../faults/properties';
-import { buildBeers, buildFilters, getIds } from '../../support/builders';
+import {
+  buildBeers,
+  buildFilters,
+  getIds,
+  ONE_DAY_MS,
+} from '../../support/builders';
 import { renderListHook } from '../../support/renderListHook';
 import {
   advanceClock,
   createManualCatalog,
   launchStores,
 } from '../../support/stores';
-import { advanceTime, ONE_DAY_MS } from '../../support/userActions';
+import { advanceTime } from '../../support/userActions';
 
 const RUN_COUNT = 60;
 const beers = buildBeers(90, index => ({
@@ -36,7 +41,7 @@ function sendResponse(request, shift) {
   const matches = beers.filter(beer => beer.name.includes(query.value));
   const startIndex = Math.max(0, (page - 1) * perPage + shift);
   const endIndex = startIndex + perPage;
-  return request.respond(
+  return request.resolvePage(
     matches.slice(startIndex, endIndex),
     endIndex < matches.length,
     matches.length,
@@ -44,25 +49,26 @@ function sendResponse(request, shift) {
 }
 
 const EVENTS = {
-  respond: (session, { index, shift }) => {
+  resolveRequest: (session, { index, shift }) => {
     const request = takeRequest(session, index);
     return request && sendResponse(request, shift);
   },
-  fail: (session, { index }) => takeRequest(session, index)?.fail(),
-  scroll: ({
+  rejectRequest: (session, { index }) =>
+    takeRequest(session, index)?.rejectPage(),
+  scrollToEnd: ({
     result: {
       current: { list },
     },
   }) => list.setLastVisibleIndex(list.beers.length - 1),
-  refresh: ({ result }) => result.current.list.refreshList(),
-  retry: ({ result }) => result.current.list.retryRequest(),
-  search: ({ result }, { text }) => result.current.setSearchText(text),
-  sort: ({ result }, { sort }) =>
+  refreshList: ({ result }) => result.current.list.refreshList(),
+  retryRequest: ({ result }) => result.current.list.retryRequest(),
+  setSearchText: ({ result }, { text }) => result.current.setSearchText(text),
+  setSort: ({ result }, { sort }) =>
     result.current.setFilters(buildFilters({ sort })),
   toggleNetwork: ({ stores }) =>
     stores.networkStore.setState(state => ({ isOffline: !state.isOffline })),
   openFilterSheet: ({ stores }) => stores.catalogPassStore.startPass(),
-  expire: () => advanceClock(ONE_DAY_MS + 1),
+  expireCache: () => advanceClock(ONE_DAY_MS + 1),
 };
 
 /** A type that `types` repeats is that much more frequent. */
@@ -81,10 +87,10 @@ function createEventsArbitrary(types) {
 }
 
 const FREQUENT_TYPES = [
-  'respond',
-  'respond',
-  'respond',
-  'scroll',
+  'resolveRequest',
+  'resolveRequest',
+  'resolveRequest',
+  'scrollToEnd',
   'toggleNetwork',
 ];
 const ALL_TYPES = [...FREQUENT_TYPES, ...Object.keys(EVENTS)];
@@ -96,7 +102,7 @@ async function applyEvent(session, event) {
 
 /** A sorted list can become a selected list until it shows a page. */
 async function showFirstSortedPage(session, sort) {
-  await applyEvent(session, { type: 'sort', sort });
+  await applyEvent(session, { type: 'setSort', sort });
   await act(() => sendResponse(session.requests.pop(), 0));
 }
 
@@ -130,7 +136,7 @@ describe('useCatalog, in any order of responses, failures, reconnects and expiry
     'moves and removes no card of a paged list in %s order without a refresh',
     async sort => {
       const types = ALL_TYPES.filter(
-        type => type !== 'refresh' && type !== 'sort',
+        type => type !== 'refreshList' && type !== 'setSort',
       );
 
       await checkEachEvent(types, async session => {
@@ -175,7 +181,9 @@ describe('useCatalog, in any order of responses, failures, reconnects and expiry
           count < maxResponseCount && session.requests.length > 0;
           count += 1
         ) {
-          await act(() => takeRequest(session, 0).respond(beers.slice(0, 25)));
+          await act(() =>
+            takeRequest(session, 0).resolvePage(beers.slice(0, 25)),
+          );
         }
 
         expect(session.requests).toEqual([]);

@@ -6,6 +6,7 @@ import {
   buildBeers,
   buildFilters,
   getIds,
+  ONE_DAY_MS,
   TIMESTAMP,
 } from '../../support/builders';
 import {
@@ -19,7 +20,6 @@ import {
   scrollToEnd,
 } from '../../support/stores';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const SEARCH_QUERY = createQuery('search', 'beer 2');
 const records = buildBeers(60, index => ({
   style: index < 2 ? 'Stout' : 'IPA',
@@ -59,9 +59,9 @@ describe('a list with stored pages', () => {
   });
 
   test.each([
-    [DAY_MS, 0],
-    [DAY_MS + 1, 1],
-    [-2 * DAY_MS, 1],
+    [ONE_DAY_MS, 0],
+    [ONE_DAY_MS + 1, 1],
+    [-2 * ONE_DAY_MS, 1],
   ])('at an age of %i ms sends %i request', async (ageMs, requestCount) => {
     advanceClock(ageMs);
 
@@ -77,10 +77,10 @@ describe('a list with stored pages', () => {
   });
 
   test('keeps them when the background refresh fails', async () => {
-    advanceClock(2 * DAY_MS);
+    advanceClock(2 * ONE_DAY_MS);
     const list = await openList(app);
 
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     expect(list.getState().beers).toHaveLength(25);
   });
@@ -90,7 +90,7 @@ describe('a list with stored pages', () => {
     await scrollToEnd(list);
 
     await app.cacheStore.clearCache();
-    await requests[0].respond(records.slice(25, 50));
+    await requests[0].resolvePage(records.slice(25, 50));
 
     expect(list.getState()).toMatchObject({ beers: [], request: null });
   });
@@ -102,7 +102,7 @@ describe('a list that expires while scrolled to card 120', () => {
     const list = await openList(expiredApp);
     while (list.getState().beers.length < 125) await scrollToEnd(list);
     list.setLastVisibleIndex(110);
-    advanceClock(DAY_MS + 60 * 60 * 1000);
+    advanceClock(ONE_DAY_MS + 60 * 60 * 1000);
     return { list, ...expiredApp };
   }
 
@@ -135,7 +135,7 @@ describe('a sorted list of an incomplete catalog', () => {
 
   async function completeCatalog() {
     app.catalogPassStore.startPass();
-    await requests.at(-1).respond(records, false, records.length);
+    await requests.at(-1).resolvePage(records, false, records.length);
   }
 
   function goOffline() {
@@ -154,7 +154,7 @@ describe('a sorted list of an incomplete catalog', () => {
   });
 
   test('drops the failure of its first page once the catalog is complete', async () => {
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     await completeCatalog();
 
@@ -162,7 +162,7 @@ describe('a sorted list of an incomplete catalog', () => {
   });
 
   test('appends no saved beer offline, as a later page could precede it', async () => {
-    await requests[0].respond([records[59]]);
+    await requests[0].resolvePage([records[59]]);
 
     goOffline();
 
@@ -170,7 +170,7 @@ describe('a sorted list of an incomplete catalog', () => {
   });
 
   test('appends the rest of the completed catalog offline', async () => {
-    await requests[0].respond([records[59]]);
+    await requests[0].resolvePage([records[59]]);
     await completeCatalog();
 
     goOffline();
@@ -179,9 +179,9 @@ describe('a sorted list of an incomplete catalog', () => {
   });
 
   test('shows the beers without a value after the last page', async () => {
-    await requests[0].respond([records[0], records[3], records[2]]);
+    await requests[0].resolvePage([records[0], records[3], records[2]]);
     expect(getShownIds(list)).toEqual(['b4', 'b3']);
-    await requests[1].respond([records[1]], false);
+    await requests[1].resolvePage([records[1]], false);
 
     expect(getShownIds(list)).toEqual(['b4', 'b3', 'b2', 'b1']);
   });
@@ -191,7 +191,7 @@ describe('a list whose first page fails', () => {
   test('shows the cached matches beside the failure', async () => {
     const list = await openList(app, createQuery('style', 'Stout'));
 
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     expect(list.getState()).toMatchObject({
       beers: [{ id: 'b1' }, { id: 'b2' }],
@@ -220,7 +220,7 @@ describe('a search', () => {
     const list = await openList(app, SEARCH_QUERY);
     const localIds = getShownIds(list);
 
-    await requests[0].respond([otherBeer, records[1]]);
+    await requests[0].resolvePage([otherBeer, records[1]]);
 
     expect(getShownIds(list)).toEqual([...localIds, 'other']);
   });
@@ -229,7 +229,7 @@ describe('a search', () => {
     const filters = buildFilters({ sort: 'abvDescending' });
     const list = await openList(app, { ...SEARCH_QUERY, filters });
 
-    await requests[0].respond([otherBeer]);
+    await requests[0].resolvePage([otherBeer]);
 
     expect(getShownIds(list).slice(2, 5)).toEqual(['b23', 'other', 'b22']);
   });
@@ -240,7 +240,7 @@ describe('a search', () => {
     list.openList();
 
     disconnectList();
-    await requests[0].respond([otherBeer]);
+    await requests[0].resolvePage([otherBeer]);
 
     expect(getShownIds(list)).not.toContain('other');
   });
@@ -264,7 +264,7 @@ describe('a list while offline', () => {
   );
 
   test('sends no request', async () => {
-    advanceClock(2 * DAY_MS);
+    advanceClock(2 * ONE_DAY_MS);
 
     await scrollToEnd(await openList(app));
 
@@ -290,7 +290,7 @@ describe('a list while offline', () => {
     const list = await openList(app);
 
     list.refreshList();
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     expect(list.getState()).toMatchObject({ request: null, failure: null });
   });
@@ -310,7 +310,7 @@ describe('a list while offline', () => {
 
     setOffline(false);
     list.openList();
-    await requests[0].respond([records[1]], false);
+    await requests[0].resolvePage([records[1]], false);
 
     expect(getShownIds(list)).toEqual(['b1', 'b2']);
   });
@@ -323,7 +323,7 @@ describe('a list while offline', () => {
 
     setOffline(false);
     list.openList();
-    await requests[0].respond(records.slice(25, 50));
+    await requests[0].resolvePage(records.slice(25, 50));
 
     expect(getShownIds(list)).toEqual([
       ...offlineIds,

@@ -17,10 +17,11 @@ let list;
 let requests;
 
 const getRequestedPages = () => requests.map(request => request.page);
-const respond = (...args) => requests.at(-1).respond(...args);
+const resolveLastRequest = (...args) => requests.at(-1).resolvePage(...args);
 
 async function respondRepeatedly(count, pageBeers) {
-  for (let index = 0; index < count; index += 1) await respond(pageBeers);
+  for (let index = 0; index < count; index += 1)
+    await resolveLastRequest(pageBeers);
 }
 
 beforeEach(async () => {
@@ -40,13 +41,13 @@ describe('the first page', () => {
   });
 
   test.each(['unavailable', 'rateLimited'])('fails as %s', async kind => {
-    await requests[0].fail(kind);
+    await requests[0].rejectPage(kind);
 
     expect(list.getState()).toMatchObject({ request: null, failure: { kind } });
   });
 
   test('is not retried automatically', async () => {
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     list.openList();
 
@@ -54,30 +55,30 @@ describe('the first page', () => {
   });
 
   test('loads on Retry', async () => {
-    await requests[0].fail();
+    await requests[0].rejectPage();
 
     list.retryRequest();
-    await respond(firstPage);
+    await resolveLastRequest(firstPage);
 
     expect(list.getState()).toMatchObject({ beers: firstPage, failure: null });
   });
 
   test('may be empty without a failure', async () => {
-    await respond([], false);
+    await resolveLastRequest([], false);
 
     expect(list.getState()).toMatchObject({ request: null, failure: null });
   });
 
   test('is followed by the next when it has no valid beer', async () => {
-    await respond([]);
-    await respond(secondPage);
+    await resolveLastRequest([]);
+    await resolveLastRequest(secondPage);
 
     expect(list.getState().beers).toEqual(secondPage);
   });
 });
 
 describe('the next page', () => {
-  beforeEach(() => respond(firstPage));
+  beforeEach(() => resolveLastRequest(firstPage));
 
   test.each([
     [18, [1]],
@@ -96,7 +97,7 @@ describe('the next page', () => {
 
   test('is not requested after the last page', async () => {
     await scrollToEnd(list);
-    await respond(secondPage, false);
+    await resolveLastRequest(secondPage, false);
 
     await scrollToEnd(list);
 
@@ -106,7 +107,7 @@ describe('the next page', () => {
   test('shows an id that is repeated across pages once', async () => {
     await scrollToEnd(list);
 
-    await respond([beers[24], ...secondPage]);
+    await resolveLastRequest([beers[24], ...secondPage]);
 
     expect(list.getState().beers).toEqual(beers.slice(0, 50));
   });
@@ -114,7 +115,7 @@ describe('the next page', () => {
   test('keeps the list when it fails', async () => {
     await scrollToEnd(list);
 
-    await requests[1].fail();
+    await requests[1].rejectPage();
 
     expect(list.getState()).toMatchObject({
       beers: firstPage,
@@ -125,7 +126,7 @@ describe('the next page', () => {
 
   test('is requested again after a failure only by Retry', async () => {
     await scrollToEnd(list);
-    await requests[1].fail();
+    await requests[1].rejectPage();
 
     await scrollToEnd(list);
     expect(getRequestedPages()).toEqual([1, 2]);
@@ -158,15 +159,15 @@ describe('the next page', () => {
 
 describe('a refresh', () => {
   beforeEach(async () => {
-    await respond(firstPage);
+    await resolveLastRequest(firstPage);
     await scrollToEnd(list);
   });
 
   test('replaces all pages', async () => {
-    await respond(secondPage);
+    await resolveLastRequest(secondPage);
 
     list.refreshList();
-    await respond(thirdPage);
+    await resolveLastRequest(thirdPage);
 
     expect(list.getState().beers).toEqual(thirdPage);
   });
@@ -174,9 +175,9 @@ describe('a refresh', () => {
   test('discards a page that is still in flight', async () => {
     list.setLastVisibleIndex(0);
     list.refreshList();
-    await respond(thirdPage);
+    await resolveLastRequest(thirdPage);
 
-    await requests[1].respond(secondPage);
+    await requests[1].resolvePage(secondPage);
 
     expect(list.getState().beers).toEqual(thirdPage);
     expect(app.cacheStore.getState().pages.size).toBe(1);
@@ -185,7 +186,7 @@ describe('a refresh', () => {
   test('ignores the failure of a page that it discarded', async () => {
     list.refreshList();
 
-    await requests[1].fail();
+    await requests[1].rejectPage();
 
     expect(list.getState()).toMatchObject({
       request: 'refresh',
@@ -201,7 +202,7 @@ describe('a refresh', () => {
   });
 
   test.each([
-    ['fails', () => requests.at(-1).fail()],
+    ['fails', () => requests.at(-1).rejectPage()],
     ['finds no valid beer', () => respondRepeatedly(4, [])],
   ])('keeps the list when it %s', async (_name, settleRequests) => {
     list.refreshList();

@@ -7,6 +7,7 @@ import {
   buildBeers,
   buildStockEntry,
   getIds,
+  ONE_DAY_MS,
   TIMESTAMP,
 } from '../../support/builders';
 import { createMemoryStorage } from '../../support/memoryStorage';
@@ -18,7 +19,6 @@ import {
   relaunchStores,
 } from '../../support/stores';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const records = buildBeers(206);
 
 /** `fetchPage` can alter what the provider answers to `listBeers`. */
@@ -123,8 +123,8 @@ describe('the catalog pass', () => {
   });
 
   test.each([
-    [DAY_MS, 3],
-    [DAY_MS + 1, 6],
+    [ONE_DAY_MS, 3],
+    [ONE_DAY_MS + 1, 6],
   ])(
     'started again after %i ms has sent %i requests',
     async (ageMs, requestCount) => {

@@ -29,24 +29,24 @@ async function prepareImport(app, content) {
   const plan = await actions.createPlan(await readContent(content));
   return {
     plan,
-    write: () => actions.writePlan(plan),
-    undo: () => actions.undoPlan(plan),
+    writePlan: () => actions.writePlan(plan),
+    undoPlan: () => actions.undoPlan(plan),
   };
 }
 
 async function importContent(app, content) {
-  return (await prepareImport(app, content)).write();
+  return (await prepareImport(app, content)).writePlan();
 }
 
 /** New stores on the storage of `app`, once every note is loaded. */
-async function relaunch({ storage }) {
+async function relaunchLoadedStores({ storage }) {
   const app = await launchStores({ storage });
   await app.userBeerActions.loadStores();
   return app;
 }
 
 async function readBeers(app) {
-  return (await relaunch(app)).userBeerSelectors.getUserBeers();
+  return (await relaunchLoadedStores(app)).userBeerSelectors.getUserBeers();
 }
 
 /** The next `multiSet` stores only its first item, as iOS can. */
@@ -69,12 +69,12 @@ describe('writePlan', () => {
     'untappd-list.csv',
   ])('stores the beers of %s as they were planned', async fileName => {
     const app = await launchStores();
-    const { plan, write } = await prepareImport(
+    const { plan, writePlan } = await prepareImport(
       app,
       readImportFixture(fileName),
     );
 
-    await write();
+    await writePlan();
 
     expect(await readBeers(app)).toEqual(plan.beers);
   });
@@ -128,10 +128,10 @@ describe('writePlan', () => {
 
   test('keeps an entry that was added after planning', async () => {
     const app = await launchStores();
-    const { plan, write } = await prepareImport(app, BACKUP);
+    const { plan, writePlan } = await prepareImport(app, BACKUP);
     await app.stockStore.addBeer(plan.beers[0].beer, { quantity: 9 });
 
-    await write();
+    await writePlan();
 
     expect((await readUserData(app)).stock[0].quantity).toBe(9);
   });
@@ -147,11 +147,11 @@ describe('writePlan', () => {
 
   test('completes a failed write when it is repeated', async () => {
     const app = await launchStores();
-    const { plan, write } = await prepareImport(app, RATED_STOCK);
+    const { plan, writePlan } = await prepareImport(app, RATED_STOCK);
     interruptMultiSet(app, () => Promise.reject(STORAGE_ERROR));
-    expect(await write()).toBe('failed');
+    expect(await writePlan()).toBe('failed');
 
-    await write();
+    await writePlan();
 
     expect(await readBeers(app)).toEqual(plan.beers);
   });
@@ -161,9 +161,9 @@ describe('a second import after the process is killed', () => {
   async function killImport(content) {
     const app = await launchStores();
     interruptMultiSet(app, () => new Promise(() => undefined));
-    void (await prepareImport(app, content)).write();
+    void (await prepareImport(app, content)).writePlan();
     while (app.storage.multiSet.mock.calls.length === 0) await flushPromises();
-    return relaunch(app);
+    return relaunchLoadedStores(app);
   }
 
   test('adds the missing notes to the beers in stock', async () => {
@@ -192,7 +192,7 @@ describe('createPlan', () => {
     app.storage.values.set('hopshelf:note:b1', '{"version":999}');
 
     await expect(
-      prepareImport(await relaunch(app), RATED_STOCK),
+      prepareImport(await relaunchLoadedStores(app), RATED_STOCK),
     ).rejects.toMatchObject({ refusal: { kind: 'userDataNotLoaded' } });
   });
 
@@ -209,10 +209,10 @@ describe('createPlan', () => {
 describe('undoPlan', () => {
   test('removes every record, recovery copy and the backup date', async () => {
     const app = await launchStores();
-    const { write, undo } = await prepareImport(app, BACKUP);
-    await write();
+    const { writePlan, undoPlan } = await prepareImport(app, BACKUP);
+    await writePlan();
 
-    await undo();
+    await undoPlan();
 
     expect([...app.storage.values.keys()]).toEqual(['hopshelf:settings']);
     expect(app.settingsStore.getState().lastBackup).toBeNull();
@@ -227,23 +227,23 @@ describe('undoPlan', () => {
       recoveryCopies: [],
     });
     const app = await launchUserData(userData);
-    const { write, undo } = await prepareImport(app, backup);
-    await write();
+    const { writePlan, undoPlan } = await prepareImport(app, backup);
+    await writePlan();
     expect(await readUserData(app)).not.toEqual(userData);
 
-    await undo();
+    await undoPlan();
 
     expect(await readUserData(app)).toEqual(userData);
   });
 
   test('keeps an entry that has changed since the import', async () => {
     const app = await launchStores();
-    const { plan, write, undo } = await prepareImport(app, RATED_STOCK);
-    await write();
+    const { plan, writePlan, undoPlan } = await prepareImport(app, RATED_STOCK);
+    await writePlan();
     advanceClock();
     await app.stockStore.decrementQuantity(plan.beers[0].beer.id);
 
-    await undo();
+    await undoPlan();
 
     expect((await readUserData(app)).stock).toMatchObject([
       { beerName: 'Low Cloud', quantity: 3 },
@@ -252,11 +252,11 @@ describe('undoPlan', () => {
 
   test('removes the stored part of a failed write', async () => {
     const app = await launchStores();
-    const { write, undo } = await prepareImport(app, RATED_STOCK);
+    const { writePlan, undoPlan } = await prepareImport(app, RATED_STOCK);
     interruptMultiSet(app, () => Promise.reject(STORAGE_ERROR));
-    await write();
+    await writePlan();
 
-    await undo();
+    await undoPlan();
 
     expect(app.storage.values.size).toBe(0);
   });
