@@ -1,51 +1,21 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildNote, buildStockEntry } from '../support/builders';
+import { launchCustomBeerForm } from '../support/customBeerForm';
 import { getRatingText, pressStar } from '../support/detailCards';
-import { launchStock } from '../support/launchApp';
-import {
-  getButton,
-  getHeading,
-  getStockRowNames,
-  getStockStatus,
-  queryButton,
-  queryHeading,
-} from '../support/queries';
+import { getButton, getHeading, getStockRowNames } from '../support/queries';
 import {
   enterText,
-  finishTransitions,
   openItem,
   pickDate,
   pressButton,
   pressRadio,
 } from '../support/userActions';
 
-const DUPLICATE_TITLE = 'You already have this beer';
-const GEUZE_DETAILS = { breweryName: 'Brasserie d’Été', vintage: 2021 };
-const GEUZE_ENTRY = buildStockEntry({
-  beerId: 'custom:1',
-  beerName: 'Oude Geuze',
-  quantity: 3,
-  location: 'Cellar',
-  details: GEUZE_DETAILS,
-});
-
 const getField = (label: string) => screen.getByLabelText(label);
-
-async function launchForm(options = {}) {
-  const app = await launchStock({
-    stock: [GEUZE_ENTRY],
-    records: [],
-    ...options,
-  });
-  await pressButton('Add your own beer');
-  await enterText('Name', 'Kriek');
-  return app;
-}
 
 describe('I have it', () => {
   test('stores the vintage, the location and the drink-by date', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
     await enterText('Vintage', '2023');
     await enterText('Location', 'Garage');
     await pickDate('Drink by', '2041-10-31');
@@ -57,7 +27,7 @@ describe('I have it', () => {
   });
 
   test('the stepper changes the quantity', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
 
     await pressButton('Increase quantity');
 
@@ -65,7 +35,7 @@ describe('I have it', () => {
   });
 
   test('preselects the typical color of the style', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
 
     await enterText('Style', 'Stout');
 
@@ -73,7 +43,7 @@ describe('I have it', () => {
   });
 
   test('suggests an earlier brewery, whatever the accents', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
     await enterText('Brewery', 'ete');
 
     await pressButton('Brasserie d’Été');
@@ -82,7 +52,7 @@ describe('I have it', () => {
   });
 
   test('saves a brewery and a location in their earlier spelling', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
     await enterText('Brewery', "brasserie d'ete");
     await enterText('Location', 'CELLAR');
 
@@ -94,7 +64,7 @@ describe('I have it', () => {
   });
 
   test('labels the Next button that iOS adds to a number pad', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
 
     expect(getField('IBU')).toHaveProp('inputAccessoryViewButtonLabel', 'Next');
   });
@@ -102,7 +72,7 @@ describe('I have it', () => {
 
 describe('I tasted it', () => {
   async function launchTastingForm() {
-    await launchForm();
+    await launchCustomBeerForm();
     await pressRadio('I tasted it');
   }
 
@@ -130,7 +100,7 @@ describe('I tasted it', () => {
   });
 
   test('switching back keeps the stock fields', async () => {
-    await launchForm();
+    await launchCustomBeerForm();
     await enterText('Quantity', '24');
 
     await pressRadio('I tasted it');
@@ -151,7 +121,7 @@ describe('I tasted it', () => {
 
 describe('Save and add another', () => {
   async function launchAndSaveFirstBeer() {
-    await launchForm({ stock: [] });
+    await launchCustomBeerForm({ stock: [] });
     await enterText('Brewery', 'Vallon');
     await enterText('Vintage', '2023');
     await enterText('Quantity', '6');
@@ -183,113 +153,11 @@ describe('Save and add another', () => {
   );
 
   test('keeps the fields after a failed write', async () => {
-    const app = await launchForm();
+    const app = await launchCustomBeerForm();
     app.storage.setItem.mockRejectedValueOnce(new Error('Write failed'));
 
     await pressButton('Save and add another');
 
     expect(getField('Name')).toHaveDisplayValue('Kriek');
-  });
-});
-
-describe('the same name, brewery and vintage', () => {
-  async function enterDuplicate({ vintage = '2021', ...options } = {}) {
-    await launchForm(options);
-    await enterText('Name', ' oude  GEUZE');
-    await enterText('Brewery', "Brasserie d'Ete");
-    await enterText('Vintage', vintage);
-    await enterText('Quantity', '2');
-  }
-
-  async function saveDuplicate(options = {}) {
-    await enterDuplicate(options);
-    await pressButton('Save');
-  }
-
-  async function chooseAction(label: string) {
-    await pressButton(label);
-    await finishTransitions();
-  }
-
-  test('can add to the existing quantity', async () => {
-    await saveDuplicate();
-
-    await chooseAction('Add 2 to it');
-
-    expect(getStockStatus('Oude Geuze 2021')).toBe('On tap, quantity 5');
-  });
-
-  test.each([
-    [3, null, 'Cellar · Drink by Oct 31, 2041'],
-    [3, '2040-01-31', 'Cellar · Drink by Jan 31, 2040'],
-    [0, '2020-01-31', 'Garage · Drink by Oct 31, 2041'],
-  ])(
-    'adding to %i with the drink-by date %s gives "%s"',
-    async (quantity, drinkByDate, expectedText) => {
-      const status = quantity > 0 ? 'on_tap' : 'empty';
-      await enterDuplicate({
-        stock: [{ ...GEUZE_ENTRY, quantity, status, drinkByDate }],
-      });
-      await enterText('Location', 'Garage');
-      await pickDate('Drink by', '2041-10-31');
-      await pressButton('Save');
-
-      await chooseAction('Add 2 to it');
-      await openItem('Oude Geuze 2021');
-
-      expect(getButton(expectedText)).toBeOnTheScreen();
-    },
-  );
-
-  test('names the vintage of a tasted beer that it stocks', async () => {
-    const beer = { id: 'custom:1', name: 'Oude Geuze', ...GEUZE_DETAILS };
-    await saveDuplicate({ stock: [], notes: [buildNote({ beer, rating: 4 })] });
-
-    await chooseAction('Add 2 to it');
-
-    expect(
-      screen.getByText('Oude Geuze 2021 added to your stock'),
-    ).toBeOnTheScreen();
-  });
-
-  test('can stock a beer that was only tasted', async () => {
-    const beer = { id: 'custom:1', name: 'Oude Geuze', ...GEUZE_DETAILS };
-    await saveDuplicate({ stock: [], notes: [buildNote({ beer, rating: 4 })] });
-
-    await chooseAction('Add 2 to it');
-
-    expect(getStockStatus('Oude Geuze 2021')).toBe('On tap, quantity 2');
-  });
-
-  test('offers no addition beyond 99', async () => {
-    await saveDuplicate({ stock: [{ ...GEUZE_ENTRY, quantity: 98 }] });
-
-    expect(getHeading(DUPLICATE_TITLE)).toBeOnTheScreen();
-    expect(queryButton(/to it$/)).not.toBeOnTheScreen();
-  });
-
-  test('can be saved as a second beer', async () => {
-    await saveDuplicate();
-
-    await chooseAction('Save a second one');
-
-    expect(getStockRowNames()).toEqual(['oude GEUZE 2021', 'Oude Geuze 2021']);
-  });
-
-  test('can open the existing beer, and return to the typed text', async () => {
-    await saveDuplicate();
-
-    await chooseAction('Open it');
-    expect(getHeading('Oude Geuze 2021')).toBeOnTheScreen();
-    await pressButton('Back');
-
-    expect(getField('Name')).toHaveDisplayValue(' oude  GEUZE');
-  });
-
-  test('does not apply to another vintage', async () => {
-    await saveDuplicate({ vintage: '2022' });
-
-    expect(queryHeading(DUPLICATE_TITLE)).not.toBeOnTheScreen();
-    expect(getStockRowNames()).toHaveLength(2);
   });
 });

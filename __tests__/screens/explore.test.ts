@@ -1,16 +1,14 @@
 import { screen } from '@testing-library/react-native';
 
 import { CatalogError } from '../../src/api/CatalogError';
-import { getGrid, scrollToCard } from '../support/beerGrid';
 import { buildBeer, buildBeers, ONE_DAY_MS } from '../support/builders';
+import { launchExplore } from '../support/explore';
 import { launchApp, SAMPLE_RECORDS } from '../support/launchApp';
 import {
   getButton,
-  getCardNames,
   getCategoryNames,
   getHeading,
   getListItem,
-  getNames,
   querySpinner,
 } from '../support/queries';
 import {
@@ -24,14 +22,6 @@ import {
 
 const STYLE_NAMES = ['IPA', 'Pilsner', 'Saison', 'Stout'];
 const LOAD_ERROR = 'Couldn’t load beers';
-
-/** Applies `catalogChanges` once the Catalog has loaded, then opens Explore. */
-async function launchExplore(catalogChanges = {}) {
-  const app = await launchApp();
-  Object.assign(app.catalog, catalogChanges);
-  await openTab('Explore');
-  return app;
-}
 
 function listStylesWithoutCounts(app, names) {
   const cachedAt = new Date().toISOString();
@@ -205,77 +195,5 @@ describe('Explore', () => {
 
     expect(getCategoryNames()).toEqual(['Stout']);
     expect(app.catalogApi.listStyles).toHaveBeenCalledTimes(2);
-  });
-});
-
-describe('Filtered list', () => {
-  test('shows the beers of one brewery under its name', async () => {
-    await launchExplore();
-    await pressRadio('Breweries');
-
-    await openItem('North Quay');
-
-    expect(getHeading('North Quay')).toBeOnTheScreen();
-    expect(getCardNames()).toEqual(['Harbor Stout']);
-  });
-
-  test('introduces a style with its guide entry', async () => {
-    await launchExplore();
-
-    await openItem('Stout');
-
-    expect(getGrid()).toHaveTextContent(
-      /^Typical of the style.*Coffee and cocoa/,
-    );
-  });
-
-  test('pages as the Catalog does', async () => {
-    const records = buildBeers(26, () => ({ style: 'Stout' }));
-    await launchExplore({ records });
-    await openItem('Stout');
-
-    await scrollToCard(24);
-
-    expect(getCardNames()).toEqual(getNames(records));
-  });
-
-  test('Back returns to Explore with its filter text', async () => {
-    await launchExplore();
-    await enterText('Filter styles', 'sto');
-    await openItem('Stout');
-
-    await pressButton('Back');
-
-    expect(getCategoryNames()).toEqual(['Stout']);
-  });
-
-  test('offline, shows the cached matches of a list never opened', async () => {
-    const app = await launchExplore();
-    await app.setOffline(true);
-
-    await openItem('Stout');
-
-    expect(getCardNames()).toEqual(['Harbor Stout']);
-    expect(screen.getByText('Offline – showing saved beers')).toBeOnTheScreen();
-  });
-
-  test('shows cached matches, with Retry, when the request fails', async () => {
-    const app = await launchExplore();
-    app.catalog.fault = 'serverError';
-
-    await openItem('Stout');
-
-    expect(getCardNames()).toEqual(['Harbor Stout']);
-    expect(getButton('Retry')).toBeEnabled();
-  });
-
-  test('an empty list leads back to Explore', async () => {
-    const app = await launchExplore();
-    app.catalog.records = [];
-    await openItem('Stout');
-
-    await pressButton('Keep browsing');
-
-    expect(getHeading('Explore')).toBeOnTheScreen();
   });
 });

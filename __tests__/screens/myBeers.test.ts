@@ -2,25 +2,19 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 import { createSampleHistory } from '../../dev/sampleUserData';
 import { sendLayout } from '../support/beerGrid';
+import { buildNote, buildStockEntry } from '../support/builders';
+import { launchApp, launchStock, SAMPLE_RECORDS } from '../support/launchApp';
 import {
-  buildCustomSummary,
-  buildNote,
-  buildStockEntry,
-} from '../support/builders';
+  buildCustomNote,
+  getSegment,
+  launchMyBeers,
+  NOTES,
+} from '../support/myBeers';
 import {
-  installApp,
-  launchApp,
-  launchStock,
-  NEWER_STOCK_VALUES,
-  SAMPLE_RECORDS,
-} from '../support/launchApp';
-import {
-  getButton,
   getCompactRowNames,
   getHeading,
   getListItem,
   queryHeading,
-  querySpinner,
 } from '../support/queries';
 import {
   advanceTime,
@@ -29,7 +23,6 @@ import {
   openItem,
   pressButton,
   pressRadio,
-  resolveAfter,
 } from '../support/userActions';
 
 const SEARCH_LABEL = 'Search your beers';
@@ -38,23 +31,6 @@ const ROW_HEIGHT = 80;
 const INITIAL_ROW_COUNT = 10;
 const MAX_ROW_COUNT = 80;
 
-const buildCustomNote = (name: string, { beer, ...fields } = {}) =>
-  buildNote({
-    beer: buildCustomSummary({ id: `custom:${name}`, name, ...beer }),
-    ...fields,
-  });
-
-const NOTES = [
-  buildCustomNote('Oude Geuze', {
-    beer: { breweryName: 'Vallon', style: 'Gueuze', abv: 7, vintage: 2021 },
-    rating: 4.25,
-    tastedDate: '2020-01-04',
-    text: 'Lemon peel\nand hay.',
-  }),
-  buildCustomNote('Tripel', { rating: 2.75, tastedDate: '2020-02-01' }),
-  buildCustomNote('Low Cloud', { isFavorite: true }),
-];
-
 const buildStoutNotes = (count: number) =>
   Array.from({ length: count }, (_, index) =>
     buildCustomNote(`Stout ${index}`, {
@@ -62,8 +38,6 @@ const buildStoutNotes = (count: number) =>
       rating: index + 1,
     }),
   );
-
-const getSegment = (name: string) => screen.getByRole('radio', { name });
 
 const getRows = () => screen.getAllByTestId('compact-beer-row');
 
@@ -85,12 +59,6 @@ async function layOutRows() {
     );
     await finishTransitions();
   }
-}
-
-async function launchMyBeers(options = {}) {
-  const app = await launchApp({ notes: NOTES, ...options });
-  await pressButton('Open My beers');
-  return app;
 }
 
 describe('My beers', () => {
@@ -237,61 +205,5 @@ describe('Your taste', () => {
     await enterText(SEARCH_LABEL, 'stout');
 
     expect(queryHeading('Your taste')).not.toBeOnTheScreen();
-  });
-});
-
-describe('loading My beers', () => {
-  test('shows a skeleton and no count until the notes are read', async () => {
-    const app = installApp({ stock: [buildStockEntry()] });
-    // The cache's keys are listed first, and then the notes.
-    app.storage.getAllKeys
-      .mockResolvedValueOnce([])
-      .mockImplementationOnce(resolveAfter(1000, []));
-    await app.launch();
-    await pressButton('Open My beers');
-    expect(querySpinner()).toBeOnTheScreen();
-    expect(getSegment('All')).toBeOnTheScreen();
-
-    await advanceTime(1000);
-
-    expect(getCompactRowNames()).toEqual(['Harbor Stout']);
-  });
-
-  test('has its rows when the notes arrive behind another screen', async () => {
-    const app = installApp({ stock: [buildStockEntry()] });
-    app.storage.getAllKeys
-      .mockResolvedValueOnce([])
-      .mockImplementationOnce(resolveAfter(5000, []));
-    await app.launch();
-    await pressButton('Open My beers');
-    await pressButton('Add a beer you tasted');
-
-    await advanceTime(5000);
-
-    // A back gesture reveals the screen before it has the focus.
-    expect(
-      screen.queryByText('No beers yet', { includeHiddenElements: true }),
-    ).not.toBeOnTheScreen();
-  });
-
-  test('Retry reads the notes after a failure', async () => {
-    const app = installApp({ notes: NOTES });
-    app.storage.getAllKeys
-      .mockResolvedValueOnce([])
-      .mockRejectedValueOnce(new Error('Read failed'));
-    await app.launch();
-    await pressButton('Open My beers');
-    expect(getHeading('Couldn’t load your notes')).toBeOnTheScreen();
-
-    await pressButton('Retry');
-
-    expect(getCompactRowNames()).toHaveLength(NOTES.length);
-  });
-
-  test('lists the notes and says so when the stock is unreadable', async () => {
-    await launchMyBeers({ storedValues: NEWER_STOCK_VALUES });
-
-    expect(screen.getByText('Couldn’t load your stock')).toBeOnTheScreen();
-    expect(getButton(/^Tripel/)).toBeOnTheScreen();
   });
 });

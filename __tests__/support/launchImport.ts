@@ -17,3 +17,8 @@ export async function launchImport(content = SPREADSHEET, options = {}) {
   await chooseImportFile(app, content);
   return app;
 }
+
+export function createCsvText(header, rowCount, createRow) {
+  const rows = Array.from({ length: rowCount }, (_, index) => createRow(index));
+  return [header, ...rows].join('\n');
+}
