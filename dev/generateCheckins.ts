@@ -60,20 +60,19 @@ export function generateCheckins(
   checkinCount: number,
   seed = 1,
 ): GeneratedCheckins {
-  const { getInteger, pickItem } = createRandom(seed);
-  const hasChance = (percentage: number) => getInteger(1, 100) <= percentage;
+  const { getBoolean, getInteger, pickItem } = createRandom(seed);
 
   const beers: CheckinBeer[] = [];
   const beerKeys = new Set<string>();
 
   function addBeer(): CheckinBeer {
-    const edition = hasChance(60) ? ` ${pickItem(EDITIONS)}` : '';
+    const edition = getBoolean(60) ? ` ${pickItem(EDITIONS)}` : '';
     const beer = {
       name: `${pickItem(ADJECTIVES)} ${pickItem(NOUNS)}${edition}`,
       breweryName: `${pickItem(NOUNS)} ${pickItem(BREWERY_SUFFIXES)}`,
       style: `${pickItem(STYLE_FAMILIES)} - ${pickItem(STYLE_VARIANTS)}`,
       abv: getInteger(30, 130) / 10,
-      ibu: hasChance(40) ? 0 : getInteger(5, 95),
+      ibu: getBoolean(40) ? 0 : getInteger(5, 95),
     };
     const key = `${beer.name}\n${beer.breweryName}`;
     if (beerKeys.has(key)) return addBeer();
@@ -83,7 +82,7 @@ export function generateCheckins(
   }
 
   function createCheckin(index: number): Record<string, string | number> {
-    const isRepeat = index > 0 && hasChance(10);
+    const isRepeat = index > 0 && getBoolean(10);
     const beer = isRepeat ? pickItem(beers) : addBeer();
     const time =
       FIRST_CHECKIN_TIME + (index / checkinCount) * HISTORY_DURATION_MS;
@@ -94,13 +93,13 @@ export function generateCheckins(
       beer_type: beer.style,
       beer_abv: beer.abv,
       beer_ibu: beer.ibu,
-      comment: hasChance(30) ? pickItem(COMMENTS) : '',
+      comment: getBoolean(30) ? pickItem(COMMENTS) : '',
       venue_name: `The ${pickItem(NOUNS)}`,
       venue_city: 'Lille',
       venue_country: 'France',
       venue_lat: 50.6292,
       venue_lng: 3.0573,
-      rating_score: hasChance(10) ? '' : getInteger(8, 20) / 4,
+      rating_score: getBoolean(10) ? '' : getInteger(8, 20) / 4,
       created_at: new Date(time).toISOString().slice(0, 19).replace('T', ' '),
       checkin_url: `https://untappd.example/c/${id}`,
       beer_url: `https://untappd.example/beer/${id}`,

@@ -4,6 +4,8 @@ const MULTIPLIER = 48_271;
 export type Random = {
   /** An integer from `min` to `max`, inclusive. */
   getInteger: (min: number, max: number) => number;
+  /** True with a probability of `percentage` in 100. */
+  getBoolean: (percentage: number) => boolean;
   pickItem: <Item>(items: readonly Item[]) => Item;
   shuffleItems: <Item>(items: readonly Item[]) => Item[];
 };
@@ -19,6 +21,7 @@ export function createRandom(seed: number): Random {
 
   return {
     getInteger,
+    getBoolean: percentage => getInteger(1, 100) <= percentage,
     pickItem: items => getItem(items, getInteger(0, items.length - 1)),
     shuffleItems: items =>
       items

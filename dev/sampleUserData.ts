@@ -33,10 +33,6 @@ export type SampleUserData = {
   notes: readonly BeerNote[];
 };
 
-function drawBoolean(random: Random, truePercentage: number): boolean {
-  return random.getInteger(1, 100) <= truePercentage;
-}
-
 /** No two beers of one generator share both name and brewery. */
 function createBeerGenerator(
   random: Random,
@@ -46,7 +42,7 @@ function createBeerGenerator(
   const usedKeys = new Set<string>();
   return function generateBeer() {
     const words = [random.pickItem(NAME_PREFIXES), random.pickItem(NAME_NOUNS)];
-    if (drawBoolean(random, 15)) words.push(random.pickItem(NAME_SUFFIXES));
+    if (random.getBoolean(15)) words.push(random.pickItem(NAME_SUFFIXES));
     const name = words.join(' ');
     const breweryName = random.pickItem(BREWERY_NAMES);
     if (usedKeys.has(name + breweryName)) return generateBeer();
@@ -58,8 +54,8 @@ function createBeerGenerator(
       breweryName,
       style,
       abv: (Math.round(abv * 10) + random.getInteger(-5, 5)) / 10,
-      ibu: drawBoolean(random, 60) ? ibu : null,
-      srm: drawBoolean(random, 50) ? srm : null,
+      ibu: random.getBoolean(60) ? ibu : null,
+      srm: random.getBoolean(50) ? srm : null,
       vintage: canAge ? now.getFullYear() - random.getInteger(1, 8) : null,
     });
   };
@@ -71,10 +67,10 @@ function createTastingNote(
   tastedAt: Date,
 ): BeerNote {
   return createBeerNote(beer, tastedAt.toISOString(), {
-    isFavorite: drawBoolean(random, 12),
-    rating: drawBoolean(random, 90) ? random.pickItem(RATINGS) : null,
+    isFavorite: random.getBoolean(12),
+    rating: random.getBoolean(90) ? random.pickItem(RATINGS) : null,
     tastedDate: toCalendarDate(tastedAt),
-    text: drawBoolean(random, 30) ? random.pickItem(NOTE_TEXTS) : '',
+    text: random.getBoolean(30) ? random.pickItem(NOTE_TEXTS) : '',
   });
 }
 
@@ -95,14 +91,14 @@ export function createSampleCellar(
     const dayCount = random.getInteger(-20, beer.vintage ? 2000 : 180);
     return createStockEntry(beer, createdAt, {
       quantity: random.pickItem(QUANTITIES),
-      location: drawBoolean(random, 85) ? random.pickItem(LOCATIONS) : null,
-      drinkByDate: drawBoolean(random, 65)
+      location: random.getBoolean(85) ? random.pickItem(LOCATIONS) : null,
+      drinkByDate: random.getBoolean(65)
         ? toCalendarDate(addDays(now, dayCount))
         : null,
     });
   });
   const notes = stock
-    .filter(() => drawBoolean(random, 35))
+    .filter(() => random.getBoolean(35))
     .map(entry =>
       createTastingNote(
         random,

@@ -8,18 +8,16 @@ import { useCatalogErrorText } from '../../hooks/catalog/useCatalogErrorText';
 import { useIsOffline } from '../../hooks/catalog/useIsOffline';
 import { useScreenLayout } from '../../hooks/ui/useScreenLayout';
 import { SPACING } from '../../theme/tokens';
-import { StateView } from '../beer/StateView';
 import { AppButton } from '../ui/AppButton';
 import { AppText } from '../ui/AppText';
 import { Card } from '../ui/Card';
-import { HeaderlessScreen } from '../ui/HeaderlessScreen';
 import { IconCircle } from '../ui/IconCircle';
-import { CloudOffIcon, RotateCwIcon, TrashIcon } from '../ui/icons';
+import { CloudOffIcon, RotateCwIcon } from '../ui/icons';
 
-type ErrorProps = { kind: CatalogErrorKind; onRetry: () => void };
+type Props = { kind: CatalogErrorKind; onRetry: () => void };
 
 /** Compact, so that it fits over the image on a small phone. */
-export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
+export function DetailError({ kind, onRetry }: Props): ReactNode {
   const { t } = useTranslation();
   const { title, message } = useCatalogErrorText(kind);
   const isOffline = useIsOffline();
@@ -44,25 +42,6 @@ export function DetailError({ kind, onRetry }: ErrorProps): ReactNode {
         onPress={onRetry}
       />
     </Card>
-  );
-}
-
-export function DeletedBeerState({
-  onBack,
-}: {
-  onBack: () => void;
-}): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <HeaderlessScreen>
-      <StateView
-        glassShape="tulip"
-        icon={TrashIcon}
-        title={t('customBeer.deleted')}
-      >
-        <AppButton label={t('common.back')} onPress={onBack} />
-      </StateView>
-    </HeaderlessScreen>
   );
 }
 
