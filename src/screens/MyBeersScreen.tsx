@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { MyBeersControls } from '../components/myBeers/MyBeersControls';
 import { MyBeersEmptyState } from '../components/myBeers/MyBeersEmptyState';
 import { MyBeersList } from '../components/myBeers/MyBeersList';
-import { UserDataErrorNotice } from '../components/stock/UserDataErrorViews';
+import { UserDataErrorNotice } from '../components/beer/UserDataErrorViews';
 import { PlusIcon } from '../components/ui/icons';
 import { RoundButton } from '../components/ui/RoundButton';
 import { Screen } from '../components/ui/Screen';

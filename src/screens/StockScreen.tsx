@@ -8,7 +8,7 @@ import { StockEmptyState } from '../components/stock/StockEmptyState';
 import { StockListHeader } from '../components/stock/StockListHeader';
 import { StockRowList } from '../components/stock/StockRowList';
 import { StockTitleBar } from '../components/stock/StockTitleBar';
-import { UserDataErrorState } from '../components/stock/UserDataErrorViews';
+import { UserDataErrorState } from '../components/beer/UserDataErrorViews';
 import { BackupReminder } from '../components/transfer/BackupReminder';
 import { UnreadableDataNotice } from '../components/transfer/UnreadableDataNotice';
 import { Screen } from '../components/ui/Screen';

@@ -11,7 +11,7 @@ import useLatestCallback from 'use-latest-callback';
 
 import { type BeerSummary, hasSameSummary } from '../../domain/catalog/beer';
 import { GRID_GAP, useGridLayout } from '../../hooks/catalog/useGridLayout';
-import { useScrollRestoration } from '../../hooks/catalog/useScrollRestoration';
+import { useScrollRestoration } from '../../hooks/ui/useScrollRestoration';
 import { useScrollingContent } from '../../hooks/ui/useScrollingContent';
 import { KEYBOARD_SCROLL_PROPS } from '../ui/Screen';
 import { BeerCard } from './BeerCard';

@@ -14,7 +14,7 @@ import { DetailHeading } from './DetailHeading';
 import { DetailLayout } from './DetailLayout';
 import { DetailLinks } from './DetailLinks';
 import { DetailSection } from './DetailSection';
-import { DetailError } from './DetailStates';
+import { DetailError } from './DetailError';
 import { FoodPairingsSection } from './FoodPairingsSection';
 import { RatingCard } from './RatingCard';
 import { ServingSection } from './ServingSection';

@@ -7,7 +7,7 @@ import { useOpenScreen } from '../../hooks/ui/useOpenScreen';
 import { useBeerNote } from '../../hooks/userData/useBeerNote';
 import { useUserBeer } from '../../hooks/userData/useUserBeers';
 import { RatingInput } from '../beer/RatingInput';
-import { UserDataErrorNotice } from '../stock/UserDataErrorViews';
+import { UserDataErrorNotice } from '../beer/UserDataErrorViews';
 import { GroupedCard } from '../ui/Card';
 import { NotebookPenIcon } from '../ui/icons';
 import { ListRowButton } from '../ui/ListRow';

@@ -5,7 +5,7 @@ import type { MyBeers } from '../../hooks/userData/useMyBeers';
 import { RADIUS } from '../../theme/tokens';
 import { COMPACT_ROW_PADDING, THUMBNAIL_SIZE } from '../beer/CompactBeerRow';
 import { StateView } from '../beer/StateView';
-import { UserDataErrorState } from '../stock/UserDataErrorViews';
+import { UserDataErrorState } from '../beer/UserDataErrorViews';
 import { ImportButton } from '../transfer/ImportButton';
 import { AppButton } from '../ui/AppButton';
 import {

@@ -21,7 +21,7 @@ import { ListRowButton } from '../ui/ListRow';
 import { ToastExclusionZone } from '../ui/ToastExclusionZone';
 import { QuantityStepper } from './QuantityStepper';
 import { RefillSheet } from './RefillSheet';
-import { UserDataErrorNotice } from './UserDataErrorViews';
+import { UserDataErrorNotice } from '../beer/UserDataErrorViews';
 
 export function StockCard({ beer }: { beer: BeerSummary }): ReactNode {
   const { t } = useTranslation();

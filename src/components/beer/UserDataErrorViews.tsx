@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { LoadStatus } from '../../stores/userData/userDataStore';
-import { ErrorState } from '../beer/ErrorState';
+import { ErrorState } from './ErrorState';
 import { TriangleAlertIcon } from '../ui/icons';
 import { Notice } from '../ui/Notice';
 
