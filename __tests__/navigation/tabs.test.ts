@@ -49,11 +49,11 @@ describe('scroll position', () => {
   test.each([
     ['another tab', () => openTab('Explore'), () => openTab('Catalog')],
     ['a detail', () => openItem('Harbor Stout'), () => pressButton('Back')],
-  ])('is kept during a visit to %s', async (_name, leave, goBack) => {
+  ])('is kept during a visit to %s', async (_name, leaveScreen, goBack) => {
     await launchApp();
     scrollTo.mockClear();
 
-    await leave();
+    await leaveScreen();
     await goBack();
     await finishTransitions();
 

@@ -32,33 +32,37 @@ async function removeBeer() {
 const UNDOABLE_ACTIONS = [
   {
     name: 'a decrement',
-    run: decrementQuantity,
+    runAction: decrementQuantity,
     toast: 'Harbor Stout: 5 left',
   },
   {
     name: 'an increment',
-    run: incrementQuantity,
+    runAction: incrementQuantity,
     toast: 'Harbor Stout: 7 on tap',
   },
-  { name: 'Mark empty', run: markEmpty, toast: 'Harbor Stout marked empty' },
+  {
+    name: 'Mark empty',
+    runAction: markEmpty,
+    toast: 'Harbor Stout marked empty',
+  },
   {
     name: 'Refill',
-    run: refillBeer,
+    runAction: refillBeer,
     toast: 'Harbor Stout refilled: 12 on tap',
   },
 ];
 const ACTIONS = [
   ...UNDOABLE_ACTIONS,
-  { name: 'Remove', run: removeBeer, toast: 'Harbor Stout removed' },
+  { name: 'Remove', runAction: removeBeer, toast: 'Harbor Stout removed' },
 ];
 
 describe('a stock change', () => {
   test.each(ACTIONS)(
     '$name gives a toast and haptics',
-    async ({ run, toast }) => {
+    async ({ runAction, toast }) => {
       const app = await launchStock();
 
-      await run();
+      await runAction();
 
       expect(screen.getByText(toast)).toBeOnTheScreen();
       expect(app.haptics.playEffect).toHaveBeenCalledTimes(1);
@@ -67,12 +71,12 @@ describe('a stock change', () => {
 
   test.each(ACTIONS)(
     '$name rolls back after a failed write',
-    async ({ run }) => {
+    async ({ runAction }) => {
       const app = await launchStock();
       app.storage.setItem.mockRejectedValue(new Error('Write failed'));
       app.storage.removeItem.mockRejectedValue(new Error('Write failed'));
 
-      await run();
+      await runAction();
 
       expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 6');
       expect(
@@ -142,9 +146,9 @@ describe('Undo', () => {
     await pressButton('Undo');
   }
 
-  test.each(UNDOABLE_ACTIONS)('reverts $name', async ({ run }) => {
+  test.each(UNDOABLE_ACTIONS)('reverts $name', async ({ runAction }) => {
     await launchStock();
-    await run();
+    await runAction();
 
     await pressUndo();
 
