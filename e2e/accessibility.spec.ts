@@ -3,8 +3,10 @@ import type { Page } from '@playwright/test';
 
 import { SCENES } from './scenes';
 import { openScene } from './scenes/scene';
+import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 
+const DARK_BACKGROUND = 'rgb(21, 17, 12)';
 const MIN_TARGET_SIZE = 48;
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=menuitem]';
@@ -39,29 +41,35 @@ function findSmallTargets(page: Page): Promise<string[]> {
     );
 }
 
-test.use({ reducedMotion: 'reduce' });
-
-for (const colorScheme of ['light', 'dark'] as const) {
-  test.describe(`in the ${colorScheme} theme`, () => {
-    test.use({ colorScheme });
-
-    for (const [sceneName, scene] of Object.entries(SCENES)) {
-      test(`${sceneName} has no serious axe violation`, async ({
-        app,
-        page,
-      }) => {
-        await openScene(app, scene);
-
-        expect(await findSeriousViolations(page)).toEqual([]);
-      });
-    }
-  });
+/** Resolves once the app has rendered in the dark theme. */
+async function switchToDarkTheme(app: AppDriver): Promise<void> {
+  await app.page.emulateMedia({ colorScheme: 'dark' });
+  await app.page.waitForFunction(
+    color =>
+      [...document.querySelectorAll('#root div')].some(
+        element => getComputedStyle(element).backgroundColor === color,
+      ),
+    DARK_BACKGROUND,
+  );
+  await app.waitForStableScreen();
 }
 
-for (const [sceneName, scene] of Object.entries(SCENES)) {
-  test(`${sceneName} has no target under 48 px`, async ({ app, page }) => {
-    await openScene(app, scene);
+test.use({ colorScheme: 'light', reducedMotion: 'reduce' });
 
-    expect(await findSmallTargets(page)).toEqual([]);
+for (const [sceneName, scene] of Object.entries(SCENES)) {
+  test(`${sceneName} is accessible`, async ({ app, page }) => {
+    const sceneElement = await openScene(app, scene);
+
+    const smallTargets = await findSmallTargets(page);
+    const lightViolations = await findSeriousViolations(page);
+    await switchToDarkTheme(app);
+    const darkViolations = await findSeriousViolations(page);
+
+    await expect(sceneElement).toBeVisible();
+    expect({ smallTargets, lightViolations, darkViolations }).toEqual({
+      smallTargets: [],
+      lightViolations: [],
+      darkViolations: [],
+    });
   });
 }

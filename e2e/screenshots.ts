@@ -10,6 +10,8 @@ for (const [sceneName, scene] of Object.entries(SCENES)) {
   test(`captures ${sceneName}`, async ({ app, page }, { project }) => {
     const sceneElement = await openScene(app, scene);
 
+    // A phone has no pointer to leave a button hovered.
+    await page.mouse.move(0, 0);
     await page.screenshot({
       path: path.join(OUTPUT_DIRECTORY, project.name, `${sceneName}.png`),
       animations: 'disabled',

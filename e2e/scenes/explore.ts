@@ -1,3 +1,4 @@
+import { buildStock } from '../support/storedData';
 import type { Scene, Scenes } from './scene';
 
 const openStyles: Scene = async app => {
@@ -47,6 +48,16 @@ export const exploreScenes: Scenes = {
     await openOfflineStyles(app);
     await app.getCategoryRow('Amber Ale').click();
     return app.getCard('Copper Kettle');
+  },
+  'style-list-error': async app => {
+    await app.launch({
+      fault: 'serverError',
+      storedData: buildStock({ 'Harbor Stout': 6 }),
+    });
+    await app.openTab('Stock');
+    await app.getStockRow('Harbor Stout').click();
+    await app.getButton(new RegExp(`^${app.t('beer.style')}`)).click();
+    return app.getButton(app.t('common.retry'));
   },
   'brewery-list': async app => {
     await (await openBreweries(app)).click();

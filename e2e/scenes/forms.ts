@@ -75,6 +75,11 @@ export const formScenes: Scenes = {
     return scrollToCenter(app.getField(app.t('cellar.location')));
   },
   'custom-beer-form-tasted': fillTastingForm,
+  'custom-beer-form-date-sheet': async app => {
+    await openCustomBeerForm(app);
+    await app.getButton(new RegExp(`^${app.t('cellar.drinkBy')}, `)).click();
+    return app.dialog;
+  },
   'custom-beer-form-add-another': addAnotherBeer,
   'custom-beer-form-duplicate': async app => {
     await (await addAnotherBeer(app)).waitFor();

@@ -13,6 +13,14 @@ export const generalScenes: Scenes = {
     return app.getText(app.t('ageNotice.notice'));
   },
   settings: openSettings,
+  'settings-theme-and-language': async app => {
+    await openSettings(app);
+    return scrollToCenter(app.getRadio('English'));
+  },
+  'settings-storage': async app => {
+    await openSettings(app);
+    return scrollToCenter(app.getText(app.t('settings.clearCache')));
+  },
   'settings-about': async app => {
     await openSettings(app);
     return scrollToCenter(app.getText(app.t('about.versionTitle')));

@@ -73,6 +73,11 @@ export const stockScenes: Scenes = {
     await app.searchStock('Westmalle');
     return app.getHeading(app.t('stock.noMatch'));
   },
+  'stock-match-in-empty': async app => {
+    await app.launchOnStock(STOCK);
+    await app.searchStock('Night Ferry');
+    return app.getButton(app.t('stock.showMatches.empty', { count: 1 }));
+  },
   'stock-new-beer': async app => {
     await openCellar(app);
     await app.getButton(app.t('stock.sort')).click();

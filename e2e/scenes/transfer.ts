@@ -68,6 +68,12 @@ export const transferScenes: Scenes = {
     await app.getText(app.t('transfer.backup.action')).click();
     return app.toast;
   },
+  'backup-no-data': async app => {
+    await app.launch();
+    await app.openTab('Settings');
+    await app.getText(app.t('transfer.backup.action')).click();
+    return app.getText(app.t('transfer.failure.noData'));
+  },
   'backup-reminder': async app => {
     await app.launchOnStock({
       ...buildCellar(80),
@@ -193,6 +199,11 @@ export const transferScenes: Scenes = {
   'import-result': async app => {
     await importSpreadsheet(app);
     return app.getButton(app.t('import.result.undo'));
+  },
+  'import-undone': async app => {
+    await importSpreadsheet(app);
+    await app.getButton(app.t('import.result.undo')).click();
+    return app.getText(app.t('import.result.undone'));
   },
   'import-failed': async app => {
     await injectStorageFault(app.page, 'setItem', STOCK_KEY);
