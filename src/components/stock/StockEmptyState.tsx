@@ -89,7 +89,7 @@ function StockNoMatchState({
         />
       )}
       <AppButton
-        variant="tonal"
+        variant={otherMatchCount > 0 ? 'text' : 'tonal'}
         label={t(hasSelectedChip ? 'stock.showAll' : 'catalog.clearSearch')}
         onPress={list.clearFilter}
       />

@@ -13,7 +13,7 @@ export const search: typeof english = {
       ingredient:
         'Aucune bière ne porte ce nom. Essayez un ingrédient ci-dessus.',
     },
-    didYouMean: 'Vous cherchiez peut-être…',
-    didYouMeanName: 'Vous cherchiez {{name}}\u00a0?',
+    didYouMean: 'Vouliez-vous dire…',
+    didYouMeanName: 'Vouliez-vous dire {{name}}\u00a0?',
   },
 };

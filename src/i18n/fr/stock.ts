@@ -16,7 +16,7 @@ export const stock: typeof english = {
     readyToPour_other: '{{count, number}} prêtes à servir',
     changedOn: 'Modifié le {{date}}',
     notInStock: 'Pas dans votre stock',
-    keptOnDevice: 'Uniquement sur ce téléphone',
+    keptOnDevice: 'Gardé sur ce téléphone',
     add: 'Ajouter au stock',
     markEmpty: 'Déclarer épuisée',
     refill: 'Réassortir',
