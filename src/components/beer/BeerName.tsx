@@ -13,7 +13,7 @@ type Props = Omit<TextProps, 'children'> & {
 /** The name, then the vintage in the muted color. */
 export function BeerName({
   beer,
-  variant = 'beerName',
+  variant = 'itemTitle',
   ...textProps
 }: Props): ReactNode {
   const vintageSuffix = getVintageSuffix(beer);

@@ -63,7 +63,7 @@ export const LabelArt = memo(function LabelArt({
         x={PLATE_CIRCLE.cx}
         y={INITIALS_BASELINE}
         textAnchor="middle"
-        fontFamily={TEXT_STYLES.beerName.fontFamily}
+        fontFamily={TEXT_STYLES.itemTitle.fontFamily}
         fontSize={INITIALS_FONT_SIZE}
         fill={canColor}
       >

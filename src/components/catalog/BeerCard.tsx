@@ -77,7 +77,7 @@ export const BeerCard = memo(function BeerCard({
       )}
       <View style={styles.body}>
         <AppText
-          variant={width < NARROW_CARD_WIDTH ? 'narrowBeerName' : 'beerName'}
+          variant={width < NARROW_CARD_WIDTH ? 'narrowItemTitle' : 'itemTitle'}
           numberOfLines={2}
         >
           {beer.name}

@@ -28,7 +28,7 @@ export function DetailError({ kind, onRetry }: Props): ReactNode {
       <View style={styles.explanation}>
         {!isShort && <IconCircle icon={CloudOffIcon} tone="primary" />}
         <View style={styles.text}>
-          <AppText role="heading" variant="beerName">
+          <AppText role="heading" variant="itemTitle">
             {title}
           </AppText>
           <AppText variant="message" color="onSurfaceVariant">

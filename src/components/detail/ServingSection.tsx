@@ -84,7 +84,7 @@ function ServingTile({
       {children}
       <View style={styles.lines}>
         <View style={styles.values}>
-          <AppText variant="beerName">{value ?? MISSING_VALUE}</AppText>
+          <AppText variant="itemTitle">{value ?? MISSING_VALUE}</AppText>
           {convertedValue && (
             <AppText variant="caption" color="onSurfaceVariant">
               {convertedValue}

@@ -20,7 +20,7 @@ export function BreweryMonogram({ name, size }: Props): ReactNode {
     <View
       style={[styles.circle, { width: size, height: size, backgroundColor }]}
     >
-      <AppText variant="beerName" color={foreground} allowFontScaling={false}>
+      <AppText variant="itemTitle" color={foreground} allowFontScaling={false}>
         {getInitials(name)}
       </AppText>
     </View>

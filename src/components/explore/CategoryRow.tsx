@@ -61,7 +61,7 @@ export const CategoryRow = memo(function CategoryRow({
           <BreweryMonogram name={name} size={AVATAR_SIZE} />
         )}
         <View style={styles.lines}>
-          <AppText variant="beerName" numberOfLines={2}>
+          <AppText variant="itemTitle" numberOfLines={2}>
             {name}
           </AppText>
           {caption !== null && (

@@ -20,7 +20,7 @@ export function TasteCard({ summary }: { summary: TasteSummary }): ReactNode {
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <AppText role="heading" variant="beerName">
+        <AppText role="heading" variant="itemTitle">
           {t('myBeers.taste.title')}
         </AppText>
         <AppText variant="caption" color="onSurfaceVariant">

@@ -20,8 +20,8 @@ const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
   display: MAX_FONT_SCALE.largeHeading,
   screenTitle: MAX_FONT_SCALE.largeHeading,
   sectionTitle: MAX_FONT_SCALE.heading,
-  beerName: MAX_FONT_SCALE.heading,
-  narrowBeerName: MAX_FONT_SCALE.heading,
+  itemTitle: MAX_FONT_SCALE.heading,
+  narrowItemTitle: MAX_FONT_SCALE.heading,
 };
 
 export function AppText({

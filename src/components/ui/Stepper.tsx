@@ -40,7 +40,7 @@ export function StepperValue({
 }): ReactNode {
   return (
     <AppText
-      variant="beerName"
+      variant="itemTitle"
       maxFontSizeMultiplier={MAX_FONT_SCALE.control}
       style={useStyles().value}
     >
