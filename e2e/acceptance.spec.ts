@@ -47,7 +47,7 @@ test('check 2: appends the next 25 beers after a spinner', async ({ app }) => {
 test('check 3: shows only matching names until the search is cleared', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
 
   await app.getByRole('searchbox').pressSequentially('stout');
   await expect.poll(() => app.getCardNames()).toEqual(STOUT_NAMES);
@@ -63,7 +63,7 @@ test('check 3: shows only matching names until the search is cleared', async ({
 test('check 4: lists only the beers of a style, under its name', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Explore');
 
   await app.getCategoryRow('Bock').click();
@@ -75,7 +75,7 @@ test('check 4: lists only the beers of a style, under its name', async ({
 });
 
 test('check 5: puts an added beer on tap with quantity 1', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openBeer(BEER_NAME);
 
   await app.getButton('Add to stock').click();
@@ -121,7 +121,7 @@ test('check 7: refills an empty beer with 6 and shows a toast', async ({
 test('check 8: shows the saved copy of an opened beer offline', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openBeer(BEER_NAME);
   await app.goBack();
   await app.setOffline(true);
@@ -137,7 +137,7 @@ test('check 8: shows the saved copy of an opened beer offline', async ({
 test('check 9: loads a never-opened beer on Retry after reconnecting', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await expect(app.getCard(BEER_NAME)).toBeVisible();
   await app.setOffline(true);
   await expect(app.getText('Offline – showing saved beers')).toBeVisible();
@@ -157,7 +157,7 @@ test('check 10: leaves the stock unchanged after Clear cache', async ({
   await app.launchOnStock(buildStock({ [BEER_NAME]: 6 }));
 
   await app.clearCache();
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.openTab('Stock');
 
   await expect(app.getStockRow(BEER_NAME)).toHaveAccessibleName(
@@ -169,19 +169,19 @@ test('check 11: applies Dark and French at once and after a relaunch', async ({
   app,
 }) => {
   const darkThemeText = convertToRgb(DARK_COLORS.onSurface);
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Settings');
 
   await app.getRadio('Dark').click();
   await app.getRadio('Français').click();
   await expect(app.getHeading('Réglages')).toHaveCSS('color', darkThemeText);
-  await app.relaunch();
+  await app.relaunchPreview();
 
   await expect(app.getHeading('Catalogue')).toHaveCSS('color', darkThemeText);
 });
 
 test('check 12: leads from the empty stock to the Catalog', async ({ app }) => {
-  await app.launch({ isFirstLaunch: true });
+  await app.launchPreview({ isFirstLaunch: true });
   await app.getButton('Continue').click();
   await app.openTab('Stock');
   await expect(

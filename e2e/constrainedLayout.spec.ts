@@ -35,14 +35,14 @@ test.describe('the preview at 200% font size', () => {
   test.use({ fontScale: 2 });
 
   test('doubles body text', async ({ app }) => {
-    await app.launch({ isFirstLaunch: true });
+    await app.launchPreview({ isFirstLaunch: true });
 
     const notice = app.getText(app.t('ageNotice.notice'));
     await expect(notice).toHaveCSS('font-size', '32px');
   });
 
   test('stops at the limit of a button', async ({ app }) => {
-    await app.launch({ isFirstLaunch: true });
+    await app.launchPreview({ isFirstLaunch: true });
 
     const label = app.getText(app.t('ageNotice.continue'));
     await expect(label).toHaveCSS('font-size', '22.5px');

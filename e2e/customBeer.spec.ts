@@ -10,7 +10,7 @@ async function addCustomBeer(app: AppDriver, name: string): Promise<void> {
 }
 
 test('starts a custom beer with the text of a search', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.searchBeers('Garden Shed');
 
   await app.getButton('Add your own beer').click();
@@ -21,7 +21,7 @@ test('starts a custom beer with the text of a search', async ({ app }) => {
 test('shows My stock after saving a custom beer from a search', async ({
   app,
 }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.searchBeers('Garden Shed');
   await app.getButton('Add your own beer').click();
 
@@ -67,7 +67,7 @@ test.describe('in French and offline', () => {
   }) => {
     const name = 'Blonde du garage';
     // Unlike `setOffline`, this fault still lets the browser load the preview.
-    await app.launch({ fault: 'offline', isFirstLaunch: true });
+    await app.launchPreview({ fault: 'offline', isFirstLaunch: true });
     await app.getButton('Continuer').click();
     await app.openTab('Stock');
     await app.getButton(app.t('customBeer.addTitle')).click();
@@ -82,7 +82,7 @@ test.describe('in French and offline', () => {
     await app.rateBeer(4);
     await expect(app.ratingSlider).toHaveAttribute('aria-valuetext', '4 sur 5');
 
-    await app.relaunch({ fault: 'offline' });
+    await app.relaunchPreview({ fault: 'offline' });
     await app.clearCache();
     await app.openTab('Stock');
     await expect(app.getStockRow(name)).toHaveAccessibleName(/quantité 22,/);

@@ -135,7 +135,7 @@ test.describe('a double tap on a Catalog card', () => {
 
   for (const { button, beerName, storedData } of CASES) {
     test(`does not press ${button}`, async ({ app }) => {
-      await app.launch({ storedData });
+      await app.launchPreview({ storedData });
       await app.openBeer(beerName);
       const buttonBoxes = await getBoxes(app, app.getButton(button));
       await app.goBack();
@@ -160,7 +160,7 @@ test('a double tap on a last bottle leaves the next beer unchanged', async ({
 });
 
 test('a double tap on Show beers opens no other tab', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   const tabBoxes = await getTabBoxes(app);
   await app.getButton('Sort and filter').click();
 
@@ -170,9 +170,9 @@ test('a double tap on Show beers opens no other tab', async ({ app }) => {
 });
 
 test('a double tap on Continue opens no other tab', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   const tabBoxes = await getTabBoxes(app);
-  await app.launch({ isFirstLaunch: true });
+  await app.launchPreview({ isFirstLaunch: true });
 
   await doubleTap(app, app.getButton('Continue'), tabBoxes);
 

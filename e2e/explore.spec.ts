@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test('scrolls to the top when the filter changes', async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Explore');
   await app.getCategoryRow('Wheat Beer').scrollIntoViewIfNeeded();
 

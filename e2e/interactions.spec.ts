@@ -44,7 +44,7 @@ test.describe('a bottom sheet', () => {
   const SHEET_TITLE = 'Sort and filter';
 
   test.beforeEach(async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
     await app.getButton(SHEET_TITLE).click();
     await expect(app.getButton('Show beers')).toBeInViewport({ ratio: 1 });
   });
@@ -66,7 +66,7 @@ test.describe('Back', () => {
   test('returns to the same scroll position in the Catalog', async ({
     app,
   }) => {
-    await app.launch();
+    await app.launchPreview();
     await app.scrollThroughCards(20);
     const card = await scrollToCenter(app.getCard('Winterbock'));
     await app.waitForStableScreen();
@@ -80,7 +80,7 @@ test.describe('Back', () => {
   });
 
   test('returns to the same scroll position in Explore', async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
     await app.openTab('Explore');
     const row = await scrollToCenter(app.getCategoryRow('Porter'));
     await app.waitForStableScreen();

@@ -57,9 +57,9 @@ test.describe('on a 320 × 568 screen in French', () => {
   test.use({ viewport: { width: 320, height: 568 }, locale: 'fr-FR' });
 
   test('the detail’s Retry shows without scrolling', async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
     await app.cards.first().waitFor();
-    await app.relaunch({ fault: 'offline' });
+    await app.relaunchPreview({ fault: 'offline' });
 
     await app.openBeer('Harbor Stout');
 

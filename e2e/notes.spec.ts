@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openBeer('Citrus Parade');
 });
 
@@ -9,7 +9,7 @@ test('keeps a favorite after a relaunch', async ({ app }) => {
   await app.getByRole('checkbox', 'Favorite').click();
   await expect(app.getByRole('checkbox', 'Favorite')).toBeChecked();
 
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.getButton('Open My beers').click();
   await app.getSegment('Favorites').click();
 
@@ -23,7 +23,7 @@ test('keeps a rating after a relaunch', async ({ app }) => {
     '4 out of 5',
   );
 
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.getButton('Open My beers').click();
   await app.getSegment('Tasted').click();
   await app.getButton(/^Citrus Parade, /).click();
@@ -40,7 +40,7 @@ test('keeps a note after a relaunch', async ({ app }) => {
   await app.getButton('Save note').click();
   await expect(app.getButton(/^All grapefruit/)).toBeVisible();
 
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.openBeer('Citrus Parade');
 
   await expect(app.getText('All grapefruit.')).toBeVisible();

@@ -21,7 +21,7 @@ test.describe('URL parameters', () => {
     const delayMs = 5000;
     const startTime = Date.now();
 
-    await app.launch({ delayMs });
+    await app.launchPreview({ delayMs });
 
     await expect(app.getCard('Harbor Stout')).toBeVisible();
     expect(Date.now() - startTime).toBeGreaterThanOrEqual(delayMs);
@@ -33,7 +33,7 @@ test.describe('URL parameters', () => {
     ['offline', 'Couldn’t load beers'],
   ] as const) {
     test(`fault=${fault} shows "${message}" with Retry`, async ({ app }) => {
-      await app.launch({ fault });
+      await app.launchPreview({ fault });
 
       await expect(app.getHeading(message)).toBeVisible();
       await expect(app.getButton('Retry')).toBeVisible();
@@ -41,17 +41,17 @@ test.describe('URL parameters', () => {
   }
 
   test('fault=offline reports the device as offline', async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
     await expect(app.getCard('Harbor Stout')).toBeVisible();
 
-    await app.relaunch({ fault: 'offline' });
+    await app.relaunchPreview({ fault: 'offline' });
 
     await expect(app.getText('Offline – showing saved beers')).toBeVisible();
   });
 
   test('fault=timeout shows the error after 10 s', async ({ app, page }) => {
     await page.clock.install();
-    await app.launch({ fault: 'timeout' });
+    await app.launchPreview({ fault: 'timeout' });
     await expect(app.getByRole('progressbar', 'Loading')).toBeVisible();
 
     await page.clock.fastForward(10_000);
@@ -62,7 +62,7 @@ test.describe('URL parameters', () => {
   test('fault=malformedRecords skips the fifth beer, which has no name', async ({
     app,
   }) => {
-    await app.launch({ fault: 'malformedRecords' });
+    await app.launchPreview({ fault: 'malformedRecords' });
 
     await expect(app.cards.nth(4)).toContainText('Vespers Dubbel');
   });
@@ -74,7 +74,7 @@ test.describe('in a wide window', () => {
   test.use({ viewport });
 
   test('centers the app at phone width', async ({ app, page }) => {
-    await app.launch();
+    await app.launchPreview();
 
     expect(await page.getByTestId('beer-grid').boundingBox()).toMatchObject(
       phoneBox,
@@ -82,13 +82,13 @@ test.describe('in a wide window', () => {
   });
 
   test('keeps two cards in a row', async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
 
     await expect.poll(() => countColumns(app)).toBe(2);
   });
 
   test('keeps a sheet at phone width', async ({ app }) => {
-    await app.launch();
+    await app.launchPreview();
 
     await app.getButton('Sort and filter').click();
 
@@ -104,7 +104,7 @@ test.describe('in a wide window', () => {
   });
 
   test('width=full fills the window with more columns', async ({ app }) => {
-    await app.launch({ width: 'full' });
+    await app.launchPreview({ width: 'full' });
 
     await expect.poll(() => countColumns(app)).toBeGreaterThan(4);
   });

@@ -1,7 +1,7 @@
 import { expect, test } from './support/fixtures';
 
 test.beforeEach(async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openBeer('Harbor Stout');
 });
 

@@ -4,7 +4,7 @@ import { expect, test } from './support/fixtures';
 const { summary, description, foods } = styleGuide.bock;
 
 test.beforeEach(async ({ app }) => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Explore');
 });
 

@@ -51,7 +51,7 @@ test('the toast that follows Undo keeps its position', async ({ app }) => {
 
 test('the toast leaves Refill visible under a long name', async ({ app }) => {
   const toast = await openScene(app, async () => {
-    await app.launch({ storedData: buildStock({ [LONGEST_NAME]: 6 }) });
+    await app.launchPreview({ storedData: buildStock({ [LONGEST_NAME]: 6 }) });
     await app.openTab('Stock');
     await app.getStockRow(LONGEST_NAME).click();
     // A keyboard press has no position, so only the exclusion zone applies.

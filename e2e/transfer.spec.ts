@@ -57,7 +57,7 @@ test('restores a backup into empty storage, with no request', async ({
   const backup = await saveBackup(app);
   expect(backupRequestUrls).toEqual([]);
 
-  await app.launch({ catalogUrl: provider.url, isFirstLaunch: true });
+  await app.launchPreview({ catalogUrl: provider.url, isFirstLaunch: true });
   await app.getButton('Continue').click();
   expect(await readUserData(app)).toEqual({});
   const restoreRequestUrls = await recordRequests(app);
@@ -75,13 +75,13 @@ test('finds one of 3,000 imported check-ins from the Catalog', async ({
 }) => {
   const { csv, beers } = generateCheckins(3000);
   const { name } = beers.at(-1)!;
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Settings');
 
   await chooseImportFile(app, createTextFile('checkins.csv', csv));
   await confirmImport(app, beers.length);
   await expect(app.getHeading(/beers imported$/)).toBeVisible();
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.searchBeers(name);
 
   await expect(app.getHeading(/^Yours/)).toBeVisible();

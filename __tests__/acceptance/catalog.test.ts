@@ -83,7 +83,7 @@ describe('acceptance: offline', () => {
     const app = await launchApp();
     await openItem('Harbor Stout');
     await app.setOffline(true);
-    await app.relaunch();
+    await app.remountApp();
 
     await openItem('Harbor Stout');
 

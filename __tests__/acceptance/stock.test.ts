@@ -97,7 +97,7 @@ describe('acceptance: settings', () => {
     await pressRadio('Dark');
     await pressRadio('Français');
     expect(getHeading('Réglages')).toHaveStyle(darkText);
-    await app.relaunch();
+    await app.remountApp();
 
     expect(getHeading('Catalogue')).toHaveStyle(darkText);
   });

@@ -33,7 +33,7 @@ function launchWithBeer(options = {}) {
 }
 
 async function reopenStock(app) {
-  await app.relaunch();
+  await app.remountApp();
   await openTab('My stock');
 }
 
@@ -67,7 +67,7 @@ describe('Save a backup', () => {
     const app = await launchWithBeer();
     await pressButton(/^Save a backup/);
 
-    await app.relaunch();
+    await app.remountApp();
     await openTab('Settings');
 
     expect(screen.getByText(/^Last saved Jan 10, 2027/)).toBeOnTheScreen();

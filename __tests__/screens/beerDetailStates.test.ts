@@ -62,7 +62,7 @@ describe('Beer detail refresh', () => {
     const app = await launchDetail();
     app.catalog.fault = 'serverError';
     jest.setSystemTime(Date.now() + 46 * ONE_DAY_MS);
-    await app.relaunch();
+    await app.remountApp();
 
     await openItem('Harbor Stout');
 
@@ -132,7 +132,7 @@ describe('Beer detail offline', () => {
     await app.setOffline(true);
     jest.setSystemTime(Date.now() + 3 * ONE_DAY_MS);
 
-    await app.relaunch();
+    await app.remountApp();
     await openItem('Harbor Stout');
 
     expect(
@@ -217,7 +217,7 @@ describe('a beer that left the catalog', () => {
   test('is labeled in My stock, also after a relaunch', async () => {
     const app = await launchUncachedDetail();
 
-    await app.relaunch();
+    await app.remountApp();
     await openTab('My stock');
 
     expect(screen.getByText(DELISTED)).toBeOnTheScreen();

@@ -158,7 +158,7 @@ describe('Catalog cache', () => {
   test('a relaunch shows the stored page with no request', async () => {
     const app = await launchApp();
 
-    await app.relaunch();
+    await app.remountApp();
 
     expect(getCardNames()).toEqual(DEFAULT_NAMES);
     expect(app.getRequestCount()).toBe(1);
@@ -169,7 +169,7 @@ describe('Catalog cache', () => {
     Object.assign(app.catalog, { records: buildBeers(1), delayMs: 1000 });
     jest.setSystemTime(Date.now() + ONE_DAY_MS + 1);
 
-    await app.relaunch();
+    await app.remountApp();
     expect(getCardNames()).toEqual(DEFAULT_NAMES);
     await advanceTime(1000);
 
@@ -181,7 +181,7 @@ describe('Catalog cache', () => {
     app.catalog.fault = 'serverError';
     jest.setSystemTime(Date.now() + ONE_DAY_MS + 1);
 
-    await app.relaunch();
+    await app.remountApp();
 
     expect(getCardNames()).toEqual(DEFAULT_NAMES);
     expect(screen.getByText(LOAD_ERROR)).toBeOnTheScreen();
@@ -194,7 +194,7 @@ describe('Catalog offline', () => {
     const app = await launchApp();
     await app.setOffline(true);
 
-    await app.relaunch();
+    await app.remountApp();
 
     expect(screen.getByText(OFFLINE_BANNER)).toBeOnTheScreen();
     expect(getCardNames()).toEqual(DEFAULT_NAMES);

@@ -55,7 +55,7 @@ describe('search in a complete catalog', () => {
   test('covers every beer offline', async () => {
     const app = await launchCompleteCatalog({ records: buildBeers(206) });
     await app.setOffline(true);
-    await app.relaunch();
+    await app.remountApp();
 
     await searchCatalog('206');
 

@@ -49,7 +49,7 @@ describe('Add your own beer', () => {
     await pressRadio('SRM 26');
 
     await pressButton(SAVE_BUTTON);
-    await app.relaunch();
+    await app.remountApp();
     await openTab('My stock');
     await openItem('Home Brew');
 

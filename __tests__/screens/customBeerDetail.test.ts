@@ -103,7 +103,7 @@ describe('a custom beer', () => {
     const app = await launchApp({ stock: [CUSTOM_ENTRY] });
 
     await clearCache();
-    await app.relaunch();
+    await app.remountApp();
     await openTab('My stock');
     await openItem('Home Brew');
 

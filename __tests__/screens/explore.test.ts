@@ -150,7 +150,7 @@ describe('Explore', () => {
     const app = await launchExplore();
     await app.setOffline(true);
 
-    await app.relaunch();
+    await app.remountApp();
     await openTab('Explore');
 
     expect(getCategoryNames()).toEqual(STYLE_NAMES);
@@ -178,7 +178,7 @@ describe('Explore', () => {
       app.catalog.delayMs = 1000;
       jest.setSystemTime(Date.now() + ageMs);
 
-      await app.relaunch();
+      await app.remountApp();
       await openTab('Explore');
 
       expect(getCategoryNames()).toEqual(STYLE_NAMES);
@@ -190,7 +190,7 @@ describe('Explore', () => {
     const app = await launchExplore({ records: [] });
     app.catalog.records = SAMPLE_RECORDS.slice(0, 1);
 
-    await app.relaunch();
+    await app.remountApp();
     await openTab('Explore');
 
     expect(getCategoryNames()).toEqual(['Stout']);

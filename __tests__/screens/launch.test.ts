@@ -30,7 +30,7 @@ describe('Age notice', () => {
     const app = await launchFreshInstall();
 
     await pressButton('Continue');
-    await app.relaunch();
+    await app.remountApp();
 
     expect(getHeading('Catalog')).toBeOnTheScreen();
   });
@@ -38,7 +38,7 @@ describe('Age notice', () => {
   test('returns if the app is closed before Continue', async () => {
     const app = await launchFreshInstall();
 
-    await app.relaunch();
+    await app.remountApp();
 
     expect(screen.getByText(AGE_NOTICE)).toBeOnTheScreen();
   });
@@ -62,7 +62,7 @@ describe('launch screen', () => {
     const app = installApp();
     app.storage[method].mockImplementationOnce(resolveAfter(1000, value));
 
-    await app.launch();
+    await app.mountApp();
     expect(app.systemUi.hideLaunchScreen).not.toHaveBeenCalled();
     await advanceTime(1000);
 
@@ -74,7 +74,7 @@ describe('launch screen', () => {
     app.storage.getItem.mockRejectedValue(new Error('Read failed'));
     app.storage.getAllKeys.mockRejectedValue(new Error('Read failed'));
 
-    await app.launch();
+    await app.mountApp();
 
     expect(app.systemUi.hideLaunchScreen).toHaveBeenCalledTimes(1);
   });

@@ -18,7 +18,7 @@ describe('loading My beers', () => {
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockImplementationOnce(resolveAfter(1000, []));
-    await app.launch();
+    await app.mountApp();
     await pressButton('Open My beers');
     expect(querySpinner()).toBeOnTheScreen();
     expect(getSegment('All')).toBeOnTheScreen();
@@ -33,7 +33,7 @@ describe('loading My beers', () => {
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockImplementationOnce(resolveAfter(5000, []));
-    await app.launch();
+    await app.mountApp();
     await pressButton('Open My beers');
     await pressButton('Add a beer you tasted');
 
@@ -50,7 +50,7 @@ describe('loading My beers', () => {
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockRejectedValueOnce(new Error('Read failed'));
-    await app.launch();
+    await app.mountApp();
     await pressButton('Open My beers');
     expect(getHeading('Couldn’t load your notes')).toBeOnTheScreen();
 

@@ -36,7 +36,7 @@ describe('favorite, rating and note', () => {
     await addRating();
     await addNote();
 
-    await app.relaunch();
+    await app.remountApp();
     await openItem('Harbor Stout');
 
     expect(getHeart()).toBeChecked();
@@ -68,7 +68,7 @@ describe('favorite, rating and note', () => {
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockRejectedValueOnce(new Error('Read failed'));
-    await app.launch();
+    await app.mountApp();
     await openItem('Harbor Stout');
     expect(screen.getByText('Couldn’t load your notes')).toBeOnTheScreen();
 
@@ -168,7 +168,7 @@ describe('My beers', () => {
     await pressButton('Back');
     await clearCache();
     await app.setOffline(true);
-    await app.relaunch();
+    await app.remountApp();
 
     await openMyBeers('Tasted');
     await pressButton(/^Harbor Stout, North Quay · .* · 6.2%/);

@@ -88,7 +88,7 @@ describe('while the notes load', () => {
     app.storage.getAllKeys
       .mockResolvedValueOnce([])
       .mockImplementationOnce(resolveAfter(1000, noteKeys));
-    await app.launch();
+    await app.mountApp();
     await openItem('Harbor Stout');
     expect(getRatingControl()).toBeDisabled();
 

@@ -99,7 +99,7 @@ describe('location and drink-by date', () => {
     await pickDate('Drink by', '2041-10-31');
 
     await pressButton('Save changes');
-    await app.relaunch();
+    await app.remountApp();
     await openItem('Harbor Stout');
 
     expect(getButton('Cellar · Drink by Oct 31, 2041')).toBeOnTheScreen();

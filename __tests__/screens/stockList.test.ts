@@ -120,7 +120,7 @@ describe('My stock', () => {
     const app = await launchStock({ stock, isOffline: true });
 
     await pressButton('Decrease Harbor Stout by 1');
-    await app.relaunch();
+    await app.remountApp();
     await openTab('My stock');
 
     expect(getStockStatus('Harbor Stout')).toBe('On tap, quantity 5');
@@ -225,7 +225,7 @@ describe('My stock with unreadable data', () => {
   test('shows an error after a failed read, until Retry', async () => {
     const app = installApp({ stock: [buildStockEntry()] });
     app.storage.multiGet.mockRejectedValueOnce(new Error('Read failed'));
-    await app.launch();
+    await app.mountApp();
     await openTab('My stock');
     expect(getHeading('Couldn’t load your stock')).toBeOnTheScreen();
 

@@ -82,7 +82,7 @@ describe('sorting My stock', () => {
     const app = await launchCellar();
     await selectSort('Name');
 
-    await app.relaunch();
+    await app.remountApp();
     await openTab('My stock');
 
     expect(getStockRowNames()).toEqual(['Amber', 'Kriek', 'Tripel']);

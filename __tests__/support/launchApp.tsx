@@ -148,7 +148,7 @@ export function installApp({
     LinearGradient: jest.fn(() => <View />),
   };
 
-  async function launch() {
+  async function mountApp() {
     render(<App dependencies={dependencies} />);
     await advanceTime(0);
   }
@@ -159,11 +159,11 @@ export function installApp({
     catalog,
     getRequestCount: () => requestSpies.flatMap(spy => spy.mock.calls).length,
     setOffline: network.setOffline,
-    launch,
+    mountApp,
     /** Mounts a new `App` on the same storage. */
-    async relaunch() {
+    async remountApp() {
       screen.unmount();
-      await launch();
+      await mountApp();
     },
   };
 }
@@ -172,7 +172,7 @@ export type TestApp = ReturnType<typeof installApp>;
 
 export async function launchApp(options?: LaunchOptions) {
   const app = installApp(options);
-  await app.launch();
+  await app.mountApp();
   return app;
 }
 
@@ -180,7 +180,7 @@ export async function launchApp(options?: LaunchOptions) {
 export async function launchFreshInstall(options?: LaunchOptions) {
   const app = installApp(options);
   app.storage.values.clear();
-  await app.launch();
+  await app.mountApp();
   return app;
 }
 

@@ -14,7 +14,9 @@ export async function startProvider(database, intercept) {
 }
 
 export function stopProviders() {
-  return Promise.all(runningServers.splice(0).map(server => server.close()));
+  return Promise.all(
+    runningServers.splice(0).map(server => server.stopServer()),
+  );
 }
 
 /** An interceptor that answers every request in place of json-server. */

@@ -81,7 +81,7 @@ export async function clearCache() {
   await pressButton('Clear');
 }
 
-/** Both taps land before either has any asynchronous effect. */
+/** Fires both presses before the asynchronous effects of the first. */
 export async function pressTwice(element) {
   fireEvent.press(element);
   await pressElement(element);

@@ -17,7 +17,7 @@ export type ProviderServer = {
   url: string;
   /** The path and query of each request so far. */
   requestUrls: string[];
-  close: () => Promise<void>;
+  stopServer: () => Promise<void>;
 };
 
 /** json-server on a free loopback port, with the provider's query syntax. */
@@ -40,7 +40,7 @@ export async function startProviderServer(
   return {
     url: `http://127.0.0.1:${port}`,
     requestUrls,
-    close: async () => {
+    stopServer: async () => {
       server.close().closeAllConnections();
       await once(server, 'close');
     },

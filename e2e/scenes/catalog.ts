@@ -6,7 +6,7 @@ import { buildNote, buildStock } from '../support/storedData';
 import type { Scene, Scenes } from './scene';
 
 const openCatalog: Scene = async app => {
-  await app.launch({
+  await app.launchPreview({
     storedData: {
       ...buildStock({ 'Harbor Stout': 6 }),
       ...buildNote('Citrus Parade', { rating: 4 }),
@@ -18,7 +18,7 @@ const openCatalog: Scene = async app => {
 
 const openOfflineCatalog: Scene = async app => {
   await openCatalog(app);
-  await app.relaunch({ fault: 'offline' });
+  await app.relaunchPreview({ fault: 'offline' });
   return app.getText(app.t('catalog.offline'));
 };
 
@@ -40,15 +40,15 @@ const openFilteredCatalog: Scene = async app => {
 export const catalogScenes: Scenes = {
   catalog: openCatalog,
   'catalog-loading': async app => {
-    await app.launch({ fault: 'timeout' });
+    await app.launchPreview({ fault: 'timeout' });
     return app.getByRole('progressbar', app.t('common.loading'));
   },
   'catalog-error': async app => {
-    await app.launch({ fault: 'serverError' });
+    await app.launchPreview({ fault: 'serverError' });
     return app.getHeading(app.t('catalogError.unavailable.title'));
   },
   'catalog-rate-limit': async app => {
-    await app.launch({ fault: 'rateLimit' });
+    await app.launchPreview({ fault: 'rateLimit' });
     return app.getHeading(app.t('catalogError.rateLimited.title'));
   },
   'catalog-next-page-loading': async app => {
@@ -91,7 +91,7 @@ export const catalogScenes: Scenes = {
   },
   'search-error': async app => {
     await openCatalog(app);
-    await app.relaunch({ fault: 'rateLimit' });
+    await app.relaunchPreview({ fault: 'rateLimit' });
     await app.searchBeers('stout');
     return app.getButton(app.t('common.retry'));
   },

@@ -17,7 +17,7 @@ export async function openDetail(
   app: AppDriver,
   storedData?: StoredData,
 ): Promise<void> {
-  await app.launch({ storedData });
+  await app.launchPreview({ storedData });
   await app.openBeer(BEER_NAME);
 }
 
@@ -67,26 +67,26 @@ export const detailScenes: Scenes = {
   },
   'detail-loading': async app => {
     const storedData = buildStock({ [BEER_NAME]: 6 });
-    await app.launch({ fault: 'timeout', storedData });
+    await app.launchPreview({ fault: 'timeout', storedData });
     await app.openTab('Stock');
     await app.getStockRow(BEER_NAME).click();
     return app.getByRole('progressbar', app.t('common.loading'));
   },
   'detail-saved-copy': async app => {
     await openDetail(app);
-    await app.relaunch({ fault: 'offline' });
+    await app.relaunchPreview({ fault: 'offline' });
     await app.openBeer(BEER_NAME);
     return app.page.getByText(app.t('detail.savedCopy', { date: '' }));
   },
   'detail-error': async app => {
     await openDetail(app);
-    await app.relaunch({ fault: 'offline' });
+    await app.relaunchPreview({ fault: 'offline' });
     await app.openBeer('Citrus Parade');
     return app.getText(app.t('detail.notSaved'));
   },
   'detail-server-error': async app => {
     const storedData = buildStock({ [BEER_NAME]: 6 });
-    await app.launch({ fault: 'serverError', storedData });
+    await app.launchPreview({ fault: 'serverError', storedData });
     await app.openTab('Stock');
     await app.getStockRow(BEER_NAME).click();
     return app.getButton(app.t('common.retry'));

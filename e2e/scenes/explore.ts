@@ -2,7 +2,7 @@ import { buildStock } from '../support/storedData';
 import type { Scene, Scenes } from './scene';
 
 const openStyles: Scene = async app => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Explore');
   await app.getCategoryRow('Amber Ale').waitFor();
   return app.getCategoryRow('Amber Ale');
@@ -16,7 +16,7 @@ const openBreweries: Scene = async app => {
 
 const openOfflineStyles: Scene = async app => {
   await openStyles(app);
-  await app.relaunch({ fault: 'offline' });
+  await app.relaunchPreview({ fault: 'offline' });
   await app.openTab('Explore');
   return app.getText(app.t('explore.styles.offline'));
 };
@@ -25,12 +25,12 @@ export const exploreScenes: Scenes = {
   'explore-styles': openStyles,
   'explore-breweries': openBreweries,
   'explore-loading': async app => {
-    await app.launch({ fault: 'timeout' });
+    await app.launchPreview({ fault: 'timeout' });
     await app.openTab('Explore');
     return app.getByRole('progressbar', app.t('common.loading'));
   },
   'explore-error': async app => {
-    await app.launch({ fault: 'serverError' });
+    await app.launchPreview({ fault: 'serverError' });
     await app.openTab('Explore');
     return app.getButton(app.t('common.retry'));
   },
@@ -50,7 +50,7 @@ export const exploreScenes: Scenes = {
     return app.getCard('Copper Kettle');
   },
   'style-list-error': async app => {
-    await app.launch({
+    await app.launchPreview({
       fault: 'serverError',
       storedData: buildStock({ 'Harbor Stout': 6 }),
     });

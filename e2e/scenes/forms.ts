@@ -50,7 +50,7 @@ const openCustomBeer: Scene = async app => {
   await (await fillCustomBeerForm(app)).click();
   await app.getStockRow(BEER_NAME).waitFor();
   // Dismisses the toast.
-  await app.relaunch();
+  await app.relaunchPreview();
   await app.openTab('Stock');
   await app.getStockRow(BEER_NAME).click();
   return app.getButton(app.t('customBeer.editTitle'));

@@ -2,14 +2,14 @@ import { scrollToCenter } from '../support/gestures';
 import type { Scene, Scenes } from './scene';
 
 const openSettings: Scene = async app => {
-  await app.launch();
+  await app.launchPreview();
   await app.openTab('Settings');
   return app.getHeading(app.t('tabs.Settings'));
 };
 
 export const generalScenes: Scenes = {
   'age-notice': async app => {
-    await app.launch({ isFirstLaunch: true });
+    await app.launchPreview({ isFirstLaunch: true });
     return app.getText(app.t('ageNotice.notice'));
   },
   settings: openSettings,
@@ -26,7 +26,7 @@ export const generalScenes: Scenes = {
     return scrollToCenter(app.getText(app.t('about.versionTitle')));
   },
   'settings-clear-cache': async app => {
-    await app.launch();
+    await app.launchPreview();
     await app.openClearCacheDialog();
     return app.dialog;
   },
@@ -40,7 +40,7 @@ export const generalScenes: Scenes = {
         },
       });
     });
-    await app.launch();
+    await app.launchPreview();
     return app.getHeading(app.t('renderError.title'));
   },
 };

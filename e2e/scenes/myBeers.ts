@@ -27,7 +27,7 @@ async function openMyBeers(
   segment: MyBeersSegment,
   storedData?: StoredData,
 ): Promise<void> {
-  await app.launch({ storedData });
+  await app.launchPreview({ storedData });
   await app.getButton(app.t('myBeers.open')).click();
   await app.getSegment(app.t(`myBeers.${segment}.title`)).click();
 }
@@ -105,23 +105,23 @@ export const myBeersScenes: Scenes = {
     return app.getText(app.t('stock.loadFailed'));
   },
   'yours-above-cards': async app => {
-    await app.launch({ storedData: USER_DATA });
+    await app.launchPreview({ storedData: USER_DATA });
     await app.searchBeers('copper');
     await app.getHeading(app.t('myBeers.matches.title')).waitFor();
     return app.getCard('Copper Kettle');
   },
   'yours-only': async app => {
-    await app.launch({ storedData: USER_DATA });
+    await app.launchPreview({ storedData: USER_DATA });
     await app.searchBeers('2021');
     return app.getHeading(app.t('myBeers.matches.noOtherMatch'));
   },
   'yours-catalog-error': async app => {
-    await app.launch({ storedData: USER_DATA, fault: 'serverError' });
+    await app.launchPreview({ storedData: USER_DATA, fault: 'serverError' });
     await app.searchBeers('harbor');
     return app.getButton(app.t('common.retry'));
   },
   'tasted-card-badges': async app => {
-    await app.launch({ storedData: USER_DATA });
+    await app.launchPreview({ storedData: USER_DATA });
     return app.getText(app.t('myBeers.tastedBadge'));
   },
 };

@@ -1,20 +1,20 @@
 import type { Scene, Scenes } from './scene';
 
 const searchIngredient: Scene = async app => {
-  await app.launch();
+  await app.launchPreview();
   await app.searchBeers('hallertau');
   return app.getText(app.t('search.tryFacet.ingredient'));
 };
 
 export const searchSuggestionScenes: Scenes = {
   'search-brewery': async app => {
-    await app.launch();
+    await app.launchPreview();
     await app.searchBeers('north');
     return app.getButton(/North Quay, \d/).first();
   },
   'search-ingredient': searchIngredient,
   'search-spelling': async app => {
-    await app.launch();
+    await app.launchPreview();
     await app.searchBeers('stoot');
     return app.getText(app.t('search.didYouMean'));
   },

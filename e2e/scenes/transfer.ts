@@ -41,7 +41,7 @@ async function createBackupFile(backup: Partial<Backup>): Promise<TestFile> {
 }
 
 async function openImport(app: AppDriver, file: TestFile): Promise<void> {
-  await app.launch({ storedData: buildCellar(80) });
+  await app.launchPreview({ storedData: buildCellar(80) });
   await app.openTab('Settings');
   await chooseImportFile(app, file);
 }
@@ -63,13 +63,13 @@ function createRefusalScene(
 
 export const transferScenes: Scenes = {
   'backup-saved': async app => {
-    await app.launch({ storedData: buildCellar(80) });
+    await app.launchPreview({ storedData: buildCellar(80) });
     await app.openTab('Settings');
     await app.getText(app.t('transfer.backup.action')).click();
     return app.toast;
   },
   'backup-no-data': async app => {
-    await app.launch();
+    await app.launchPreview();
     await app.openTab('Settings');
     await app.getText(app.t('transfer.backup.action')).click();
     return app.getText(app.t('transfer.failure.noData'));
@@ -111,7 +111,7 @@ export const transferScenes: Scenes = {
       ...entry,
       updatedAt: index < 12 ? '2099-01-01T00:00:00.000Z' : entry.createdAt,
     }));
-    await app.launch({
+    await app.launchPreview({
       storedData: encodeUserData({ stock: stock.slice(0, 60) }),
     });
     await app.openTab('Settings');

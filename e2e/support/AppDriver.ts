@@ -44,7 +44,7 @@ export class AppDriver extends ScreenLocators {
   }
 
   /** Starts with only `storedData` and, by default, `buildSettings()`. */
-  async launch({
+  async launchPreview({
     isFirstLaunch = false,
     storedData,
     ...parameters
@@ -69,16 +69,16 @@ export class AppDriver extends ScreenLocators {
       Object.assign(localStorage, values);
     }, Object.fromEntries(entries));
     await serveImages(this.page);
-    await this.relaunch(parameters);
+    await this.relaunchPreview(parameters);
   }
 
   async launchOnStock(storedData?: StoredData): Promise<void> {
-    await this.launch({ storedData });
+    await this.launchPreview({ storedData });
     await this.openTab('Stock');
   }
 
   /** Keeps the stored data. */
-  async relaunch(parameters: UrlParameters = {}): Promise<void> {
+  async relaunchPreview(parameters: UrlParameters = {}): Promise<void> {
     const query = new URLSearchParams(
       Object.entries(parameters).map(([name, value]) => [name, String(value)]),
     );
@@ -94,12 +94,12 @@ export class AppDriver extends ScreenLocators {
   }: ProviderOptions = {}): Promise<ProviderServer> {
     const database = createProviderDatabase(beers);
     this.provider = await startProviderServer(database, intercept);
-    await this.launch({ catalogUrl: this.provider.url, ...deviceState });
+    await this.launchPreview({ catalogUrl: this.provider.url, ...deviceState });
     return this.provider;
   }
 
   async stopProvider(): Promise<void> {
-    await this.provider?.close();
+    await this.provider?.stopServer();
   }
 
   allowError(pattern: RegExp): void {
