@@ -1,54 +1,33 @@
-import { selectBeers } from '../../../src/domain/catalog/beerList';
 import { createQuery } from '../../../src/domain/catalog/catalogQuery';
 import { createBeerListStore } from '../../../src/stores/catalog/beerListStore';
 import {
-  buildBeer,
   buildBeers,
   buildFilters,
   getIds,
   ONE_DAY_MS,
-  TIMESTAMP,
 } from '../../support/builders';
+import {
+  getShownIds,
+  launchWithStoredPage,
+  otherBeer,
+  records,
+  SEARCH_QUERY,
+  setOffline,
+} from '../../support/storedLists';
 import {
   advanceClock,
   ALL_BEERS_QUERY,
-  cachePage,
-  createManualCatalog,
   flushPromises,
   launchStores,
   openList,
   scrollToEnd,
 } from '../../support/stores';
 
-const SEARCH_QUERY = createQuery('search', 'beer 2');
-const records = buildBeers(60, index => ({
-  style: index < 2 ? 'Stout' : 'IPA',
-  abv: index === 0 ? null : index,
-}));
-const otherBeer = buildBeer({ id: 'other', name: 'Beer 2000', abv: 21.5 });
-
 let app;
 let requests;
 
-function getShownIds({ getState, query }) {
-  const { kind, beers } = getState();
-  return getIds(
-    kind === 'paged'
-      ? beers
-      : selectBeers(app.cacheStore.getState(), query, beers),
-  );
-}
-
-const setOffline = isOffline => app.networkStore.setState({ isOffline });
-
-// Each test starts at a relaunch, with the catalog's first page stored.
 beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(TIMESTAMP) });
-  const previousApp = await launchStores({ records });
-  await cachePage(previousApp);
-  const catalog = createManualCatalog();
-  requests = catalog.requests;
-  app = await launchStores({ ...catalog, storage: previousApp.storage });
+  ({ app, requests } = await launchWithStoredPage());
 });
 
 describe('a list with stored pages', () => {
@@ -139,7 +118,7 @@ describe('a sorted list of an incomplete catalog', () => {
   }
 
   function goOffline() {
-    setOffline(true);
+    setOffline(app, true);
     list.openList();
   }
 
@@ -150,7 +129,7 @@ describe('a sorted list of an incomplete catalog', () => {
   test('shows the completed catalog while its first page is pending', async () => {
     await completeCatalog();
 
-    expect(getShownIds(list)).toHaveLength(60);
+    expect(getShownIds(app, list)).toHaveLength(60);
   });
 
   test('drops the failure of its first page once the catalog is complete', async () => {
@@ -166,7 +145,7 @@ describe('a sorted list of an incomplete catalog', () => {
 
     goOffline();
 
-    expect(getShownIds(list)).toEqual(['b60']);
+    expect(getShownIds(app, list)).toEqual(['b60']);
   });
 
   test('appends the rest of the completed catalog offline', async () => {
@@ -175,15 +154,15 @@ describe('a sorted list of an incomplete catalog', () => {
 
     goOffline();
 
-    expect(getShownIds(list)).toEqual(getIds(records).reverse());
+    expect(getShownIds(app, list)).toEqual(getIds(records).reverse());
   });
 
   test('shows the beers without a value after the last page', async () => {
     await requests[0].resolvePage([records[0], records[3], records[2]]);
-    expect(getShownIds(list)).toEqual(['b4', 'b3']);
+    expect(getShownIds(app, list)).toEqual(['b4', 'b3']);
     await requests[1].resolvePage([records[1]], false);
 
-    expect(getShownIds(list)).toEqual(['b4', 'b3', 'b2', 'b1']);
+    expect(getShownIds(app, list)).toEqual(['b4', 'b3', 'b2', 'b1']);
   });
 });
 
@@ -204,7 +183,7 @@ describe('a search', () => {
   test('matches cached beers before any request', () => {
     const list = createBeerListStore(app, createQuery('search', 'BÉER  25'));
 
-    expect(getShownIds(list)).toEqual(['b25']);
+    expect(getShownIds(app, list)).toEqual(['b25']);
   });
 
   test('matches loaded beers that the cache has evicted', () => {
@@ -213,16 +192,16 @@ describe('a search', () => {
       responses: new Map(),
     });
 
-    expect(getShownIds(list)).toContain('other');
+    expect(getShownIds(app, list)).toContain('other');
   });
 
   test('appends the fetched beers that are not yet shown', async () => {
     const list = await openList(app, SEARCH_QUERY);
-    const localIds = getShownIds(list);
+    const localIds = getShownIds(app, list);
 
     await requests[0].resolvePage([otherBeer, records[1]]);
 
-    expect(getShownIds(list)).toEqual([...localIds, 'other']);
+    expect(getShownIds(app, list)).toEqual([...localIds, 'other']);
   });
 
   test('orders cached and fetched beers by one sort', async () => {
@@ -231,7 +210,7 @@ describe('a search', () => {
 
     await requests[0].resolvePage([otherBeer]);
 
-    expect(getShownIds(list).slice(2, 5)).toEqual(['b23', 'other', 'b22']);
+    expect(getShownIds(app, list).slice(2, 5)).toEqual(['b23', 'other', 'b22']);
   });
 
   test('discards the response to an aborted request', async () => {
@@ -242,92 +221,6 @@ describe('a search', () => {
     disconnectList();
     await requests[0].resolvePage([otherBeer]);
 
-    expect(getShownIds(list)).not.toContain('other');
-  });
-});
-
-describe('a list while offline', () => {
-  beforeEach(() => setOffline(true));
-
-  test.each([
-    ['style', 'Stout', {}, ['b1', 'b2']],
-    ['style', 'Stout', { sort: 'abvAscending' }, ['b2', 'b1']],
-    ['search', 'beer 25', {}, ['b25']],
-    ['all', '', { abv: 'medium' }, ['b6', 'b7', 'b8']],
-  ])(
-    'runs %s "%s" with %j over the cache',
-    async (type, value, fields, ids) => {
-      const query = createQuery(type, value, buildFilters(fields));
-
-      expect(getShownIds(await openList(app, query))).toEqual(ids);
-    },
-  );
-
-  test('sends no request', async () => {
-    advanceClock(2 * ONE_DAY_MS);
-
-    await scrollToEnd(await openList(app));
-
-    expect(requests).toEqual([]);
-  });
-
-  test('shows cached beers that are on no stored page', async () => {
-    app.cacheStore.recordView(otherBeer);
-
-    expect(getShownIds(await openList(app))).toContain('other');
-  });
-
-  test('shows beers that were cached since it was last open', async () => {
-    const list = await openList(app);
-    app.cacheStore.recordView(otherBeer);
-
-    list.openList();
-
-    expect(getShownIds(list)).toContain('other');
-  });
-
-  test('reports no failure for a refresh', async () => {
-    const list = await openList(app);
-
-    list.refreshList();
-    await requests[0].rejectPage();
-
-    expect(list.getState()).toMatchObject({ request: null, failure: null });
-  });
-
-  test('keeps its cards after reconnecting while pages remain', async () => {
-    app.cacheStore.recordView(otherBeer);
-    const list = await openList(app);
-
-    setOffline(false);
-    list.openList();
-
-    expect(getShownIds(list)).toContain('other');
-  });
-
-  test('keeps a card that the provider no longer returns', async () => {
-    const list = await openList(app, createQuery('style', 'Stout'));
-
-    setOffline(false);
-    list.openList();
-    await requests[0].resolvePage([records[1]], false);
-
-    expect(getShownIds(list)).toEqual(['b1', 'b2']);
-  });
-
-  test('appends the next page below the saved beers after reconnecting', async () => {
-    app.cacheStore.recordView(records[55]);
-    const list = await openList(app);
-    await scrollToEnd(list);
-    const offlineIds = getShownIds(list);
-
-    setOffline(false);
-    list.openList();
-    await requests[0].resolvePage(records.slice(25, 50));
-
-    expect(getShownIds(list)).toEqual([
-      ...offlineIds,
-      ...getIds(records.slice(25, 50)),
-    ]);
+    expect(getShownIds(app, list)).not.toContain('other');
   });
 });
