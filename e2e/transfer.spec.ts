@@ -44,30 +44,64 @@ async function readUserData(app: AppDriver): Promise<Record<string, unknown>> {
   );
 }
 
-test('restores a backup into empty storage, with no request', async ({
-  app,
-}) => {
-  const provider = await app.launchWithProvider({
-    // One render batch, so that no card requests its image during the recording.
-    beers: SAMPLE_BEERS.slice(0, 4),
-    storedData: { ...buildCellar(80), ...buildHistory(200) },
+test.describe('a backup of 280 beers', () => {
+  let catalogUrl: string;
+
+  test.beforeEach(async ({ app }) => {
+    const provider = await app.launchWithProvider({
+      // One render batch, so that no card requests its image during a recording.
+      beers: SAMPLE_BEERS.slice(0, 4),
+      storedData: { ...buildCellar(80), ...buildHistory(200) },
+    });
+    catalogUrl = provider.url;
   });
-  const expectedUserData = await readUserData(app);
-  const backupRequestUrls = await recordRequests(app);
-  const backup = await saveBackup(app);
-  expect(backupRequestUrls).toEqual([]);
 
-  await app.launchPreview({ catalogUrl: provider.url, isFirstLaunch: true });
-  await app.getButton('Continue').click();
-  expect(await readUserData(app)).toEqual({});
-  const restoreRequestUrls = await recordRequests(app);
-  await chooseImportFile(app, backup);
-  await confirmImport(app, 280);
-  await app.getButton('Open My stock').click();
+  async function reinstallApp(app: AppDriver): Promise<void> {
+    await app.launchPreview({ catalogUrl, isFirstLaunch: true });
+    await app.getButton('Continue').click();
+    expect(await readUserData(app)).toEqual({});
+  }
 
-  await expect(app.stockRows.first()).toBeVisible();
-  expect(await readUserData(app)).toEqual(expectedUserData);
-  expect(restoreRequestUrls).toEqual([]);
+  async function restoreBackup(
+    app: AppDriver,
+    backup: TestFile,
+  ): Promise<void> {
+    await chooseImportFile(app, backup);
+    await confirmImport(app, 280);
+    await app.getButton('Open My stock').click();
+    await expect(app.stockRows.first()).toBeVisible();
+  }
+
+  test('is saved with no request', async ({ app }) => {
+    const requestUrls = await recordRequests(app);
+
+    await saveBackup(app);
+
+    expect(requestUrls).toEqual([]);
+  });
+
+  test('restores every record into empty storage', async ({ app }) => {
+    const expectedUserData = await readUserData(app);
+    await app.openTab('Settings');
+    const backup = await saveBackup(app);
+    await reinstallApp(app);
+    await app.openTab('Settings');
+
+    await restoreBackup(app, backup);
+
+    expect(await readUserData(app)).toEqual(expectedUserData);
+  });
+
+  test('is restored with no request', async ({ app }) => {
+    await app.openTab('Settings');
+    const backup = await saveBackup(app);
+    await reinstallApp(app);
+    const requestUrls = await recordRequests(app);
+
+    await restoreBackup(app, backup);
+
+    expect(requestUrls).toEqual([]);
+  });
 });
 
 test('finds one of 3,000 imported check-ins from the Catalog', async ({

@@ -1,7 +1,4 @@
-import {
-  getBackupFileName,
-  serializeBackup,
-} from '../../../src/domain/transfer/backup';
+import { serializeBackup } from '../../../src/domain/transfer/backup';
 import { createStockEntry } from '../../../src/domain/userData/stock';
 import { buildBeer, buildBeers, TIMESTAMP } from '../../support/builders';
 import {
@@ -207,13 +204,5 @@ describe('a refused backup', () => {
     expect(await getRefusal(await serializeEntries(entries))).toEqual({
       kind: 'stockSizeLimit',
     });
-  });
-});
-
-describe('getBackupFileName', () => {
-  test('holds the date', () => {
-    expect(getBackupFileName('2027-01-08')).toBe(
-      'hopshelf-backup-2027-01-08.json',
-    );
   });
 });

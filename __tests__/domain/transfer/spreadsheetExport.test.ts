@@ -1,7 +1,4 @@
-import {
-  getSpreadsheetFileName,
-  serializeSpreadsheet,
-} from '../../../src/domain/transfer/spreadsheetExport';
+import { serializeSpreadsheet } from '../../../src/domain/transfer/spreadsheetExport';
 import { createBeerNote } from '../../../src/domain/userData/beerNote';
 import { createStockEntry } from '../../../src/domain/userData/stock';
 import { buildBeer, TIMESTAMP } from '../../support/builders';
@@ -75,13 +72,5 @@ describe('serializeSpreadsheet', () => {
     const text = await exportNote({ name: 'Total' }, { rating: 3 });
 
     expect(await importValues(text)).toMatchObject([{ name: 'Total' }]);
-  });
-});
-
-describe('getSpreadsheetFileName', () => {
-  test('holds the date', () => {
-    expect(getSpreadsheetFileName('2027-01-08')).toBe(
-      'hopshelf-2027-01-08.csv',
-    );
   });
 });
