@@ -119,7 +119,7 @@ export const transferScenes: Scenes = {
       app,
       await createBackupFile({ entries: records, notes }),
     );
-    return app.getText(app.t('import.counts.updatedCount'));
+    return app.getText(app.t('import.counts.updatedCount', { count: 28 }));
   },
   'import-all-problems': async app => {
     await openImport(app, INVALID_SPREADSHEET);

@@ -8,11 +8,12 @@ import { createThemedStyles } from '../../theme/themeContext';
 import { RADIUS, SPACING } from '../../theme/tokens';
 import { AppText } from '../ui/AppText';
 import { BeerGlass } from './BeerGlass';
-import type { IconComponent } from '../ui/Icon';
+import { Icon, type IconComponent } from '../ui/Icon';
 import { IconCircle } from '../ui/IconCircle';
 
 const ILLUSTRATION_SIZE = 168;
 const GLASS_HEIGHT = 104;
+const SMALL_GLASS_HEIGHT = 52;
 
 type Props = {
   glassShape: GlassShape;
@@ -52,19 +53,27 @@ export function StateView({
   );
 }
 
-/** Only the icon on a short screen, so that the buttons stay in view. */
+/** Small on a short screen, so that the buttons stay in view. */
 function Illustration({
   glassShape,
   icon,
 }: Pick<Props, 'glassShape' | 'icon'>): ReactNode {
   const styles = useStyles();
   const { isShort } = useScreenLayout();
-  const iconCircle = <IconCircle icon={icon} tone="primary" />;
-  if (isShort) return iconCircle;
+  if (isShort) {
+    return (
+      <View style={styles.smallIllustration}>
+        <BeerGlass shape={glassShape} srm={null} height={SMALL_GLASS_HEIGHT} />
+        <Icon icon={icon} color="primary" />
+      </View>
+    );
+  }
   return (
     <View style={styles.illustration}>
       <BeerGlass shape={glassShape} srm={null} height={GLASS_HEIGHT} />
-      <View style={styles.icon}>{iconCircle}</View>
+      <View style={styles.icon}>
+        <IconCircle icon={icon} tone="primary" />
+      </View>
     </View>
   );
 }
@@ -85,6 +94,7 @@ const useStyles = createThemedStyles(colors => ({
     borderRadius: RADIUS.full,
     backgroundColor: colors.surfaceContainer,
   },
+  smallIllustration: { flexDirection: 'row', alignItems: 'flex-end' },
   icon: { position: 'absolute', right: 0, bottom: SPACING.xs },
   text: { textAlign: 'center' },
   actions: {

@@ -69,18 +69,18 @@ export const UserBeerRow = memo(function UserBeerRow({
           style={styles.status}
         />
       )}
-      {(rating !== null || note?.isFavorite) && (
+      {(rating !== null || date !== null || note?.isFavorite) && (
         <View style={styles.ratingRow}>
           {note?.isFavorite && (
             <Icon icon={HeartIcon} color="primary" size="small" isFilled />
           )}
           {rating !== null && <RatingValue text={rating} />}
+          {date !== null && rating === null && (
+            <AppText variant="caption" color="onSurfaceVariant">
+              {t('myBeers.notRated')}
+            </AppText>
+          )}
         </View>
-      )}
-      {date !== null && rating === null && (
-        <AppText variant="caption" color="onSurfaceVariant">
-          {t('myBeers.notRated')}
-        </AppText>
       )}
       {date !== null && (
         <AppText variant="caption" color="onSurfaceVariant">

@@ -35,7 +35,7 @@ export function ImportCounts({ plan }: { plan: ImportPlan }): ReactNode {
 function CountTile({ plan, name }: TileProps): ReactNode {
   const { t } = useTranslation();
   const { isLargeText } = useScreenLayout();
-  const label = t(`import.counts.${name}`);
+  const label = t(`import.counts.${name}`, { count: plan[name] });
   const value = useFormatters().formatInteger(plan[name]);
   const { background, foreground } =
     TONES[plan[name] > 0 ? COUNT_TONES[name] : 'neutral'];
