@@ -30,6 +30,15 @@ const IMMEDIATE_ACTIONS = {
 const SEQUENTIAL_ACTIONS = {
   restoreQuantity: ({ stockStore }, { beerId, undoEntry }) =>
     stockStore.restoreQuantity({ ...undoEntry, beerId }),
+  // The form does not offer a purchase that would exceed 99.
+  addPurchase: ({ stockStore }, { beerId, location }) =>
+    stockStore.getState().entries.get(beerId)?.quantity === 99
+      ? { outcome: 'unchanged' }
+      : stockStore.addPurchase(beerId, {
+          quantity: 1,
+          location,
+          drinkByDate: null,
+        }),
   removeFromStock: ({ userBeerActions }, { beerId }) =>
     userBeerActions.removeFromStock(beerId),
   addTastedBeer: ({ userBeerActions }, action) =>

@@ -62,6 +62,13 @@ function getNextEntry(entry, { type, name, quantity, location, undoEntry }) {
       quantity: entry.quantity - 1,
       lastConsumedDate: CURRENT_DATE,
     },
+    addPurchase: entry.quantity < 99 && {
+      quantity: entry.quantity + 1,
+      location:
+        entry.quantity > 0
+          ? (entry.location ?? location)
+          : (location ?? entry.location),
+    },
     restoreQuantity: {
       quantity: undoEntry?.quantity,
       lastConsumedDate: undoEntry?.lastConsumedDate,
