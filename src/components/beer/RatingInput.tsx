@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_RATING } from '../../constants/userData';
 import { RATING_STEP, stepRating } from '../../domain/userData/rating';
 import { useFormatters } from '../../hooks/ui/useFormatters';
-import { MISSING_VALUE } from '../../i18n/formatters';
 import { ICON_SIZE, SPACING, TOUCH_TARGET } from '../../theme/tokens';
 import { MAX_FONT_SCALE } from '../../theme/typography';
 import { AppText } from '../ui/AppText';
@@ -70,9 +69,9 @@ export function RatingInput(props: Props): ReactNode {
           }}
         >
           <View style={styles.value}>
-            <StepperValue>
-              {rating === null ? MISSING_VALUE : formatRating(rating)}
-            </StepperValue>
+            {rating !== null && (
+              <StepperValue>{formatRating(rating)}</StepperValue>
+            )}
           </View>
         </Stepper>
       </View>
