@@ -1,35 +1,38 @@
-import { useMemo } from 'react';
-
+import { memoize } from '../../domain/memoize';
 import {
   type KnownValue,
   listKnownValues,
 } from '../../domain/userData/knownValues';
+import type { StockBeer, UserBeer } from '../../domain/userData/userBeer';
 import { useStockBeers, useUserBeers } from './useUserBeers';
 
+// Cached per list, because a field and the form's save hook both read each one.
+const listBreweries = memoize(
+  (userBeers: readonly UserBeer[]) =>
+    listKnownValues(
+      userBeers.map(({ beer, createdAt }) => ({
+        name: beer.breweryName,
+        timestamp: createdAt,
+      })),
+    ),
+  new WeakMap(),
+);
+
+const listLocations = memoize(
+  (stockBeers: readonly StockBeer[]) =>
+    listKnownValues(
+      stockBeers.map(({ entry }) => ({
+        name: entry.location,
+        timestamp: entry.createdAt,
+      })),
+    ),
+  new WeakMap(),
+);
+
 export function useKnownBreweries(): KnownValue[] {
-  const userBeers = useUserBeers();
-  return useMemo(
-    () =>
-      listKnownValues(
-        userBeers.map(({ beer, createdAt }) => ({
-          name: beer.breweryName,
-          timestamp: createdAt,
-        })),
-      ),
-    [userBeers],
-  );
+  return listBreweries(useUserBeers());
 }
 
 export function useKnownLocations(): KnownValue[] {
-  const stockBeers = useStockBeers();
-  return useMemo(
-    () =>
-      listKnownValues(
-        stockBeers.map(({ entry }) => ({
-          name: entry.location,
-          timestamp: entry.createdAt,
-        })),
-      ),
-    [stockBeers],
-  );
+  return listLocations(useStockBeers());
 }
