@@ -1,6 +1,7 @@
 import { memoize } from '../memoize';
 import { normalizeText } from '../text';
 import { createNameMatcher } from '../textMatcher';
+import { compareTimestamps } from '../timestamp';
 
 const MAX_SUGGESTION_COUNT = 8;
 
@@ -26,7 +27,8 @@ export function listKnownValues(uses: readonly ValueUse[]): KnownValue[] {
     }
   }
   return [...latestByKey.values()]
-    .sort((left, right) => (left.timestamp < right.timestamp ? 1 : -1))
+    .reverse()
+    .sort((left, right) => compareTimestamps(right.timestamp, left.timestamp))
     .map(({ name }) => getKnownValue(name));
 }
 

@@ -33,18 +33,18 @@ type BeerDetail = Pick<DetailState, 'summary' | 'beer'> & {
 };
 
 function getInitialState(
-  { cacheStore, noteStore, networkStore }: AppStores,
+  { cacheStore, networkStore, userBeerSelectors }: AppStores,
   routeBeer: BeerSummary,
 ): DetailState {
   const { isOffline } = networkStore.getState();
   const record =
     cacheStore.getState().beers.get(routeBeer.id) ??
     (isFullBeer(routeBeer) ? routeBeer : null);
-  const notedBeer = noteStore.getState().entries.get(routeBeer.id)?.beer;
+  const userBeer = userBeerSelectors.getUserBeer(routeBeer.id);
   // Offline, only a beer that was opened before counts as saved.
   const beer = isOffline && !record?.lastViewedAt ? null : record;
   return {
-    summary: record ?? notedBeer ?? routeBeer,
+    summary: record ?? userBeer?.beer ?? routeBeer,
     beer,
     isFetched: false,
     failureKind: isOffline && !beer ? 'unavailable' : null,

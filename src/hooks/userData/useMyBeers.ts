@@ -43,7 +43,7 @@ function createQuery(params: RootRoutes['MyBeers']): MyBeersQuery {
 
 /** New `params` reset the query, so that it hides no newly added beer. */
 export function useMyBeers(params: RootRoutes['MyBeers']): MyBeers {
-  const { noteStore, stockStore } = useStores();
+  const { noteStore, stockStore, userBeerActions } = useStores();
   const noteStatus = useStore(noteStore, state => state.status);
   const stockStatus = useStore(stockStore, state => state.status);
   const items = useFocusedUserBeers(noteStatus === 'ready');
@@ -68,11 +68,6 @@ export function useMyBeers(params: RootRoutes['MyBeers']): MyBeers {
     [isTasted, items],
   );
 
-  async function retryLoading(): Promise<void> {
-    await stockStore.loadEntries();
-    await noteStore.loadEntries();
-  }
-
   return {
     query,
     changeQuery: changes => setQuery(previous => ({ ...previous, ...changes })),
@@ -81,6 +76,6 @@ export function useMyBeers(params: RootRoutes['MyBeers']): MyBeers {
     tasteSummary: isSearching ? null : tasteSummary,
     noteStatus,
     hasStockError: stockStatus !== 'ready',
-    retryLoading,
+    retryLoading: userBeerActions.loadStores,
   };
 }
