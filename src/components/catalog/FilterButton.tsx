@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useCallback, useState } from 'react';
+import { memo, type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, View } from 'react-native';
 
@@ -24,17 +24,13 @@ export const FilterButton = memo(function FilterButton({
   const { t } = useTranslation();
   const styles = useStyles();
   const { startPass } = useCompleteCatalog();
-  // Fixed while the sheet is open, so that applying does not render it again.
-  const [initialFilters, setInitialFilters] = useState<BeerFilters | null>(
-    null,
-  );
-  const closeSheet = useCallback(() => setInitialFilters(null), []);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
   const count = countActiveFilters(filters);
 
   function openSheet(): void {
     Keyboard.dismiss();
     startPass();
-    setInitialFilters(filters);
+    setIsSheetOpen(true);
   }
 
   return (
@@ -54,11 +50,11 @@ export const FilterButton = memo(function FilterButton({
           </AppText>
         </View>
       )}
-      {initialFilters && (
+      {isSheetOpen && (
         <FilterSheet
-          initialFilters={initialFilters}
+          initialFilters={filters}
           onApply={onChange}
-          onClosed={closeSheet}
+          onClosed={() => setIsSheetOpen(false)}
         />
       )}
     </View>

@@ -1,4 +1,4 @@
-import { memo, type ReactNode, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -26,7 +26,7 @@ type Props = {
   onClosed: () => void;
 };
 
-export const FilterSheet = memo(function FilterSheet({
+export function FilterSheet({
   initialFilters,
   onApply,
   onClosed,
@@ -90,7 +90,7 @@ export const FilterSheet = memo(function FilterSheet({
       </View>
     </BottomSheet>
   );
-});
+}
 
 type FilterChipProps = {
   role: 'radio' | 'checkbox';
