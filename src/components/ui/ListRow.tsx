@@ -48,7 +48,7 @@ export function ListRowButton({
   ...rowProps
 }: ButtonProps): ReactNode {
   return (
-    <Touchable disabled={isDisabled} onPress={() => onPress()}>
+    <Touchable disabled={isDisabled} onPress={onPress}>
       <ListRow trailingIcon={ChevronRightIcon} {...rowProps} />
     </Touchable>
   );

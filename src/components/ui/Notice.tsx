@@ -46,7 +46,7 @@ export function Notice({
 
   function renderLink({ label, onPress }: Action, key?: number): ReactNode {
     return (
-      <Touchable key={key} onPress={() => onPress()} style={styles.link}>
+      <Touchable key={key} onPress={onPress} style={styles.link}>
         <AppText {...textProps} style={styles.linkLabel}>
           {label}
         </AppText>
